@@ -1,0 +1,37 @@
+import { buildReminder, buildService } from '../../dev/testing/reminderFixtures.js';
+import { listPartConditions } from '../parts/wear.js';
+import { listSuggestions } from './suggestions.js';
+
+const today = '2027-01-10';
+
+function suggest({ type = 'car', fuelType = 'petrol', reminders = [], services = [] }) {
+  const vehicle = { type, fuelType, odometer: 50_000 };
+  const parts = listPartConditions({ vehicle, storedParts: [], services, today });
+  return listSuggestions({ parts, reminders, odometer: vehicle.odometer, today });
+}
+const listTitles = (options) => suggest(options).map(({ title }) => title);
+
+test('an electric car is offered no oil change', () => {
+  expect(listTitles({ fuelType: 'electric' })).not.toContain('Oil change');
+});
+
+test('a motorcycle is offered its chain', () => {
+  expect(listTitles({ type: 'motorcycle' })).toContain('Chain replacement');
+});
+
+test('without history a suggestion counts from today', () => {
+  expect(suggest({})[0]).toMatchObject({ dueDate: '2028-01-10', dueOdometer: 65_000 });
+});
+
+test("a suggestion counts from the part's last service", () => {
+  const services = [buildService({ odometer: 41_000, partIds: ['engine_oil'] })];
+  expect(suggest({ services })[0]).toMatchObject({ dueDate: '2027-04-10', dueOdometer: 56_000 });
+});
+
+test('an existing reminder hides the suggestion with its part or title, and no other', () => {
+  const reminders = [
+    buildReminder({ title: 'Vidange', partId: 'engine_oil' }),
+    buildReminder({ title: 'INSPECTION' }),
+  ];
+  expect(listTitles({ reminders })).toEqual(listTitles({}).slice(2));
+});
