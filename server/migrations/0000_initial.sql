@@ -1,0 +1,210 @@
+CREATE TABLE `sessions` (
+	`token_hash` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `sessions_user` ON `sessions` (`user_id`);--> statement-breakpoint
+CREATE TABLE `sign_in_codes` (
+	`email` text PRIMARY KEY NOT NULL,
+	`salt` text NOT NULL,
+	`code_hash` text NOT NULL,
+	`failed_attempt_count` integer NOT NULL,
+	`expires_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `users` (
+	`id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`display_name` text NOT NULL,
+	`units` text NOT NULL,
+	`volume_unit` text NOT NULL,
+	`economy_unit` text NOT NULL,
+	`currency` text NOT NULL,
+	`auto_trips` integer DEFAULT false NOT NULL,
+	`ai_consent_at` text,
+	`premium_until` text,
+	`trip_revision` integer DEFAULT 0 NOT NULL,
+	`field_times` text NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
+CREATE TABLE `file_deletions` (
+	`storage_path` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`author_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`field_times` text NOT NULL,
+	`revision` integer NOT NULL,
+	`kind` text NOT NULL,
+	`date` text NOT NULL,
+	`recorded_at` text NOT NULL,
+	`odometer` real,
+	`amount_minor` integer,
+	`currency` text,
+	`quantity` real,
+	`energy_type` text,
+	`full_tank` integer,
+	`missed_fill` integer NOT NULL,
+	`category` text,
+	`title` text NOT NULL,
+	`vendor` text NOT NULL,
+	`notes` text NOT NULL,
+	`part_ids` text NOT NULL,
+	`series_id` text,
+	`reminder_id` text,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `records_revision` ON `records` (`vehicle_id`,`revision`);--> statement-breakpoint
+CREATE INDEX `records_author` ON `records` (`author_id`);--> statement-breakpoint
+CREATE INDEX `records_odometer` ON `records` (`vehicle_id`,`odometer`,`recorded_at`);--> statement-breakpoint
+CREATE INDEX `records_limited` ON `records` (`vehicle_id`,`created_at`,`id`) WHERE kind in ('fuel', 'maintenance', 'expense');--> statement-breakpoint
+CREATE TABLE `recurring_expenses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`author_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`field_times` text NOT NULL,
+	`revision` integer NOT NULL,
+	`start_date` text NOT NULL,
+	`end_date` text,
+	`interval_months` integer NOT NULL,
+	`amount_minor` integer NOT NULL,
+	`currency` text NOT NULL,
+	`category` text,
+	`title` text NOT NULL,
+	`vendor` text NOT NULL,
+	`notes` text NOT NULL,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `recurring_expenses_revision` ON `recurring_expenses` (`vehicle_id`,`revision`);--> statement-breakpoint
+CREATE INDEX `recurring_expenses_author` ON `recurring_expenses` (`author_id`);--> statement-breakpoint
+CREATE TABLE `memberships` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`user_id` text,
+	`invited_email` text NOT NULL,
+	`role` text NOT NULL,
+	`status` text NOT NULL,
+	`code_hash` text,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `memberships_codeHash_unique` ON `memberships` (`code_hash`);--> statement-breakpoint
+CREATE UNIQUE INDEX `memberships_vehicle_email` ON `memberships` (`vehicle_id`,`invited_email`);--> statement-breakpoint
+CREATE INDEX `memberships_user` ON `memberships` (`user_id`);--> statement-breakpoint
+CREATE INDEX `memberships_email` ON `memberships` (`invited_email`);--> statement-breakpoint
+CREATE TABLE `transfers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`from_user_id` text NOT NULL,
+	`to_email` text NOT NULL,
+	`to_user_id` text,
+	`status` text NOT NULL,
+	`code_hash` text NOT NULL,
+	`created_at` text NOT NULL,
+	`expires_at` text NOT NULL,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`from_user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`to_user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `transfers_codeHash_unique` ON `transfers` (`code_hash`);--> statement-breakpoint
+CREATE UNIQUE INDEX `transfers_pending_vehicle` ON `transfers` (`vehicle_id`) WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX `transfers_vehicle` ON `transfers` (`vehicle_id`);--> statement-breakpoint
+CREATE INDEX `transfers_sender` ON `transfers` (`from_user_id`);--> statement-breakpoint
+CREATE INDEX `transfers_recipient` ON `transfers` (`to_user_id`);--> statement-breakpoint
+CREATE INDEX `transfers_email` ON `transfers` (`to_email`);--> statement-breakpoint
+CREATE TABLE `server_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`epoch` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tombstones` (
+	`resource` text NOT NULL,
+	`id` text NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`excluded_user_id` text,
+	`revision` integer NOT NULL,
+	PRIMARY KEY(`resource`, `id`, `vehicle_id`),
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`excluded_user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `tombstones_revision` ON `tombstones` (`vehicle_id`,`revision`);--> statement-breakpoint
+CREATE INDEX `tombstones_excluded_user` ON `tombstones` (`excluded_user_id`);--> statement-breakpoint
+CREATE TABLE `trip_summaries` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`vehicle_id` text,
+	`date` text NOT NULL,
+	`start_at` text NOT NULL,
+	`end_at` text NOT NULL,
+	`distance_km` real NOT NULL,
+	`category` text NOT NULL,
+	`vehicle_name` text NOT NULL,
+	`vehicle_plate` text NOT NULL,
+	`vehicle_type` text NOT NULL,
+	`vehicle_fuel_type` text NOT NULL,
+	`fiscal_power` integer,
+	`updated_at` text NOT NULL,
+	`vehicle_revision` integer,
+	`user_revision` integer NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `trip_summaries_vehicle_revision` ON `trip_summaries` (`vehicle_id`,`vehicle_revision`);--> statement-breakpoint
+CREATE INDEX `trip_summaries_user_revision` ON `trip_summaries` (`user_id`,`user_revision`);--> statement-breakpoint
+CREATE INDEX `trip_summaries_end` ON `trip_summaries` (`vehicle_id`,`end_at`);--> statement-breakpoint
+CREATE TABLE `trip_tombstones` (
+	`user_id` text NOT NULL,
+	`trip_id` text NOT NULL,
+	`revision` integer NOT NULL,
+	PRIMARY KEY(`user_id`, `trip_id`),
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `trip_tombstones_revision` ON `trip_tombstones` (`user_id`,`revision`);--> statement-breakpoint
+CREATE TABLE `vehicle_tombstones` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `vehicles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`owner_id` text NOT NULL,
+	`type` text NOT NULL,
+	`make` text NOT NULL,
+	`model` text NOT NULL,
+	`year` integer,
+	`plate` text NOT NULL,
+	`vin` text,
+	`fuel_type` text NOT NULL,
+	`fiscal_power` integer,
+	`initial_odometer` real NOT NULL,
+	`initial_odometer_at` text NOT NULL,
+	`photo_doc_id` text,
+	`registration_doc_id` text,
+	`owned_since` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`field_times` text NOT NULL,
+	`revision` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `vehicles_owner` ON `vehicles` (`owner_id`);

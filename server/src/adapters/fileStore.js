@@ -1,0 +1,30 @@
+import { open, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+async function syncDirectory(directory) {
+  const handle = await open(directory, 'r');
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Stores immutable files in `directory`. A `storagePath` is a file name that the server generated. */
+export function createFileStore(directory) {
+  const getPath = (storagePath) => join(directory, storagePath);
+  const remove = (storagePath) => rm(getPath(storagePath), { force: true });
+
+  /** Resolves once the buffer or stream `content` is durable, so that a row may refer to it. */
+  async function write(storagePath, content) {
+    try {
+      await writeFile(getPath(storagePath), content, { flush: true });
+      await syncDirectory(directory);
+    } catch (error) {
+      await remove(storagePath);
+      throw error;
+    }
+  }
+
+  return { directory, getPath, write, remove };
+}

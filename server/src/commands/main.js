@@ -1,0 +1,35 @@
+import { systemClock } from '../adapters/clock.js';
+import { readSettings, storageSettingsSchema } from '../settings/settings.js';
+import { mapCommands } from './map.js';
+
+/**
+ * @typedef {object} Command
+ * @property {string[]} parameters The names of its required arguments.
+ * @property {string} description
+ * @property {Function} run `({ dataDirectory, clock }, ...arguments)` returns the text to print.
+ */
+
+/** @type {Record<string, Command>} */
+const commands = { ...mapCommands };
+
+function formatUsage() {
+  const lines = Object.entries(commands).map(
+    ([name, { parameters, description }]) =>
+      `  ${[name, ...parameters].join(' ')}\n      ${description}`,
+  );
+  return ['Usage: npm run command --prefix server -- COMMAND', ...lines].join('\n');
+}
+
+async function runCommand([name, ...commandArguments]) {
+  const command = commands[name];
+  if (command?.parameters?.length !== commandArguments.length) throw new Error(formatUsage());
+  const { DATA_DIRECTORY } = readSettings(storageSettingsSchema, process.env);
+  return command.run({ dataDirectory: DATA_DIRECTORY, clock: systemClock }, ...commandArguments);
+}
+
+try {
+  console.log(await runCommand(process.argv.slice(2)));
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+}

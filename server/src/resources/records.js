@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { getRecordedAt, RECORD_DEFAULTS } from '../../../domain/records.js';
+import { getEnergyTypes } from '../../../domain/vehicles.js';
+import { records } from '../db/schema/records.js';
+import { ApiError, createFieldError } from '../errors.js';
+import { recordFields } from '../schemas/records.js';
+import { defineSyncedResource } from '../services/sync/defineSyncedResource.js';
+import { assertNotDeleted, findEntity } from '../services/sync/entities.js';
+import { getPublicName, getUserProfile } from '../services/users.js';
+import { assertRecordWithinLimit } from '../services/vehicles/planLimits.js';
+import { recurringExpenseResource } from './recurringExpenses.js';
+
+function completeFields({ clock }, { fields, previous, access }) {
+  const completedFields = { ...fields };
+  if (fields.date && fields.date !== previous?.date) {
+    completedFields.recordedAt ??= getRecordedAt(fields.date, clock.now());
+  }
+  if (!previous && fields.kind === 'fuel') {
+    completedFields.energyType ??= getEnergyTypes(access.vehicle.fuelType)[0];
+  }
+  return completedFields;
+}
+
+// Each rule relates a field to the immutable `kind`, or to a field that is written with it,
+// so the merge of two valid edits is valid.
+function validateRecord({ kind, odometer, amountMinor, currency }, previous) {
+  if (previous && kind !== previous.kind) {
+    throw createFieldError('kind', `Cannot change from '${previous.kind}' to '${kind}'`);
+  }
+  if (kind === 'odometer' && odometer === null) {
+    throw createFieldError('odometer', "Required when kind is 'odometer'");
+  }
+  if (kind === 'odometer' && amountMinor !== null) {
+    throw createFieldError('amountMinor', "Expected null when kind is 'odometer'");
+  }
+  if (amountMinor !== null && currency === null) {
+    throw createFieldError('currency', 'Required with amountMinor');
+  }
+}
+
+/** Refuses an occurrence that a phone generated before it learned that the series had ended. */
+function assertSeriesActive(context, { seriesId, date }) {
+  assertNotDeleted(context, recurringExpenseResource, seriesId);
+  const endDate = findEntity(context, recurringExpenseResource, seriesId)?.endDate;
+  if (endDate && date > endDate) {
+    throw new ApiError(410, 'deleted', `recurringExpense ${seriesId} ended before ${date}`);
+  }
+}
+
+function checkWrite(context, { entity, previous, access }) {
+  validateRecord(entity, previous);
+  if (!previous && entity.seriesId) assertSeriesActive(context, entity);
+  assertRecordWithinLimit(context, access.vehicle, entity, { isNew: !previous });
+}
+
+export const recordResource = defineSyncedResource({
+  name: 'record',
+  table: records,
+  fields: recordFields,
+  // completeFields supplies recordedAt.
+  defaults: { ...RECORD_DEFAULTS, recordedAt: undefined },
+  readOnlyFields: { authorName: z.string().nullable() },
+  getDerivedValues: (context, { authorId }) => ({
+    authorName: authorId && getPublicName(getUserProfile(context, authorId)),
+  }),
+  completeFields,
+  checkWrite,
+});

@@ -1,0 +1,7 @@
+import { recurringExpenseResource } from '../resources/recurringExpenses.js';
+import { createSyncedRoutes } from './syncedRoutes.js';
+
+export const recurringExpenseRoutes = createSyncedRoutes(
+  '/recurring-expenses',
+  recurringExpenseResource,
+);

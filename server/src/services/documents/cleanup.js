@@ -1,0 +1,3 @@
+export function deleteVehicleDocuments() {}
+
+export function deleteUnattachedDocuments() {}
