@@ -1,0 +1,16 @@
+const hasWord = (text) => /[a-z]\.?[a-z]/.test(text.replace(/\b(eur|usd|gbp|chf)\b/g, ''));
+const hasValue = (text) => /\d(?!.*%)/.test(text);
+
+/**
+ * Returns the text that names `match`: the nearest cell with a word to its left on the same line,
+ * or the cell above it when the line is a row of values under a header row.
+ */
+export function getLabel({ before, above }) {
+  const cells = before.split('  ');
+  const labelIndex = cells.findLastIndex(hasWord);
+  const isHeaderAbove = hasWord(above) && !hasValue(above);
+  const isInValueRow = isHeaderAbove && cells.slice(labelIndex, -1).some(hasValue);
+  const label = labelIndex === -1 || isInValueRow ? above : cells[labelIndex];
+  // Dropping the points makes "T.T.C." and "TTC" one spelling.
+  return label.replace(/(?<=\b[a-z])\.(?=[a-z]\b)/g, '');
+}

@@ -1,0 +1,46 @@
+import { sumBy } from '../../../../domain/numbers.js';
+import { DOUBTFUL_EVIDENCE, VERIFIED_SCORE } from '../electField.js';
+import { containsText, findMatches } from '../text/findMatches.js';
+
+const CURRENCY_CODES = 'EUR GBP USD CHF CAD AUD NZD SEK NOK DKK PLN CZK HUF RON MAD JPY'.split(' ');
+
+// OCR confuses €, £ and $, and several countries use $, so the address and the tax words vote too.
+const CURRENCY_CLUES = {
+  EUR: { sign: '€|euros?', context: /\b(siret|ttc|rcs|tva|carte bancaire|mwst|iva|btw)\b/ },
+  GBP: { sign: '£', context: /\b[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}$|\bvat (no|reg)/ },
+  USD: { sign: '\\$', context: /\b[a-z]{2} \d{5}(-\d{4})?$|\bsales tax\b|\bgallons\b/ },
+  CAD: { sign: '\\$', context: /\b(hst|tps|tvq|[a-z]\d[a-z] \d[a-z]\d)\b/ },
+  AUD: { sign: '\\$', context: /\babn\b/ },
+  JPY: { sign: '¥' },
+};
+const CODE_VOTES = 3;
+const CONTEXT_VOTES = 2;
+
+function countBesideNumbers(lines, source) {
+  const pattern = new RegExp(
+    `(?<=\\d {0,2})(${source})(?![a-z])|(?<![a-z])(${source})(?= {0,2}-?\\d)`,
+    'g',
+  );
+  return findMatches(lines, pattern).length;
+}
+
+function countVotes(lines, currency) {
+  const { sign, context } = CURRENCY_CLUES[currency] ?? {};
+  return (
+    CODE_VOTES * countBesideNumbers(lines, currency.toLowerCase()) +
+    (sign ? countBesideNumbers(lines, sign) : 0) +
+    (context && containsText(lines, context) ? CONTEXT_VOTES : 0)
+  );
+}
+
+/** Returns the candidate for the ISO 4217 currency, from the signs and words of all `transcripts`. */
+export function readCurrency(transcripts) {
+  const [winner, runnerUp] = CURRENCY_CODES.map((currency) => ({
+    currency,
+    voteCount: sumBy(transcripts, (lines) => countVotes(lines, currency)) / transcripts.length,
+  })).sort((a, b) => b.voteCount - a.voteCount);
+  if (!(winner.voteCount > 0)) return [];
+  const lead = winner.voteCount - runnerUp.voteCount;
+  const evidence = lead >= 1 ? Math.min(0.6 + 0.08 * lead, 1) : DOUBTFUL_EVIDENCE;
+  return [{ value: winner.currency, evidence, score: VERIFIED_SCORE }];
+}

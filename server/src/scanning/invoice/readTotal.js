@@ -1,0 +1,186 @@
+import { roundTo } from '../../../../domain/numbers.js';
+import { DOUBTFUL_EVIDENCE, VERIFIED_SCORE } from '../electField.js';
+import { containsText, matchAnyWord } from '../text/findMatches.js';
+import { getLabel } from './getLabel.js';
+import { findAmounts, findPercentages } from './printedNumbers.js';
+import { findFuelSales } from './readQuantity.js';
+
+// The first role whose pattern matches an amount's label applies. A role without points is never
+// the total. What is due ranks below the gross total, because a deposit reduces it.
+const AMOUNT_ROLES = [
+  {
+    name: 'unrelated',
+    words: [
+      'capital',
+      'indemnite',
+      'penalites?',
+      'max(imum)?',
+      'plafond',
+      'pre-?auth?ori[sz]\\w*',
+      'rendue?',
+      'monnaie',
+      'change',
+      'especes?',
+      'cash',
+      'tender(ed)?',
+      'acomptes?',
+      'deposit',
+      'remises?',
+      'discount',
+      'sav(ed|ings?)',
+      'cagnotte',
+      'fidelite',
+      'points',
+      'unit(aire)?',
+      'pu',
+      'prix ?/ ?\\w+',
+      'price ?/ ?\\w+',
+      'volume',
+      'litres',
+      'gallons',
+      'ruckgeld',
+      'gegeben',
+    ],
+  },
+  { name: 'includedTax', words: ['dont', 'of which', 'includes', 'enthaltene'] },
+  {
+    name: 'gross',
+    points: 4,
+    words: [
+      '(total|tot|montant|mt|net|somme)\\W+(\\w+ ){0,2}ttc',
+      'grand total',
+      'invoice total',
+      'total general',
+      'total\\W+inc\\w*',
+      'gesamt(betrag|summe)?',
+      'rechnungsbetrag',
+      'montant reel',
+    ],
+  },
+  {
+    name: 'due',
+    points: 3,
+    words: ['a ?(payer|regler)', '(amount|balance|total) (due|payable)', 'to pay', 'zu zahlen'],
+  },
+  {
+    name: 'net',
+    words: [
+      'ht',
+      'hors taxes?',
+      'sub[ -]?total',
+      'sous[ -]total',
+      'net(to)?',
+      'ex(cl)?\\W+(vat|tax)',
+    ],
+  },
+  { name: 'tax', words: ['tva', 'vat', 'tax(es?)?', 'mwst', 'ust', 'iva', 'btw', '[ghp]st'] },
+  { name: 'total', points: 3, words: ['t[o0]ta[l1i]e?', 'tot', 'summe', 'totaal'] },
+  {
+    name: 'payment',
+    points: 2,
+    words: [
+      'ttc',
+      'montant',
+      'amount',
+      'betrag',
+      'importe',
+      'sale',
+      'cb',
+      'carte',
+      'card',
+      'visa',
+      'mastercard',
+      'debit',
+      'credit',
+      'paye',
+      'paid',
+      'regle(ment)?',
+      'cheque',
+    ],
+  },
+].map(({ words, ...role }) => ({ ...role, pattern: matchAnyWord(words) }));
+const UNLABELLED = { name: 'unlabelled', points: 0 };
+
+const CREDIT_NOTE_TITLE =
+  /(^| {2})(facture d'avoir|avoir|credit note|credit memo|gutschrift)( {2}|$| n|.{0,8}\d)/;
+const ROUNDING_TOLERANCE = 0.011;
+const POINTS = { taxCheck: 3, fuelCheck: 1.5, largest: 1, repeated: 0.5, computed: 1.5 };
+
+const isClose = (a, b) => Math.abs(a - b) < ROUNDING_TOLERANCE;
+
+function listLabelledAmounts(lines) {
+  return findAmounts(lines).map((amount) => {
+    const label = getLabel(amount);
+    return {
+      ...amount,
+      role: AMOUNT_ROLES.find(({ pattern }) => pattern.test(label)) ?? UNLABELLED,
+    };
+  });
+}
+
+function listValues(amounts, ...roleNames) {
+  return amounts.filter(({ role }) => roleNames.includes(role.name)).map(({ value }) => value);
+}
+
+/** Returns the totals that the net amounts, the taxes and the printed tax rates imply. */
+function listImpliedTotals(amounts, taxRates) {
+  const taxes = listValues(amounts, 'tax', 'includedTax').filter((tax) => tax > 0);
+  return listValues(amounts, 'net').flatMap((net) =>
+    taxes
+      .filter((tax) => tax < net)
+      .map((tax) => ({
+        value: roundTo(net + tax, 2),
+        matchesRate: taxRates.some((rate) => isClose(net * rate, tax)),
+      })),
+  );
+}
+
+function rankTotals(lines) {
+  const amounts = listLabelledAmounts(lines);
+  const taxRates = findPercentages(lines).map(({ value }) => value / 100);
+  const taxes = listValues(amounts, 'tax', 'includedTax');
+  const impliedTotals = listImpliedTotals(amounts, taxRates);
+  const fuelSales = findFuelSales(lines);
+  const eligibleAmounts = [
+    ...amounts.filter(({ role, value }) => role.points !== undefined && value > 0),
+    // Stands in for a total that the OCR missed or misread.
+    ...impliedTotals
+      .filter(({ matchesRate }) => matchesRate)
+      .map(({ value }) => ({ value, score: 0, role: { points: POINTS.computed } })),
+  ];
+  const values = [...new Set(eligibleAmounts.map(({ value }) => value))];
+
+  const totals = values.map((value) => {
+    const occurrences = eligibleAmounts.filter((amount) => amount.value === value);
+    const isSum = impliedTotals.some((implied) => implied.value === value);
+    const includesTax = taxes.some((tax) =>
+      taxRates.some((rate) => rate > 0 && isClose((value * rate) / (1 + rate), tax)),
+    );
+    const isFuelCost = fuelSales.some(({ cost }) => cost === value);
+    const points =
+      Math.max(...occurrences.map(({ role }) => role.points)) +
+      (isSum || includesTax ? POINTS.taxCheck : 0) +
+      (isFuelCost ? POINTS.fuelCheck : 0) +
+      (value === Math.max(...values) ? POINTS.largest : 0) +
+      (occurrences.length > 1 ? POINTS.repeated : 0);
+    const ocrScore = Math.max(...occurrences.map(({ score }) => score));
+    const isNegative = occurrences.some(({ before }) => /(^| )[-−][€£$]?$/.test(before ?? ''));
+    return { value, points, isNegative, score: isSum || isFuelCost ? VERIFIED_SCORE : ocrScore };
+  });
+  return totals.sort((a, b) => b.points - a.points || b.value - a.value);
+}
+
+/** Returns the candidate for the total with tax, in major units; negative on a credit note. */
+export function readTotal(lines) {
+  const [total, runnerUp] = rankTotals(lines);
+  if (!total) return [];
+  const isClear = total.points >= 3 && total.points - (runnerUp?.points ?? 0) >= 1;
+  const isCredit = total.isNegative || containsText(lines, CREDIT_NOTE_TITLE);
+  return [
+    {
+      value: isCredit ? -total.value : total.value,
+      evidence: isClear ? Math.min(0.6 + 0.05 * total.points, 1) : DOUBTFUL_EVIDENCE,
+      score: total.score,
+    },
+  ];
+}

@@ -1,0 +1,50 @@
+import { findMatches } from '../text/findMatches.js';
+
+// European certificates share their field codes (Directive 1999/37/EC). The codes are printed small,
+// so each pattern accepts the usual misreadings. Some countries print a caption after the code.
+const FIELD_LABELS = {
+  plate: {
+    code: 'a',
+    caption: "(n\\W* |numero )?(d')?immatriculation|registration (number|mark|no)|plate",
+  },
+  firstRegistration: {
+    code: 'b',
+    caption: 'date de (la )?\\w+ (immatriculation|mise en circulation)|(date of )?first regist\\w+',
+  },
+  make: { code: '[d0o]b?\\W?[1il]', caption: 'marque|make' },
+  model: { code: '[d0o]b?\\W?3', caption: 'denomination( commerciale)?|modele?|commercial name' },
+  fuel: {
+    code: '[pr]\\W?3',
+    caption: "(type de )?carburant|(source d')?energie|(type of )?fuel( type)?",
+  },
+  fiscalPower: {
+    code: '[pr]\\W?[6eg]',
+    caption: 'puissance (fiscale|administrative)( nationale)?',
+  },
+};
+
+const NEXT_CODE = String.raw`\(?(?:e[.):]|e \w{15}|[a-z]\.\d|[a-z][.,]?\d(?:\.\d)? {2})`;
+const VALUE = String.raw`(?<value>[a-z\d]\S*(?: (?!${NEXT_CODE})\S+)*)`;
+
+function createPattern({ code, caption }) {
+  const captionSource = `(?:${caption})(?: \\(\\w+\\))?(?![a-z])`;
+  const codeSource = `\\(?(?:${code})[.,:)]{0,2}(?: +(?:- )?${captionSource})?`;
+  const labelSource = `(?:${captionSource}(?: \\((?:${code})\\))?|${codeSource})`;
+  return new RegExp(`(?<![^ ])${labelSource}[ :.]* (?!${captionSource})${VALUE}`, 'g');
+}
+
+const PATTERNS = Object.fromEntries(
+  Object.entries(FIELD_LABELS).map(([name, label]) => [name, createPattern(label)]),
+);
+
+/** Returns `{ text, score, lineIndex }` of the folded text after each label of the field `name`. */
+export function findLetteredValues(lines, name) {
+  return findMatches(lines, PATTERNS[name]).map(({ groups, words, lineIndex }) => {
+    const valueWords = words.slice(-groups.value.split(' ').length);
+    return {
+      text: groups.value,
+      score: Math.min(...valueWords.map(({ score }) => score)),
+      lineIndex,
+    };
+  });
+}
