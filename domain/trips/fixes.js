@@ -1,0 +1,33 @@
+import { getDistanceKm } from '../geo.js';
+import { DEFAULT_ACCURACY_KM, JUMP_DISTANCE_KM, MAX_ACCURACY_KM } from './thresholds.js';
+
+// A fix is `{ lat, lng, timeMs, accuracyKm, speedKmh }`; `speedKmh` is null when unknown.
+
+const KMH_PER_METRE_PER_SECOND = 3.6;
+
+/** Converts a location of expo-location. Returns null if its position is invalid or inaccurate. */
+export function toFix({ timestamp, coords: { latitude, longitude, accuracy, speed } }) {
+  const isValid =
+    [latitude, longitude].every(Number.isFinite) &&
+    Math.abs(latitude) <= 90 &&
+    Math.abs(longitude) <= 180;
+  // iOS marks an invalid position with a negative accuracy; Android reports an unknown one as 0.
+  if (!isValid || accuracy < 0 || accuracy / 1000 > MAX_ACCURACY_KM) return null;
+  return {
+    lat: latitude,
+    lng: longitude,
+    timeMs: timestamp,
+    accuracyKm: accuracy > 0 ? accuracy / 1000 : DEFAULT_ACCURACY_KM,
+    // An unknown speed is negative on iOS and 0 on Android.
+    speedKmh: speed > 0 ? speed * KMH_PER_METRE_PER_SECOND : null,
+  };
+}
+
+export function isPossibleJump(previousFix, fix) {
+  return previousFix !== null && getDistanceKm(previousFix, fix) > JUMP_DISTANCE_KM;
+}
+
+/** A jump goes out and back: `nextFix` is nearer to `previousFix` than to `suspectFix`. */
+export function isJump(previousFix, suspectFix, nextFix) {
+  return getDistanceKm(previousFix, nextFix) < getDistanceKm(suspectFix, nextFix);
+}
