@@ -4,8 +4,22 @@ import { Platform } from 'react-native';
 
 import { createNotificationsAdapter } from './notifications';
 
-jest.mock('expo-notifications');
-jest.mock('expo-task-manager');
+// jest-expo has no mock of the native channel manager, so the package cannot be automocked.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  registerTaskAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const IS_ANDROID = Platform.OS === 'android';
 const DATA = { type: 'trip', tripId: 'trip-1' };
