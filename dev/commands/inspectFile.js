@@ -1,0 +1,58 @@
+import { listEconomyIntervals, summarizeEconomy } from '../../domain/economy.js';
+import { convertSource } from '../../domain/import/convertSource.js';
+import { groupBy } from '../../domain/import/duplicates.js';
+import { describeRowProblem, ImportError } from '../../domain/import/problems.js';
+import { listQuestions } from '../../domain/import/questions.js';
+import {
+  inspectSpreadsheet,
+  readAppExport,
+  readMappedSpreadsheet,
+} from '../../domain/import/readSource.js';
+import { DEFAULT_PREFERENCES } from '../../domain/preferences.js';
+import { openImportFile } from '../../src/services/import/openImportFile';
+
+const compareRecords = (a, b) => a.date.localeCompare(b.date) || a.odometer - b.odometer;
+
+function listIntervals(rows) {
+  const numberedRows = rows.map((row, id) => ({ ...row, record: { ...row.record, id } }));
+  return [...groupBy(numberedRows, ({ entry }) => entry.vehicleKey).values()].flatMap(
+    (vehicleRows) => listEconomyIntervals(vehicleRows.map(({ record }) => record)),
+  );
+}
+
+/** Runs the app's importer on a file, accepting each suggested mapping and answer. */
+export async function inspectFile({ name, bytes }, nowMs) {
+  const { sheets } = await openImportFile({ name, bytes });
+  const source = readAppExport(sheets) ?? readMappedSpreadsheet(sheets, inspectSpreadsheet(sheets));
+  if (source.entries.length === 0) throw new ImportError('noRows');
+  const { answers, questions } = listQuestions(source, DEFAULT_PREFERENCES);
+  const rows = convertSource(source, { ...answers, getEnergyType: () => 'petrol' }, nowMs);
+
+  const acceptedRows = rows
+    .filter(({ problem }) => !problem)
+    .sort((a, b) => compareRecords(a.record, b.record));
+  const intervals = listIntervals(acceptedRows);
+  const economyByIndex = new Map(intervals.map(({ recordId, economy }) => [recordId, economy]));
+  const vehicleNames = new Map(source.vehicles.map((vehicle) => [vehicle.key, vehicle.name]));
+
+  return {
+    format: source.format,
+    records: acceptedRows.map(({ entry, record }, index) => ({
+      vehicleName: vehicleNames.get(entry.vehicleKey) || undefined,
+      ...record,
+      economy: economyByIndex.get(index),
+    })),
+    rejectedRows: rows
+      .filter(({ problem }) => problem)
+      .map(({ entry, problem }) => ({
+        fileName: sheets.length > 1 ? entry.fileName : undefined,
+        rowNumber: entry.rowNumber,
+        code: problem.code,
+        reason: describeRowProblem(problem),
+      })),
+    averageEconomy: Object.fromEntries(
+      summarizeEconomy(intervals).map(({ energyType, average }) => [energyType, average]),
+    ),
+    assumptions: Object.fromEntries(questions.map((question) => [question.name, answers[question.name]])),
+  };
+}

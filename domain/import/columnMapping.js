@@ -1,0 +1,97 @@
+import { isDateCell } from './dateCells.js';
+import { createTable, HEADER_SEARCH_ROW_COUNT, toHeaderKey } from './tables.js';
+
+// A mapping gives each field the index of its column, or -1.
+
+export const MAPPING_FIELD_LABELS = {
+  date: 'Date',
+  odometer: 'Odometer',
+  quantity: 'Fuel quantity',
+  total: 'Total cost',
+  unitPrice: 'Unit price',
+  currency: 'Currency',
+  fullTank: 'Full tank',
+  partialFill: 'Partial fill',
+  missedFill: 'Missed fill',
+  fuelName: 'Fuel type',
+  typeName: 'Type or category',
+  title: 'Description',
+  vendor: 'Station or garage',
+  notes: 'Notes',
+  vehicleKey: 'Vehicle',
+};
+
+const VOLUME_WORDS = '(l|lt|lit(re|er|ro)s?|litri|(us|uk)?gal(lons?)?|kwh|kg)';
+const PRICE_WORDS = '(price|cost|prix|preis|precio|preco|prezzo|prijs|eur|usd|gbp)';
+const RATIO_KEY = /100|mpg|kml$|(per|par|pro)(km|mile)|average|moyen/;
+
+// In order of precedence: a field takes the first free column that matches, and may appear twice.
+const FIELD_PATTERNS = [
+  ['date', /^(date|datum|data|fecha|dia|day|jour|when|дата)|date$/],
+  ['unitPrice', new RegExp(`^${PRICE_WORDS}(per|par|au|du|pro|por|al)?${VOLUME_WORDS}`)],
+  ['unitPrice', /^(unitprice|priceperunit|prixunitaire|literpreis|ppl|ppg|rate)/],
+  ['odometer', /^(total)?odo|^(kmstand|kilometerstand|tacho|compteur|kilometra|quilometra|пробег)/],
+  ['odometer', /^(mileage|reading)(km|mi|miles)?$|^(km|kms|miles|kilomet(er|re)s)$/],
+  ['quantity', new RegExp(`^(total|fuel)?${VOLUME_WORDS}(filled|added|pumped)?$`)],
+  ['quantity', /^(fuel)?(quantit|qty|volum)|^(menge|spritmenge|cantidad|fuelamount|объем)/],
+  ['total', /^(total|gesamt|сумма)/],
+  ['total', /^(fuel)?(cost|amount|montant|cout|kosten|betrag|import[eo]|valor|bedrag|paid|spent)/],
+  ['total', new RegExp(`^${PRICE_WORDS}`)],
+  ['unitPrice', new RegExp(`^${PRICE_WORDS}`)],
+  ['currency', /^(currency|devise|wahrung|moneda|moeda|valuta)/],
+  ['partialFill', /^(is)?parti[ae]l/],
+  ['fullTank', /^(is)?(full|fill(ed)?(up|tofull)$|tankfull|plein|voll|lleno|pieno)/],
+  ['missedFill', /^missed/],
+  ['fuelName', /^(fuel(type|grade)?|energy(type)?|carburant|kraftstoff|combustible)$/],
+  ['vehicleKey', /^(vehicle|car|vehicule|voiture|fahrzeug|vehiculo|veiculo)(name)?$/],
+  ['typeName', /^(categor|kategor)/],
+  ['typeName', /^(type|kind|art|tipo|nature|(record|expense|entry)type)$/],
+  ['title', /^(descri|title|titre|libelle|item|service|work|beschreibung|bezeichnung|concepto)/],
+  ['vendor', /station|^(vendor|garage|shop|place|location|lieu|tankstelle|merchant|brand)/],
+  ['notes', /^(not[aei]|comment|remar|memo|bemerkung|observa)/],
+];
+
+function matchColumns(labels) {
+  const keys = labels.map((label) => toHeaderKey(label.replace(/^\p{Sc}\s*\//u, 'price ')));
+  const mapping = Object.fromEntries(Object.keys(MAPPING_FIELD_LABELS).map((field) => [field, -1]));
+  const takenIndexes = new Set();
+  for (const [field, pattern] of FIELD_PATTERNS) {
+    if (mapping[field] !== -1) continue;
+    mapping[field] = keys.findIndex(
+      (key, index) => !takenIndexes.has(index) && pattern.test(key) && !RATIO_KEY.test(key),
+    );
+    takenIndexes.add(mapping[field]);
+  }
+  return mapping;
+}
+
+const countMatches = ({ cells }) =>
+  Object.values(matchColumns(cells)).filter((index) => index !== -1).length;
+
+/** Returns the table of a user's spreadsheet; its labels are empty when it has no header. */
+export function findSpreadsheetTable(rows) {
+  const leadingRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const countValues = ({ cells }) => cells.filter(Boolean).length;
+  const maxValueCount = Math.max(...leadingRows.map(countValues));
+  const isWide = (row) => countValues(row) > maxValueCount / 2;
+
+  const matchCounts = leadingRows.map((row) => (row.cells.some(isDateCell) ? 0 : countMatches(row)));
+  const maxMatchCount = Math.max(...matchCounts);
+  if (maxMatchCount >= 2) return createTable(rows.slice(matchCounts.indexOf(maxMatchCount)));
+
+  const tableRows = rows.slice(leadingRows.findIndex(isWide));
+  if (!tableRows[0].cells.some(isDateCell)) return createTable(tableRows);
+  const columnCount = Math.max(...leadingRows.map(({ cells }) => cells.length));
+  return createTable([{ cells: Array(columnCount).fill('') }, ...tableRows]);
+}
+
+/** Suggests a mapping from the table's labels and, for the date, from its first row. */
+export function suggestMapping({ labels, rows }) {
+  const mapping = matchColumns(labels);
+  if (mapping.date !== -1) return mapping;
+  return { ...mapping, date: rows[0]?.cells.findIndex(isDateCell) ?? -1 };
+}
+
+export function isMappingComplete({ date, odometer, quantity, total }) {
+  return date !== -1 && [odometer, quantity, total].some((index) => index !== -1);
+}

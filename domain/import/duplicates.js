@@ -1,0 +1,53 @@
+import { isProbableDuplicate } from '../records.js';
+
+/** The candidates examined for one row, which keeps a file of near-identical rows linear. */
+const MAX_CANDIDATE_COUNT = 50;
+
+const getEventKey = ({ kind, date, amountMinor, currency, category, energyType }) =>
+  JSON.stringify([kind, date, amountMinor, currency, category, energyType]);
+
+const getExactKey = (record) =>
+  JSON.stringify([getEventKey(record), record.odometer, record.quantity, record.title]);
+
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+/**
+ * Maps each of one vehicle's `rows` that repeats an earlier fill at the same odometer to that row.
+ * Other equal rows are kept: two tolls on one day are two payments.
+ */
+export function findDoubleSubmissions(rows) {
+  const fills = rows.filter(({ record }) => record.kind === 'fuel' && record.odometer !== null);
+  const groups = [...groupBy(fills, ({ record }) => getExactKey(record)).values()];
+  return new Map(groups.flatMap(([first, ...repeats]) => repeats.map((row) => [row, first])));
+}
+
+/**
+ * Maps each of one vehicle's `rows` that is already among its `existingRecords` to that record.
+ * A record accounts for one row only, and exact matches are paired before probable ones.
+ */
+export function findExistingRecords(rows, existingRecords) {
+  const matches = new Map();
+  const recordsByExactKey = groupBy(existingRecords, getExactKey);
+  for (const row of rows) {
+    const record = recordsByExactKey.get(getExactKey(row.record))?.pop();
+    if (record) matches.set(row, record);
+  }
+
+  const recordsByEventKey = groupBy([...recordsByExactKey.values()].flat(), getEventKey);
+  for (const row of rows.filter((candidate) => !matches.has(candidate))) {
+    const candidates = recordsByEventKey.get(getEventKey(row.record)) ?? [];
+    const index = candidates
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .findIndex((record) => isProbableDuplicate(row.record, record));
+    if (index !== -1) matches.set(row, candidates.splice(index, 1)[0]);
+  }
+  return matches;
+}

@@ -1,0 +1,67 @@
+import { toKm } from '../units.js';
+import { parseDateCell } from './dateCells.js';
+import { getDistanceUnit } from './entryUnits.js';
+import { parseNumberCell } from './numberCells.js';
+
+// A fill that is absent from the logbook makes the next interval look far too economical, so the
+// fill after each gap is marked as missed. `rows` are one vehicle's `{ entry, record }` in file
+// order, without a `record` where the row was rejected.
+
+/** A trip counter is reset by hand, so it may fall this far short of the odometer's advance. */
+const TRIP_SHORTFALL_SHARE = 0.2;
+const TRIP_SHORTFALL_KM = 30;
+
+function compareFills({ record: a }, { record: b }) {
+  return Date.parse(a.date) - Date.parse(b.date) || (a.odometer ?? 0) - (b.odometer ?? 0);
+}
+
+/** Tells a fill with one bad cell from a subtotal or a comment. */
+function isRejectedFill({ entry, record }, { dateOrder }) {
+  return !record && (parseDateCell(entry.date, dateOrder) || parseNumberCell(entry.odometer, null));
+}
+
+function listFillsAfterRejectedRows(rows, answers) {
+  const fills = [];
+  let previousFill = null;
+  let hasGap = false;
+  for (const row of rows) {
+    hasGap ||= isRejectedFill(row, answers);
+    if (row.record?.kind !== 'fuel') continue;
+    if (hasGap && previousFill) fills.push(compareFills(previousFill, row) > 0 ? previousFill : row);
+    previousFill = row;
+    hasGap = false;
+  }
+  return fills;
+}
+
+function readTripKm(entry, { decimalSeparator, distanceUnit }) {
+  const distance = parseNumberCell(entry.tripDistance, decimalSeparator)?.value;
+  return distance > 0 ? toKm(distance, getDistanceUnit(entry) ?? distanceUnit) : null;
+}
+
+/** Lists the fills whose odometer advanced far more than their trips, and restarts of the log. */
+function listFillsAfterUnloggedDistance(rows, answers) {
+  const fills = [];
+  let previousOdometer = null;
+  let loggedKm = 0;
+  for (const row of rows.filter(({ record }) => record?.kind === 'fuel').sort(compareFills)) {
+    const { odometer } = row.record;
+    loggedKm += readTripKm(row.entry, answers) ?? Infinity;
+    if (previousOdometer !== null) {
+      const allowedKm = loggedKm * (1 + TRIP_SHORTFALL_SHARE) + TRIP_SHORTFALL_KM;
+      const hasGap = odometer !== null && odometer - previousOdometer > allowedKm;
+      if (hasGap || row.entry.isFirstFill) fills.push(row);
+    }
+    if (odometer !== null) [previousOdometer, loggedKm] = [odometer, 0];
+  }
+  return fills;
+}
+
+/** Returns the rows whose fill follows a gap in the log. */
+export function listFillsAfterGaps(rows, answers) {
+  const fuelRows = rows.filter(({ entry }) => entry.kind === 'fuel');
+  return [
+    ...listFillsAfterRejectedRows(fuelRows, answers),
+    ...listFillsAfterUnloggedDistance(fuelRows, answers),
+  ];
+}
