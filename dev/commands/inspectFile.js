@@ -53,6 +53,8 @@ export async function inspectFile({ name, bytes }, nowMs) {
     averageEconomy: Object.fromEntries(
       summarizeEconomy(intervals).map(({ energyType, average }) => [energyType, average]),
     ),
-    assumptions: Object.fromEntries(questions.map((question) => [question.name, answers[question.name]])),
+    assumptions: Object.fromEntries(
+      questions.map((question) => [question.name, answers[question.name]]),
+    ),
   };
 }

@@ -1,5 +1,7 @@
+import { sumBy } from '../numbers.js';
 import { isDateCell } from './dateCells.js';
-import { createTable, HEADER_SEARCH_ROW_COUNT, toHeaderKey } from './tables.js';
+import { parseNumberCell } from './numberCells.js';
+import { createTable, dropTitleRows, HEADER_SEARCH_ROW_COUNT, toHeaderKey } from './tables.js';
 
 // A mapping gives each field the index of its column, or -1.
 
@@ -23,6 +25,8 @@ export const MAPPING_FIELD_LABELS = {
 
 const VOLUME_WORDS = '(l|lt|lit(re|er|ro)s?|litri|(us|uk)?gal(lons?)?|kwh|kg)';
 const PRICE_WORDS = '(price|cost|prix|preis|precio|preco|prezzo|prijs|eur|usd|gbp)';
+const BARE_PRICE_KEY = /^(price|prix|preis|precio|preco|prezzo|prijs)/;
+const PRICE_SAMPLE_ROW_COUNT = 20;
 const RATIO_KEY = /100|mpg|kml$|(per|par|pro)(km|mile)|average|moyen/;
 
 // In order of precedence: a field takes the first free column that matches, and may appear twice.
@@ -71,25 +75,44 @@ const countMatches = ({ cells }) =>
 /** Returns the table of a user's spreadsheet; its labels are empty when it has no header. */
 export function findSpreadsheetTable(rows) {
   const leadingRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const countValues = ({ cells }) => cells.filter(Boolean).length;
-  const maxValueCount = Math.max(...leadingRows.map(countValues));
-  const isWide = (row) => countValues(row) > maxValueCount / 2;
-
-  const matchCounts = leadingRows.map((row) => (row.cells.some(isDateCell) ? 0 : countMatches(row)));
+  const matchCounts = leadingRows.map((row) =>
+    row.cells.some(isDateCell) ? 0 : countMatches(row),
+  );
   const maxMatchCount = Math.max(...matchCounts);
   if (maxMatchCount >= 2) return createTable(rows.slice(matchCounts.indexOf(maxMatchCount)));
 
-  const tableRows = rows.slice(leadingRows.findIndex(isWide));
+  const tableRows = dropTitleRows(rows);
   if (!tableRows[0].cells.some(isDateCell)) return createTable(tableRows);
   const columnCount = Math.max(...leadingRows.map(({ cells }) => cells.length));
   return createTable([{ cells: Array(columnCount).fill('') }, ...tableRows]);
 }
 
-/** Suggests a mapping from the table's labels and, for the date, from its first row. */
-export function suggestMapping({ labels, rows }) {
-  const mapping = matchColumns(labels);
-  if (mapping.date !== -1) return mapping;
-  return { ...mapping, date: rows[0]?.cells.findIndex(isDateCell) ?? -1 };
+const getRelativeSpread = (values) => {
+  const mean = sumBy(values, (value) => value) / values.length;
+  return sumBy(values, (value) => Math.abs(value - mean)) / mean;
+};
+
+/** A lone "Price" column may be either: a total grows with the quantity, and a unit price does not. */
+function holdsUnitPrices({ keys, rows }, { total, unitPrice, quantity }) {
+  if (unitPrice !== -1 || !BARE_PRICE_KEY.test(keys[total] ?? '')) return false;
+  const readValue = (cell = '') => parseNumberCell(cell, null)?.value;
+  const fills = rows
+    .slice(0, PRICE_SAMPLE_ROW_COUNT)
+    .map(({ cells }) => ({ price: readValue(cells[total]), volume: readValue(cells[quantity]) }))
+    .filter(({ price, volume }) => price > 0 && volume > 0);
+  return (
+    getRelativeSpread(fills.map(({ price }) => price)) <
+    getRelativeSpread(fills.map(({ price, volume }) => price / volume))
+  );
+}
+
+/** Suggests a mapping from the table's labels and, where they do not decide, from its values. */
+export function suggestMapping(table) {
+  const mapping = matchColumns(table.labels);
+  if (mapping.date === -1) mapping.date = table.rows[0].cells.findIndex(isDateCell);
+  return holdsUnitPrices(table, mapping)
+    ? { ...mapping, total: -1, unitPrice: mapping.total }
+    : mapping;
 }
 
 export function isMappingComplete({ date, odometer, quantity, total }) {

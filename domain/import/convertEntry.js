@@ -63,7 +63,12 @@ function readFill(entry, quantity, answers) {
   const isFull = readFlag(entry.fullTank, 'full-tank value') ?? entry.isFullByDefault ?? true;
   return {
     energyType,
-    quantity: checkRange(storedQuantity, [0, RECORD_LIMITS.maxQuantity], 'quantity', entry.quantity),
+    quantity: checkRange(
+      storedQuantity,
+      [0, RECORD_LIMITS.maxQuantity],
+      'quantity',
+      entry.quantity,
+    ),
     fullTank: isFull && !isPartial,
     missedFill: readFlag(entry.missedFill, 'missed-fill value') ?? false,
   };

@@ -92,6 +92,7 @@ export function listPossibleDateOrders(cells) {
 
   // No locale writes the month first with points.
   const isDotted = orderedCells.every((cell) => /^\d\d?\.\s?\d\d?\./.test(cell));
-  const isSettled = isDotted || bestReadings.every((r) => r.signature === bestReadings[0].signature);
+  const isSettled =
+    isDotted || bestReadings.every((r) => r.signature === bestReadings[0].signature);
   return bestReadings.slice(0, isSettled ? 1 : undefined).map(({ order }) => order);
 }

@@ -25,6 +25,7 @@ export function getStatedFuel(entry) {
 }
 
 export function getCurrencyText({ currency, total, unitPrice }) {
-  const columnText = /^[a-z]{3}$/.test(currency) && currency !== 'lei' ? currency.toUpperCase() : currency;
+  const columnText =
+    /^[a-z]{3}$/.test(currency) && currency !== 'lei' ? currency.toUpperCase() : currency;
   return [getAffix(total), columnText, getAffix(unitPrice)].find(isCurrencyText) ?? columnText;
 }

@@ -27,7 +27,8 @@ function listFillsAfterRejectedRows(rows, answers) {
   for (const row of rows) {
     hasGap ||= isRejectedFill(row, answers);
     if (row.record?.kind !== 'fuel') continue;
-    if (hasGap && previousFill) fills.push(compareFills(previousFill, row) > 0 ? previousFill : row);
+    if (hasGap && previousFill)
+      fills.push(compareFills(previousFill, row) > 0 ? previousFill : row);
     previousFill = row;
     hasGap = false;
   }

@@ -50,7 +50,8 @@ const ROW_PROBLEM_TEXTS = {
   outOfRange: ({ field, value }) => `The ${field} ${quote(value)} is out of range.`,
   unknownValue: ({ field, value }) => `The ${field} ${quote(value)} isn’t recognised.`,
   textTooLong: ({ field, maxLength }) => `The ${field} text is over ${maxLength} characters.`,
-  misalignedCells: () => 'Its cells don’t line up with the header. Look for a stray comma or quote.',
+  misalignedCells: () =>
+    'Its cells don’t line up with the header. Look for a stray comma or quote.',
   noValues: () => 'It has no odometer, quantity or amount.',
   template: () => 'It is a template, not spending.',
   income: () => 'It is income, not spending.',

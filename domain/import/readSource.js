@@ -1,3 +1,4 @@
+import { foldText } from '../text.js';
 import { findSpreadsheetTable, isMappingComplete, suggestMapping } from './columnMapping.js';
 import { readDrivvo } from './formats/drivvo.js';
 import { readFuelio } from './formats/fuelio.js';
@@ -26,7 +27,6 @@ export function getFormatLabel(format) {
 }
 
 const ENTRY_DEFAULTS = {
-  vehicleKey: '',
   date: '',
   odometer: '',
   tripDistance: '',
@@ -43,21 +43,36 @@ const ENTRY_DEFAULTS = {
   parts: '',
 };
 
+/** A vehicle's name is its key in most files, and may be typed in several ways. */
+export const toVehicleKey = (name = '') => foldText(name).replace(/\s+/g, ' ');
+
+/** Lists the vehicles that have an entry, with what the file says about each. */
+function listVehicles(readings) {
+  const describedVehicles = new Map(
+    readings.flatMap(({ vehicles = [] }) => vehicles).map((v) => [toVehicleKey(v.key), v]),
+  );
+  const usableEntries = readings.flatMap(({ entries }) => entries).filter((e) => !e.problem);
+  const names = [...new Set(usableEntries.map(({ vehicleKey }) => vehicleKey ?? ''))];
+  const namesByKey = new Map(names.map((name) => [toVehicleKey(name), name]));
+  return [...namesByKey].map(([key, name]) => ({ name, ...describedVehicles.get(key), key }));
+}
+
 function createSource(format, readings, unreadFileNames) {
   const entries = readings.flatMap(({ fileName, entries: sheetEntries }) =>
-    sheetEntries.map((entry) => ({ ...ENTRY_DEFAULTS, ...entry, fileName })),
+    sheetEntries.map((entry) => ({
+      ...ENTRY_DEFAULTS,
+      ...entry,
+      fileName,
+      vehicleKey: toVehicleKey(entry.vehicleKey),
+    })),
   );
   const rowCount = new Set(entries.map((entry) => `${entry.rowNumber} ${entry.fileName}`)).size;
   if (rowCount > IMPORT_LIMITS.maxRowCount) throw new ImportError('tooManyRows');
 
-  const describedVehicles = new Map(
-    readings.flatMap(({ vehicles = [] }) => vehicles).map((vehicle) => [vehicle.key, vehicle]),
-  );
-  const vehicleKeys = new Set(entries.filter((e) => !e.problem).map((e) => e.vehicleKey));
   return {
     format,
     entries,
-    vehicles: [...vehicleKeys].map((key) => describedVehicles.get(key) ?? { key, name: key }),
+    vehicles: listVehicles(readings),
     dateOrder: readings[0].dateOrder,
     decimalSeparator: FORMATS[format]?.decimalSeparator,
     unreadFileNames,

@@ -33,12 +33,23 @@ export function findTable(rows, patterns) {
   return headerIndex === -1 ? null : createTable(rows.slice(headerIndex));
 }
 
+/** Drops the leading rows that are much narrower than the table below them. */
+export function dropTitleRows(rows) {
+  const widths = rows
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .map(({ cells }) => cells.filter(Boolean).length);
+  const maxWidth = Math.max(...widths);
+  return rows.slice(widths.findIndex((width) => width > maxWidth / 2));
+}
+
+const SECTION_LINE = /^#+[^\d:]+$/;
+
 /** Splits `rows` at lines such as "## Log" into `{ label, key, table }`. */
 export function splitSections(rows) {
   const sections = [];
   for (const row of rows) {
     const [firstCell] = row.cells;
-    if (firstCell.startsWith('#') && countUsedCells(row.cells) === 1) {
+    if (SECTION_LINE.test(firstCell) && countUsedCells(row.cells) === 1) {
       sections.push({ label: firstCell.replace(/^#+\s*/, ''), rows: [] });
     } else {
       sections.at(-1)?.rows.push(row);
@@ -47,7 +58,7 @@ export function splitSections(rows) {
   return sections.map((section) => ({
     label: section.label,
     key: toHeaderKey(section.label),
-    table: createTable(section.rows),
+    table: createTable(dropTitleRows(section.rows)),
   }));
 }
 

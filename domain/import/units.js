@@ -90,5 +90,7 @@ export function isCurrencyText(text) {
 export function findCurrencyInLabel(label = '') {
   const symbol = /\p{Sc}/u.exec(label)?.[0];
   const word = /[([]([^)\]]+)[)\]]/.exec(label)?.[1] ?? /[a-z][\s_]([A-Z]{3})$/.exec(label)?.[1];
-  return [word, symbol].find((text) => text && !/^(TTC|VAT)$/.test(text) && isCurrencyText(text)) ?? '';
+  return (
+    [word, symbol].find((text) => text && !/^(TTC|VAT)$/.test(text) && isCurrencyText(text)) ?? ''
+  );
 }

@@ -81,5 +81,8 @@ export function findCostType(...texts) {
 /** Returns the `{ kind, category }` of a cost that has no fuel quantity. */
 export function toCostKind(costType) {
   if (costType === 'maintenance') return { kind: 'maintenance' };
-  return { kind: 'expense', category: costType === null || costType === 'fuel' ? 'other' : costType };
+  return {
+    kind: 'expense',
+    category: costType === null || costType === 'fuel' ? 'other' : costType,
+  };
 }

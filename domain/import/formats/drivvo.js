@@ -47,7 +47,8 @@ function decodeEscapes(text) {
 }
 
 /** The web export starts each row with the vehicle's name, which moves the date to index 2. */
-function isWebTable({ rows }) {
+function isWebTable({ keys, rows }) {
+  if (NAMED_COLUMNS.vehicleKey.test(keys[0] ?? '')) return true;
   const countDates = (index) =>
     rows.slice(0, 20).filter(({ cells }) => isDateCell(cells[index] ?? '')).length;
   return countDates(2) > countDates(1);
@@ -61,7 +62,7 @@ function decodeTable(table) {
 function findCommonColumns(table, kind, offset) {
   const namedColumns = Object.entries(findColumns(table, NAMED_COLUMNS));
   return {
-    ...(offset === 0 ? getFallbackColumns(kind, table.width) : { vehicleKey: 0 }),
+    ...(offset === 0 ? getFallbackColumns(kind, table.width) : { vehicleKey: 0, station: -1 }),
     ...Object.fromEntries(namedColumns.filter(([, index]) => index !== -1)),
     odometer: offset,
     date: offset + 1,
@@ -79,7 +80,9 @@ function readFills(table, columns, offset) {
     // The web export labels litres "gal" too, so beside kilometres the unit is left open.
     const isUnitDoubtful = offset > 0 && labelUnit === UNSPECIFIED_GALLON && distanceUnit === 'km';
     return readRows(table, { ...columns, fuelName, unitPrice, total, quantity, fullTank })
-      .filter((row) => tankIndex === 0 || (!row.problem && [row.quantity, row.total].some(hasValue)))
+      .filter(
+        (row) => tankIndex === 0 || (!row.problem && [row.quantity, row.total].some(hasValue)),
+      )
       .map((row) => ({
         ...row,
         kind: 'fuel',

@@ -49,8 +49,19 @@ const COST_COLUMNS = {
 const DISTANCE_UNITS_BY_CODE = ['km', 'mi'];
 const QUANTITY_UNITS_BY_CODE = ['l', 'usGal', 'ukGal', null, 'kg'];
 // By the hundreds digit of a fuel code; ethanol (3) and flex fuel (7) burn in petrol engines.
-const FUELS_BY_CODE_GROUP = [null, 'petrol', 'diesel', 'petrol', 'lpg', 'cng', 'electricity', 'petrol'];
+const FUELS_BY_CODE_GROUP = [
+  null,
+  'petrol',
+  'diesel',
+  'petrol',
+  'lpg',
+  'cng',
+  'electricity',
+  'petrol',
+];
 const AD_BLUE_CODES = [216, 217];
+// A partial fill for which the user estimated the tank's level.
+const ESTIMATED_LEVEL_CODE = 2;
 const NO_REMINDER_YEAR = '2011';
 
 // Category names are translated and can be edited, but the built-in ones keep their ids.
@@ -98,6 +109,7 @@ function readFills(table, vehicle) {
       kind: 'fuel',
       fuel: findFuelByCode(row.fuelCode) ?? tank.fuel,
       quantityUnit: tank.unit,
+      fullTank: toNumber(row.fullTank) === ESTIMATED_LEVEL_CODE ? 'no' : row.fullTank,
       notes: joinLines(row.notes, distanceNote),
     };
   });
@@ -146,7 +158,7 @@ export function readFuelio({ name: fileName, rows }) {
   ];
   // A backup has one file a vehicle, and two vehicles may share a name.
   return {
-    vehicles: [{ ...vehicle, key: fileName }],
+    vehicles: [{ name: '', ...vehicle, key: fileName }],
     entries: entries.map((entry) => ({ ...entry, distanceUnit, vehicleKey: fileName })),
     dateOrder: { d: 'dmy', M: 'mdy' }[vehicle.dateFormat?.[0]],
   };

@@ -25,8 +25,8 @@ const COST_COLUMNS = {
 };
 
 const FLAGS_BY_FILL_TYPE = new Map([
-  // "Invalid": nothing is known of the tank's level, so it neither closes nor opens an interval.
-  ['0', { fullTank: 'no', missedFill: 'yes' }],
+  // "Invalid": Spritmonitor shows no economy for this fill, and measures the next one from it.
+  ['0', { fullTank: 'yes', missedFill: 'yes' }],
   ['1', { fullTank: 'yes' }],
   ['2', { fullTank: 'no' }],
   ['3', { fullTank: 'yes', isFirstFill: true }],
@@ -74,7 +74,7 @@ function findFuelByCode(cell) {
 function readFills(table) {
   return readRows(table, findColumns(table, FILL_COLUMNS)).map((row) => ({
     ...row,
-    ...(FLAGS_BY_FILL_TYPE.get(row.fillType) ?? { fullTank: row.fillType }),
+    ...(FLAGS_BY_FILL_TYPE.get(row.fillType.replace(/[.,]0+$/, '')) ?? { fullTank: row.fillType }),
     kind: 'fuel',
     fuel: findFuelByCode(row.fuelCode),
   }));

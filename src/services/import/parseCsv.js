@@ -52,17 +52,24 @@ function parseRows(text, delimiter) {
   return rows;
 }
 
-const countQuoteErrors = (rows) => rows.filter(({ hasQuoteError }) => hasQuoteError).length;
+function countIrregularRows(rows) {
+  const isIrregular = ({ cells, hasQuoteError }, index) =>
+    hasQuoteError || cells.length > rows[index - 1]?.cells.length;
+  return rows.filter(isIrregular).length;
+}
+
+/** Spritmonitor escapes a quote with a backslash; in other files a backslash may end a cell. */
+function parseWithEitherEscape(text, delimiter) {
+  const rows = parseRows(text, delimiter);
+  if (!text.includes('\\"')) return rows;
+  const unescapedRows = parseRows(text.replaceAll('\\"', '""'), delimiter);
+  return countIrregularRows(unescapedRows) < countIrregularRows(rows) ? unescapedRows : rows;
+}
 
 /** Returns the non-blank rows of CSV `text` as `{ number, cells, hasQuoteError }`. */
 export function parseCsv(csvText) {
   const text = csvText.replace(/\r\n?/g, '\n');
-  const delimiter = detectDelimiter(text);
-  let rows = parseRows(text, delimiter);
-  // Spritmonitor escapes a quote with a backslash.
-  if (countQuoteErrors(rows) > 0 && text.includes('\\"')) {
-    rows = parseRows(text.replaceAll('\\"', '""'), delimiter);
-  }
+  const rows = parseWithEitherEscape(text, detectDelimiter(text));
 
   // An unclosed quote takes the following rows into one cell, where they would be lost unnoticed.
   const unclosedRow = rows.find(

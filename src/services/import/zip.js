@@ -42,8 +42,12 @@ export function readZipEntry(entry, maxBytes) {
         resolve(null);
       }
     });
-    stream.on('error', ({ message }) => reject(new ImportError('damagedArchive', { cause: message })));
-    stream.on('end', () => resolve(byteCount <= maxBytes ? concatenateChunks(chunks, byteCount) : null));
+    stream.on('error', ({ message }) =>
+      reject(new ImportError('damagedArchive', { cause: message })),
+    );
+    stream.on('end', () =>
+      resolve(byteCount <= maxBytes ? concatenateChunks(chunks, byteCount) : null),
+    );
     stream.resume();
   });
 }

@@ -3,10 +3,13 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { describeImportError, ImportError } from '../../domain/import/problems.js';
-import { checkFileSize } from '../../src/services/import/openImportFile.js';
-import { inspectFile } from './inspectFile.js';
+import { checkFileSize } from '../../src/services/import/openImportFile';
+import { inspectFile } from './inspectFile';
 
-async function printInspection(filePath) {
+async function printInspection(commandArguments) {
+  if (commandArguments.length !== 1) throw new Error('Usage: npm run inspect-import -- FILE');
+  // npm runs scripts in the project's root; INIT_CWD is where the user typed the command.
+  const filePath = path.resolve(process.env.INIT_CWD ?? '.', commandArguments[0]);
   const name = path.basename(filePath);
   checkFileSize({ name, sizeBytes: (await stat(filePath)).size });
   const bytes = await readFile(filePath);
@@ -17,11 +20,7 @@ async function printInspection(filePath) {
   }
 }
 
-try {
-  if (process.argv.length !== 3) throw new Error('Usage: npm run --silent inspect-import -- FILE');
-  // npm runs scripts in the project's root; INIT_CWD is where the user typed the command.
-  await printInspection(path.resolve(process.env.INIT_CWD ?? '.', process.argv[2]));
-} catch (error) {
-  console.error(error.name === ImportError.name ? describeImportError(error) : error.message);
+printInspection(process.argv.slice(2)).catch((error) => {
+  console.error(error instanceof ImportError ? describeImportError(error) : error.message);
   process.exitCode = 1;
-}
+});
