@@ -35,6 +35,30 @@ CREATE TABLE `file_deletions` (
 	`storage_path` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `professional_imports` (
+	`source` text PRIMARY KEY NOT NULL,
+	`imported_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `professionals` (
+	`source` text NOT NULL,
+	`id` text NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`name` text,
+	`professions` text NOT NULL,
+	`specialties` text NOT NULL,
+	`services` text NOT NULL,
+	`mobile_service` integer,
+	`phone` text,
+	`email` text,
+	`website` text,
+	`address` text,
+	`opening_hours` text,
+	PRIMARY KEY(`source`, `id`)
+);
+--> statement-breakpoint
+CREATE INDEX `professionals_position` ON `professionals` (`lat`,`lng`);--> statement-breakpoint
 CREATE TABLE `records` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text NOT NULL,

@@ -1,3 +1,4 @@
-export function startMapJobs() {
-  return () => {};
+export function startMapJobs(context) {
+  context.mapFeeds.start();
+  return () => context.mapFeeds.stop();
 }
