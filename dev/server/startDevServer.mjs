@@ -12,6 +12,7 @@ import { startJobs } from '../../server/src/jobs.js';
 import { createAssistantStandIns } from './assistantStandIns.mjs';
 import { createDevRequestListener } from './devRoutes.mjs';
 import { createDocumentStandIns } from './documentStandIns.mjs';
+import { fakeReceiptVerifier } from './fakeReceiptVerifier.mjs';
 import { createMapStandIns } from './mapStandIns.mjs';
 import { createRecordingMailer } from './recordingMailer.mjs';
 import { generateDevSignInCode } from './testLogins.mjs';
@@ -60,6 +61,7 @@ export async function startDevServer({
     mailer,
     fileStore: createFileStore(fileDirectory),
     generateSignInCode: generateDevSignInCode,
+    receiptVerifier: fakeReceiptVerifier,
     rateLimitMultiplier: 1000,
     ...createDocumentStandIns({ clock, logger }),
     ...createMapStandIns({ clock, logger }),

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { createAppleClient } from './adapters/appleClient.js';
 import { createAssistantAdapters } from './adapters/assistantAdapters.js';
 import { systemClock } from './adapters/clock.js';
 import { createDocumentAdapters } from './adapters/documentAdapters.js';
@@ -15,6 +17,18 @@ import { readSettings, serverSettingsSchema } from './settings/settings.js';
 
 const SHUTDOWN_GRACE_PERIOD_MS = 10_000;
 
+function createConfiguredAppleClient(settings) {
+  if (!settings.APPLE_CLIENT_ID) return undefined;
+  return createAppleClient({
+    url: settings.APPLE_URL,
+    clientId: settings.APPLE_CLIENT_ID,
+    teamId: settings.APPLE_TEAM_ID,
+    keyId: settings.APPLE_KEY_ID,
+    privateKeyPem: readFileSync(settings.APPLE_KEY_PATH, 'utf8'),
+    clock: systemClock,
+  });
+}
+
 function createContext(settings) {
   const { databasePath, fileDirectory } = prepareDataDirectory(settings.DATA_DIRECTORY);
   const logger = createLogger(settings.LOG_LEVEL);
@@ -26,6 +40,7 @@ function createContext(settings) {
     mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     fileStore: createFileStore(fileDirectory),
     generateSignInCode,
+    appleClient: createConfiguredAppleClient(settings),
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     rateLimitMultiplier: settings.RATE_LIMIT_MULTIPLIER,
     ...createDocumentAdapters(dependencies),

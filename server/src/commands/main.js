@@ -1,6 +1,7 @@
 import { systemClock } from '../adapters/clock.js';
 import { readSettings, storageSettingsSchema } from '../settings/settings.js';
 import { mapCommands } from './map.js';
+import { premiumCommands } from './premium.js';
 
 /**
  * @typedef {object} Command
@@ -10,7 +11,7 @@ import { mapCommands } from './map.js';
  */
 
 /** @type {Record<string, Command>} */
-const commands = { ...mapCommands };
+const commands = { ...premiumCommands, ...mapCommands };
 
 function formatUsage() {
   const lines = Object.entries(commands).map(

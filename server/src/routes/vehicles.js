@@ -9,6 +9,7 @@ import {
   vehicleSchema,
   vehicleUpdateSchema,
 } from '../schemas/vehicles.js';
+import { activateInvitations } from '../services/sharing/membershipStatus.js';
 import { getVehicleChanges } from '../services/sync/changeFeed.js';
 import { getCurrentInstant } from '../services/time.js';
 import { tripSummaryResource } from '../services/trips/tripFeeds.js';
@@ -27,6 +28,7 @@ export const vehicleRoutes = [
     access: 'user',
     response: { status: 200, schema: vehicleListSchema },
     handle(context, { user }) {
+      activateInvitations(context, user);
       return {
         items: listVehicleAccess(context, user).map((access) => serializeVehicle(context, access)),
         epoch: getEpoch(context.database),

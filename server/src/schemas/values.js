@@ -29,11 +29,9 @@ export const amountMinorSchema = z.int().min(-MAX_AMOUNT_MINOR).max(MAX_AMOUNT_M
 
 export const odometerSchema = z.number().min(0).max(maxOdometerKm);
 
-export const editedAtSchema = instantSchema
-  .optional()
-  .meta({
-    description: "The time of the edit. Defaults to, and is capped at, the server's clock.",
-  });
+export const editedAtSchema = instantSchema.optional().meta({
+  description: "The time of the edit. Defaults to, and is capped at, the server's clock.",
+});
 
 export function createListSchema(itemSchema) {
   return z.object({ items: z.array(itemSchema) });

@@ -1,3 +1,4 @@
+import { deleteExpiredAppleNonces } from './auth/appleSignIn.js';
 import { deleteExpiredSignInCodes } from './auth/signInCodes.js';
 import { purgeDeletedFiles } from './fileDeletions.js';
 import { startPeriodicJob } from './periodicJob.js';
@@ -10,6 +11,7 @@ export function startMaintenanceJob(context) {
     intervalMs: INTERVAL_MS,
     async run() {
       deleteExpiredSignInCodes(context);
+      deleteExpiredAppleNonces(context);
       await purgeDeletedFiles(context);
     },
   });

@@ -7,7 +7,7 @@ import { EVERYONE } from './callers.js';
 /**
  * Each file in cases/ maps 'METHOD /path' to a case:
  * - `allowed`: the callers that succeed (callers.js).
- * - `send(caller, { server, owner, vehicle })`: prepares and sends a valid request.
+ * - `send(caller, { server, owner, vehicle, callerName })`: prepares and sends a valid request.
  * - `getStatus(response)`, optional: the status to check, where it is not the response's.
  * - `createOverrides()`, optional: entries of the server's context.
  */
@@ -36,7 +36,7 @@ function getExpectedOutcome({ allowed }, callerName) {
 /** Returns 'success', 'invalid response' when the body violates its schema, or the error status. */
 async function callRoute(server, route, roleCase, callerName) {
   const owner = server.signIn(PREMIUM);
-  const fixture = { server, owner, vehicle: await addVehicle(owner) };
+  const fixture = { server, owner, vehicle: await addVehicle(owner), callerName };
   const response = await roleCase.send(CALLER_FACTORIES[callerName](fixture), fixture);
 
   const status = roleCase.getStatus?.(response) ?? response.status;

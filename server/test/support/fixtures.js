@@ -54,6 +54,13 @@ export function buildTripSummary(vehicle, fields) {
   };
 }
 
+export function buildReceipt({
+  purchaseId = randomUUID(),
+  expiresAt = '2026-07-15T12:00:00.000Z',
+} = {}) {
+  return { receipt: `fake-receipt|${purchaseId}|${expiresAt}` };
+}
+
 /** Posts `body`, requires status 201, and returns the created object. */
 export async function postCreated(client, path, body) {
   const response = await client.post(path, body);
@@ -72,6 +79,16 @@ export const addRecurringExpense = (client, vehicle, fields) =>
 
 export const addTripSummary = (client, vehicle, fields) =>
   postCreated(client, '/trips/summaries', buildTripSummary(vehicle, fields));
+
+export const inviteMember = (owner, vehicle, invitedEmail, role = 'editor') =>
+  postCreated(owner, `/vehicles/${vehicle.id}/share`, { invitedEmail, role });
+
+export const startTransfer = (owner, vehicle, toEmail) =>
+  postCreated(owner, `/vehicles/${vehicle.id}/transfer`, { toEmail });
+
+export function getLatestInvitationCode({ mailbox }) {
+  return /\w{4}-\w{4}-\w{4}$/.exec(mailbox.at(-1).text)[0];
+}
 
 /** Signs in a new user with a membership of `vehicle`; the client also has its `membershipId`. */
 export function addMember(server, vehicle, role, { status = 'active', ...signInOptions } = {}) {

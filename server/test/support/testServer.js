@@ -12,7 +12,7 @@ export function getInstantBeforeStart(minuteCount) {
   return toIsoTime(START_TIME_MS - minuteCount * 60_000);
 }
 
-function createTestClock() {
+export function createTestClock() {
   let timeMs = START_TIME_MS;
   return { now: () => timeMs, advance: (durationMs) => (timeMs += durationMs) };
 }

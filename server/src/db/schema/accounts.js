@@ -39,3 +39,30 @@ export const signInCodes = sqliteTable('sign_in_codes', {
   failedAttemptCount: integer().notNull(),
   expiresAt: text().notNull(),
 });
+
+export const appleIdentities = sqliteTable(
+  'apple_identities',
+  {
+    /** The identity token's `sub` claim. */
+    subject: text().primaryKey(),
+    userId: createUserIdColumn().notNull(),
+    /** Kept only to revoke it when the account is deleted. */
+    refreshToken: text(),
+  },
+  (table) => [index('apple_identities_user').on(table.userId)],
+);
+
+export const appleNonces = sqliteTable('apple_nonces', {
+  nonceHash: text().primaryKey(),
+  expiresAt: text().notNull(),
+});
+
+/** Binds each store subscription to one account. */
+export const purchases = sqliteTable(
+  'purchases',
+  {
+    id: text().primaryKey(),
+    userId: createUserIdColumn().notNull(),
+  },
+  (table) => [index('purchases_user').on(table.userId)],
+);

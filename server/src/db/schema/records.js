@@ -3,8 +3,9 @@ import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core
 import { LIMITED_RECORD_KINDS } from '../../../../domain/plans.js';
 import { createSyncedColumns, createSyncedIndexes } from './sync.js';
 
-/** Literal SQL: SQLite uses a partial index only for a query that repeats its condition. */
+// Literal SQL: SQLite uses a partial index only for a query that repeats its condition.
 export const IS_LIMITED_RECORD = sql.raw(`kind in ('${LIMITED_RECORD_KINDS.join("', '")}')`);
+export const IS_SERVICE_RECORD = sql.raw("(reminder_id is not null or part_ids <> '[]')");
 
 export const records = sqliteTable(
   'records',
@@ -31,6 +32,10 @@ export const records = sqliteTable(
   (table) => [
     ...createSyncedIndexes('records', table),
     index('records_odometer').on(table.vehicleId, table.odometer, table.recordedAt),
+    index('records_reading_time')
+      .on(table.vehicleId, table.recordedAt)
+      .where(sql`odometer is not null`),
+    index('records_services').on(table.vehicleId).where(IS_SERVICE_RECORD),
     index('records_limited')
       .on(table.vehicleId, table.createdAt, table.id)
       .where(IS_LIMITED_RECORD),

@@ -1,6 +1,7 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import { defineQuery, matchPlaceholder } from '../../db/queries.js';
 import { sessions, users } from '../../db/schema/accounts.js';
+import { activateInvitations } from '../sharing/membershipStatus.js';
 import { getCurrentInstant } from '../time.js';
 import { serializeUser } from '../users.js';
 import { generateToken, hashSecret } from './secrets.js';
@@ -17,8 +18,9 @@ export function findSessionUser({ database }, token) {
   return sessionUserQuery(database).get({ tokenHash: hashSecret(token) });
 }
 
-/** Returns `{ token, user }`. Only the token's hash is stored. */
+/** Signs `user` in and returns `{ token, user }`. Only the token's hash is stored. */
 export function createSession(context, user) {
+  activateInvitations(context, user);
   const token = generateToken();
   context.database
     .insert(sessions)

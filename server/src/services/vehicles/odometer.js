@@ -33,13 +33,19 @@ const laterTripsQuery = defineQuery((database) =>
     ),
 );
 
-/** Returns `{ odometer, tripDistanceKm }`, from two index lookups. */
-export function getVehicleOdometer({ database }, vehicle) {
+/** Returns the highest `reading` and the `trips` that end after it, from two index lookups. */
+export function getOdometerSources({ database }, vehicle) {
   const vehicleId = vehicle.id;
   const reading = findHighestReading([
     getInitialReading(vehicle),
     ...highestRecordQuery(database).all({ vehicleId }),
   ]);
   const trips = laterTripsQuery(database).all({ vehicleId, sinceAt: reading.recordedAt });
+  return { reading, trips };
+}
+
+/** Returns `{ odometer, tripDistanceKm }`. */
+export function getVehicleOdometer(context, vehicle) {
+  const { reading, trips } = getOdometerSources(context, vehicle);
   return deriveOdometer(reading, trips);
 }

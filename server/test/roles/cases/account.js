@@ -1,4 +1,6 @@
 import { DEMO_EMAIL, TEST_LOGIN_CODE } from '../../../../dev/server/testLogins.mjs';
+import { createAppleOverrides, signInWithApple } from '../../support/appleServer.js';
+import { buildReceipt } from '../../support/fixtures.js';
 import { EVERYONE, SIGNED_IN } from '../callers.js';
 
 export default {
@@ -15,6 +17,22 @@ export default {
     },
   },
   'POST /auth/sign-out': { allowed: SIGNED_IN, send: (caller) => caller.post('/auth/sign-out') },
+  'POST /auth/apple/nonce': {
+    allowed: EVERYONE,
+    createOverrides: createAppleOverrides,
+    send: (caller) => caller.post('/auth/apple/nonce'),
+  },
+  'POST /auth/apple': {
+    allowed: EVERYONE,
+    createOverrides: createAppleOverrides,
+    send: (caller) => signInWithApple(caller),
+  },
+  'GET /billing': { allowed: SIGNED_IN, send: (caller) => caller.get('/billing') },
+  'POST /billing/receipts': {
+    allowed: SIGNED_IN,
+    send: (caller) => caller.post('/billing/receipts', buildReceipt()),
+  },
+  'DELETE /me': { allowed: SIGNED_IN, send: (caller) => caller.delete('/me') },
   'GET /me': { allowed: SIGNED_IN, send: (caller) => caller.get('/me') },
   'PATCH /me': { allowed: SIGNED_IN, send: (caller) => caller.patch('/me', { units: 'mi' }) },
 };
