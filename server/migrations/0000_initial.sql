@@ -1,3 +1,23 @@
+CREATE TABLE `apple_identities` (
+	`subject` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`refresh_token` text,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `apple_identities_user` ON `apple_identities` (`user_id`);--> statement-breakpoint
+CREATE TABLE `apple_nonces` (
+	`nonce_hash` text PRIMARY KEY NOT NULL,
+	`expires_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `purchases` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `purchases_user` ON `purchases` (`user_id`);--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`token_hash` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
@@ -91,6 +111,8 @@ CREATE TABLE `records` (
 CREATE INDEX `records_revision` ON `records` (`vehicle_id`,`revision`);--> statement-breakpoint
 CREATE INDEX `records_author` ON `records` (`author_id`);--> statement-breakpoint
 CREATE INDEX `records_odometer` ON `records` (`vehicle_id`,`odometer`,`recorded_at`);--> statement-breakpoint
+CREATE INDEX `records_reading_time` ON `records` (`vehicle_id`,`recorded_at`) WHERE odometer is not null;--> statement-breakpoint
+CREATE INDEX `records_services` ON `records` (`vehicle_id`) WHERE (reminder_id is not null or part_ids <> '[]');--> statement-breakpoint
 CREATE INDEX `records_limited` ON `records` (`vehicle_id`,`created_at`,`id`) WHERE kind in ('fuel', 'maintenance', 'expense');--> statement-breakpoint
 CREATE TABLE `recurring_expenses` (
 	`id` text PRIMARY KEY NOT NULL,
