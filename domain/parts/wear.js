@@ -3,6 +3,8 @@ import { roundTo } from '../numbers.js';
 import { findLatestService } from '../reminders/services.js';
 import { listCatalogParts } from './catalog.js';
 
+export const CONDITIONS = ['red', 'amber', 'green', 'grey'];
+
 const AMBER_WEAR = 0.7;
 const RED_WEAR = 1;
 

@@ -1,20 +1,23 @@
 import { addDays, DAY_MS, toLocalDate } from '../dates.js';
 import { estimateOdometerAt } from '../distance.js';
 
-export const USAGE_WINDOW_DAYS = 90;
+const USAGE_WINDOW_DAYS = 90;
 const MIN_USAGE_DAYS = 7;
 const MAX_ESTIMATE_DAYS = 3650;
 
-/**
- * Returns `{ dailyKm, lastDate }`: the average over the USAGE_WINDOW_DAYS that end with the last
- * reading or trip of `timeline`. Returns null with under a week of data, or no distance.
- */
-export function measureRecentUsage(timeline) {
-  const endMs = timeline.laterTrips.reduce(
+/** Returns the USAGE_WINDOW_DAYS that end with the last reading or trip of `timeline`. */
+export function getUsageWindow({ points, laterTrips }) {
+  const endMs = laterTrips.reduce(
     (latestMs, { endAt }) => Math.max(latestMs, Date.parse(endAt)),
-    timeline.points.at(-1).timeMs,
+    points.at(-1).timeMs,
   );
-  const startMs = Math.max(timeline.points[0].timeMs, endMs - USAGE_WINDOW_DAYS * DAY_MS);
+  return { startMs: endMs - USAGE_WINDOW_DAYS * DAY_MS, endMs };
+}
+
+/** Returns `{ dailyKm, lastDate }`, or null with under a week of data or with no distance. */
+export function measureRecentUsage(timeline) {
+  const { startMs: windowStartMs, endMs } = getUsageWindow(timeline);
+  const startMs = Math.max(timeline.points[0].timeMs, windowStartMs);
   const dayCount = (endMs - startMs) / DAY_MS;
   const distanceKm = estimateOdometerAt(timeline, endMs) - estimateOdometerAt(timeline, startMs);
   if (dayCount < MIN_USAGE_DAYS || distanceKm <= 0) return null;
