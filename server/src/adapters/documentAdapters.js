@@ -1,3 +1,13 @@
-export function createDocumentAdapters() {
-  return {};
+import { EventEmitter } from 'node:events';
+import { createExtractor } from './extractor.js';
+import { createFileProcessor } from './fileProcessor.js';
+
+export function createDocumentAdapters({ settings, logger }) {
+  const timeoutSeconds = settings.SCAN_TIMEOUT_SECONDS;
+  return {
+    extractor: createExtractor({ timeoutMs: timeoutSeconds && timeoutSeconds * 1000 }),
+    fileProcessor: createFileProcessor({ logger }),
+    // Wakes the scan queue when a route adds a job.
+    scanEvents: new EventEmitter(),
+  };
 }

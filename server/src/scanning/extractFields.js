@@ -1,3 +1,4 @@
+import { isPdf } from '../../../domain/documents/documents.js';
 import { startOcrEngine } from './image/ocrEngine.js';
 import { readInvoiceFields } from './invoice/readInvoiceFields.js';
 import { withPdf } from './pdf/openPdf.js';
@@ -13,7 +14,7 @@ export async function extractFields({ filePath, mime, target, today, workDirecto
   let ocrEngine = null;
   const getOcrEngine = async () => (ocrEngine ??= await startOcrEngine(workDirectory));
 
-  if (mime !== 'application/pdf') return readFields(await transcribeImage(getOcrEngine, filePath));
+  if (!isPdf({ mime })) return readFields(await transcribeImage(getOcrEngine, filePath));
   return withPdf(filePath, async (pdf) => ({
     // Factur-X has no odometer or fuel quantity, so the printed text completes it.
     ...readFields(await transcribePdf(getOcrEngine, pdf)),

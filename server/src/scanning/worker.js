@@ -1,13 +1,17 @@
 // The entry of the worker process: it receives one task, answers, and is killed by runInWorker.
 
 // Each task loads only the libraries that it needs.
-const TASK_LOADERS = {
-  extractFields: async () => (await import('./extractFields.js')).extractFields,
+const TASK_MODULES = {
+  extractFields: './extractFields.js',
+  prepareImage: './image/imagePreviews.js',
+  renderImagePage: './image/imagePreviews.js',
+  preparePdf: './pdf/pdfPreviews.js',
+  renderPdfPage: './pdf/pdfPreviews.js',
 };
 
 process.once('message', async ({ taskName, input }) => {
   try {
-    const runTask = await TASK_LOADERS[taskName]();
+    const { [taskName]: runTask } = await import(TASK_MODULES[taskName]);
     process.send({ output: await runTask(input) });
   } catch (error) {
     process.send({ errorMessage: String(error?.message ?? error) });

@@ -1,0 +1,46 @@
+import { eq } from 'drizzle-orm';
+import { runTransaction } from '../../db/queries.js';
+import { documents } from '../../db/schema/documents.js';
+import { createFieldError, createForbiddenError } from '../../errors.js';
+import { documentResource } from '../../resources/documents.js';
+import { purgeDeletedFiles } from '../fileDeletions.js';
+import { deleteEntity, findEntity, getEntity, updateEntity } from '../sync/entities.js';
+import { allocateRevision } from '../sync/revisions.js';
+import { assertVehicleWritable } from '../vehicles/planLimits.js';
+import { deleteDocumentsWhere } from './cleanup.js';
+
+export const findDocument = (context, id) => findEntity(context, documentResource, id);
+export const getDocument = (context, id) => getEntity(context, documentResource, id);
+
+/** Returns the vehicle whose roles guard `document`. One without a vehicle admits only its author. */
+export function getGuardingVehicleId(document, user) {
+  if (document.vehicleId === null && document.authorId !== user.id) {
+    throw createForbiddenError(`document ${document.id} is another user's upload`);
+  }
+  return document.vehicleId;
+}
+
+function attachDocument(context, id, vehicle) {
+  assertVehicleWritable(context, vehicle);
+  const values = { vehicleId: vehicle.id, revision: allocateRevision(context, vehicle.id) };
+  context.database.update(documents).set(values).where(eq(documents.id, id)).run();
+}
+
+/** Merges `fields` into the document, and attaches it to the vehicle of `access` if it has none. */
+export function updateDocument(context, access, { id, vehicleId, ...fields }) {
+  if (access === null) throw createFieldError('vehicleId', 'Required for an unattached document');
+  if (vehicleId !== undefined && vehicleId !== access.vehicle.id) {
+    throw createFieldError('vehicleId', `Cannot change from ${access.vehicle.id} to ${vehicleId}`);
+  }
+  return runTransaction(context.database, () => {
+    if (getDocument(context, id).vehicleId === null) attachDocument(context, id, access.vehicle);
+    return updateEntity(context, documentResource, access, { id, ...fields });
+  });
+}
+
+/** `access` is null for an unattached or unknown document. */
+export async function deleteDocument(context, access, id) {
+  if (access) deleteEntity(context, documentResource, access, id);
+  else runTransaction(context.database, () => deleteDocumentsWhere(context, eq(documents.id, id)));
+  await purgeDeletedFiles(context);
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import {
+  FILE_EXTENSIONS_BY_MIME,
+  normalizeDocumentName,
+} from '../../../../domain/documents/documents.js';
+import { runTransaction } from '../../db/queries.js';
+import { ApiError, createFieldError } from '../../errors.js';
+import { documentResource } from '../../resources/documents.js';
+import { purgeDeletedFiles } from '../fileDeletions.js';
+import { assertNotDeleted, buildEntity, insertEntity } from '../sync/entities.js';
+import { getCurrentInstant } from '../time.js';
+import { authorizeVehicle } from '../vehicles/access.js';
+import { assertVehicleWritable } from '../vehicles/planLimits.js';
+import { scheduleDocumentFileDeletion } from './cleanup.js';
+import { findDocument, getGuardingVehicleId, updateDocument } from './documents.js';
+
+/** Returns the document that an earlier upload of `id` stored, attached to `vehicleId` if given. */
+function findReplayedUpload(context, user, { id, vehicleId, kind, recordId, fileName }) {
+  const document = findDocument(context, id);
+  if (!document) return null;
+  const currentVehicleId = getGuardingVehicleId(document, user);
+  if (currentVehicleId !== null) {
+    authorizeVehicle(context, user, currentVehicleId, 'write');
+    if (vehicleId && vehicleId !== currentVehicleId) {
+      throw createFieldError('vehicleId', `Cannot change from ${currentVehicleId} to ${vehicleId}`);
+    }
+  }
+  if (currentVehicleId !== null || vehicleId === null) return document;
+  const access = authorizeVehicle(context, user, vehicleId, 'write');
+  return updateDocument(context, access, { id, kind, recordId, fileName });
+}
+
+function assertCanAddDocument(context, user, { id, vehicleId }) {
+  assertNotDeleted(context, documentResource, id);
+  if (vehicleId === null) return;
+  assertVehicleWritable(context, authorizeVehicle(context, user, vehicleId, 'write').vehicle);
+}
+
+/** Stores the file without its metadata, and its thumbnail. Returns their columns. */
+async function storeFiles({ fileProcessor, fileStore }, { path, mime, size }) {
+  const prepared = await fileProcessor.prepareFile({ filePath: path, mime });
+  if (!prepared) {
+    throw new ApiError(
+      415,
+      'unreadable_file',
+      `The ${mime} file is damaged or has too many pixels`,
+    );
+  }
+  const { cleanedBytes, thumbnailBytes, pageCount } = prepared;
+  const baseName = randomUUID();
+  const storagePath = `${baseName}.${FILE_EXTENSIONS_BY_MIME[mime]}`;
+  const thumbnailPath = thumbnailBytes && `${baseName}-thumbnail.jpg`;
+  try {
+    if (thumbnailPath) await fileStore.write(thumbnailPath, thumbnailBytes);
+    await fileStore.write(storagePath, cleanedBytes ?? createReadStream(path));
+  } catch (error) {
+    if (thumbnailPath) await fileStore.remove(thumbnailPath);
+    throw error;
+  }
+  return { mime, sizeBytes: cleanedBytes?.length ?? size, pageCount, storagePath, thumbnailPath };
+}
+
+function insertDocument(context, user, values) {
+  // The vehicle or the caller's role may have changed while the file was being processed.
+  assertCanAddDocument(context, user, values);
+  const entity = buildEntity(context, documentResource, {
+    ...values,
+    authorId: user.id,
+    uploadedAt: getCurrentInstant(context),
+  });
+  if (entity.vehicleId !== null) return insertEntity(context, documentResource, entity);
+  documentResource.insertRow(context.database, { ...entity, revision: 0 });
+  return entity;
+}
+
+/** Creates the document of the received `file`. Uploading the same `id` again stores nothing more. */
+export async function storeUpload(context, user, { file, body }) {
+  const values = {
+    id: randomUUID(),
+    vehicleId: null,
+    recordId: null,
+    fileName: normalizeDocumentName(file.originalname),
+    ...body,
+  };
+  const replayedDocument = findReplayedUpload(context, user, values);
+  if (replayedDocument) return replayedDocument;
+  assertCanAddDocument(context, user, values);
+
+  const storedFiles = await storeFiles(context, file);
+  let document;
+  try {
+    document = runTransaction(
+      context.database,
+      () =>
+        findReplayedUpload(context, user, values) ??
+        insertDocument(context, user, { ...values, ...storedFiles }),
+    );
+    return document;
+  } finally {
+    if (document?.storagePath !== storedFiles.storagePath) {
+      scheduleDocumentFileDeletion(context, storedFiles);
+      await purgeDeletedFiles(context);
+    }
+  }
+}

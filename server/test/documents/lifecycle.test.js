@@ -1,0 +1,95 @@
+import { expect, test } from 'vitest';
+import {
+  deleteExpiredUploads,
+  UNATTACHED_LIFETIME_MS,
+} from '../../src/services/documents/cleanup.js';
+import {
+  addMember,
+  addVehicle,
+  describeError,
+  describeFieldError,
+  getChanges,
+  startServerWithVehicle,
+} from '../support/fixtures.js';
+import { addDocument, createFastOverrides, listStoredFiles } from './documentFixtures.js';
+
+const startServer = () => startServerWithVehicle(createFastOverrides());
+
+test.each(['get', 'delete'])(
+  "%s of another user's unattached upload is refused",
+  async (method) => {
+    const { server, owner } = await startServer();
+    const { id } = await addDocument(owner);
+    const response = await server.signIn()[method](`/documents/${id}`);
+    expect(response).toMatchObject(describeError(403, 'forbidden'));
+  },
+);
+
+test("another user's unattached upload cannot be attached", async () => {
+  const { server, owner, vehicle } = await startServer();
+  const { id } = await addDocument(server.signIn());
+  const response = await owner.patch(`/documents/${id}`, { vehicleId: vehicle.id });
+  expect(response).toMatchObject(describeError(403, 'forbidden'));
+});
+
+test("attaching an upload publishes it in the vehicle's change feed", async () => {
+  const { owner, vehicle } = await startServer();
+  const { id } = await addDocument(owner);
+  await owner.patch(`/documents/${id}`, { vehicleId: vehicle.id }).expect(200);
+  expect((await getChanges(owner, vehicle)).items).toMatchObject([{ resource: 'document', id }]);
+});
+
+test('uploading an unattached id again with a vehicle attaches it', async () => {
+  const { owner, vehicle } = await startServer();
+  const { id } = await addDocument(owner);
+  const document = await addDocument(owner, { id, vehicleId: vehicle.id, kind: 'other' });
+  expect(document).toMatchObject({ vehicleId: vehicle.id, kind: 'other' });
+});
+
+test('a viewer cannot attach an upload', async () => {
+  const { server, vehicle } = await startServer();
+  const viewer = addMember(server, vehicle, 'viewer');
+  const { id } = await addDocument(viewer);
+  const response = await viewer.patch(`/documents/${id}`, { vehicleId: vehicle.id });
+  expect(response).toMatchObject(describeError(403, 'forbidden'));
+});
+
+test('a document cannot move to another vehicle', async () => {
+  const { owner, vehicle } = await startServer();
+  const { id } = await addDocument(owner, { vehicleId: vehicle.id });
+  const response = await owner.patch(`/documents/${id}`, {
+    vehicleId: (await addVehicle(owner)).id,
+  });
+  expect(response).toMatchObject(describeFieldError('vehicleId'));
+});
+
+test('only unattached uploads expire', async () => {
+  const { server, owner, vehicle } = await startServer();
+  const unattached = await addDocument(owner);
+  const attached = await addDocument(owner, { vehicleId: vehicle.id });
+
+  server.clock.advance(UNATTACHED_LIFETIME_MS + 1);
+  await deleteExpiredUploads(server.context);
+
+  expect((await owner.get(`/documents/${unattached.id}`)).status).toBe(404);
+  expect((await owner.get(`/documents/${attached.id}`)).status).toBe(200);
+  await expect.poll(() => listStoredFiles(server)).toHaveLength(2);
+});
+
+test.each([
+  ['the document', ({ document }) => `/documents/${document.id}`],
+  ['its vehicle', ({ vehicle }) => `/vehicles/${vehicle.id}`],
+])('deleting %s removes the file and its thumbnail', async (_name, getPath) => {
+  const { server, owner, vehicle } = await startServer();
+  const document = await addDocument(owner, { vehicleId: vehicle.id });
+  await owner.delete(getPath({ document, vehicle })).expect(204);
+  await expect.poll(() => listStoredFiles(server)).toEqual([]);
+});
+
+test('deleting the account removes its attached and unattached files', async () => {
+  const { server, owner, vehicle } = await startServer();
+  await addDocument(owner, { vehicleId: vehicle.id });
+  await addDocument(owner);
+  await owner.delete('/me').expect(204);
+  await expect.poll(() => listStoredFiles(server)).toEqual([]);
+});
