@@ -51,6 +51,45 @@ CREATE TABLE `users` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
+CREATE TABLE `documents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text,
+	`author_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`field_times` text NOT NULL,
+	`revision` integer NOT NULL,
+	`record_id` text,
+	`kind` text NOT NULL,
+	`file_name` text NOT NULL,
+	`mime` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`page_count` integer,
+	`storage_path` text NOT NULL,
+	`thumbnail_path` text,
+	`uploaded_at` text NOT NULL,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `documents_revision` ON `documents` (`vehicle_id`,`revision`);--> statement-breakpoint
+CREATE INDEX `documents_author` ON `documents` (`author_id`);--> statement-breakpoint
+CREATE TABLE `scan_jobs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`document_id` text NOT NULL,
+	`target` text NOT NULL,
+	`status` text NOT NULL,
+	`fields` text NOT NULL,
+	`attempt_count` integer NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `scan_jobs_user` ON `scan_jobs` (`user_id`,`status`);--> statement-breakpoint
+CREATE INDEX `scan_jobs_document` ON `scan_jobs` (`document_id`);--> statement-breakpoint
+CREATE INDEX `scan_jobs_queue` ON `scan_jobs` (`status`,`created_at`);--> statement-breakpoint
 CREATE TABLE `file_deletions` (
 	`storage_path` text PRIMARY KEY NOT NULL
 );
