@@ -176,6 +176,46 @@ CREATE TABLE `recurring_expenses` (
 --> statement-breakpoint
 CREATE INDEX `recurring_expenses_revision` ON `recurring_expenses` (`vehicle_id`,`revision`);--> statement-breakpoint
 CREATE INDEX `recurring_expenses_author` ON `recurring_expenses` (`author_id`);--> statement-breakpoint
+CREATE TABLE `parts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`author_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`field_times` text NOT NULL,
+	`revision` integer NOT NULL,
+	`key` text NOT NULL,
+	`life_km` real,
+	`life_months` integer,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `parts_revision` ON `parts` (`vehicle_id`,`revision`);--> statement-breakpoint
+CREATE INDEX `parts_author` ON `parts` (`author_id`);--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`author_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`field_times` text NOT NULL,
+	`revision` integer NOT NULL,
+	`title` text NOT NULL,
+	`part_id` text,
+	`due_date` text,
+	`due_odometer` real,
+	`interval_months` integer,
+	`interval_km` real,
+	`has_fixed_date` integer NOT NULL,
+	`applied_record_ids` text NOT NULL,
+	`unrecorded_completions` text NOT NULL,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `reminders_revision` ON `reminders` (`vehicle_id`,`revision`);--> statement-breakpoint
+CREATE INDEX `reminders_author` ON `reminders` (`author_id`);--> statement-breakpoint
 CREATE TABLE `memberships` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text NOT NULL,
