@@ -9,9 +9,11 @@ const insertProfessional = defineInsert(professionals);
 function replaceSource(context, source, rows) {
   const { database } = context;
   const importedAt = getCurrentInstant(context);
+  // Stored in the order of the position index, the rows of one search share table pages.
+  const sortedRows = rows.toSorted((a, b) => a.lat - b.lat);
   runTransaction(database, () => {
     database.delete(professionals).where(eq(professionals.source, source)).run();
-    for (const row of rows) insertProfessional(database, { ...row, source });
+    for (const row of sortedRows) insertProfessional(database, { ...row, source });
     database
       .insert(professionalImports)
       .values({ source, importedAt })
