@@ -1,4 +1,4 @@
-const INK_THRESHOLD = 150;
+const INK_THRESHOLD = 170;
 const MIN_GLYPH_SIZE_PX = 7;
 const MAX_GLYPH_SIZE_PX = 160;
 const MIN_INK_SHARE = 0.15;

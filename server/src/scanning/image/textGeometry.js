@@ -5,6 +5,7 @@ import { sumBy } from '../../../../domain/numbers.js';
 
 const DEGREE = Math.PI / 180;
 const MAX_SAMPLE_COUNT = 3000;
+const UPRIGHT_BIAS = 0.15;
 const MARGIN_IN_GLYPHS = 4;
 
 function getMedian(values) {
@@ -45,13 +46,15 @@ function scoreAlignment(glyphs, geometry, rowHeight) {
 }
 
 /** Returns the direction of the text, within a few degrees, from each glyph's nearest neighbour. */
-function estimateTextDirection(glyphs) {
+function estimateTextDirection(glyphs, glyphSize) {
+  // A closer neighbour is a fragment of the same character.
+  const minDistance = (glyphSize / 2) ** 2;
   let [sumCos, sumSin] = [0, 0];
   for (const glyph of glyphs) {
     let nearest = { distance: Infinity, angle: 0 };
     for (const other of glyphs) {
       const distance = (other.x - glyph.x) ** 2 + (other.y - glyph.y) ** 2;
-      if (other !== glyph && distance < nearest.distance) {
+      if (distance > minDistance && distance < nearest.distance) {
         nearest = { distance, angle: Math.atan2(other.y - glyph.y, other.x - glyph.x) };
       }
     }
@@ -59,7 +62,8 @@ function estimateTextDirection(glyphs) {
     sumCos += Math.cos(2 * nearest.angle);
     sumSin += Math.sin(2 * nearest.angle);
   }
-  return Math.atan2(sumSin, sumCos) / 2;
+  // Most photos are upright, which decides when the neighbours do not.
+  return Math.atan2(sumSin, sumCos + UPRIGHT_BIAS * glyphs.length) / 2;
 }
 
 function selectBestGeometry(glyphs, candidates, glyphSize) {
@@ -73,7 +77,7 @@ function fitGeometry(glyphs, glyphSize) {
     centerY: getMedian(glyphs.map(({ y }) => y)),
     convergence: 0,
   };
-  const coarseAngles = listSteps(estimateTextDirection(glyphs), DEGREE / 2, 50);
+  const coarseAngles = listSteps(estimateTextDirection(glyphs, glyphSize), DEGREE / 2, 50);
   const coarse = selectBestGeometry(
     glyphs,
     coarseAngles.map((angle) => ({ ...unrotated, angle })),

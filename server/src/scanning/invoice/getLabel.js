@@ -1,5 +1,7 @@
-const hasWord = (text) => /[a-z]\.?[a-z]/.test(text.replace(/\b(eur|usd|gbp|chf)\b/g, ''));
-const hasValue = (text) => /\d(?!.*%)/.test(text);
+const CURRENCY_ABBREVIATION = /\b(eur|usd|gbp|chf|cad|aud|pln|kr|zl|rm|rs)\b/g;
+
+const hasWord = (text) => /[a-z]\.?[a-z]/.test(text.replace(CURRENCY_ABBREVIATION, ''));
+const hasValue = (text) => /\d[.,]?\d(?!.*%)/.test(text);
 
 /**
  * Returns the text that names `match`: the nearest cell with a word to its left on the same line,
@@ -9,8 +11,8 @@ export function getLabel({ before, above }) {
   const cells = before.split('  ');
   const labelIndex = cells.findLastIndex(hasWord);
   const isHeaderAbove = hasWord(above) && !hasValue(above);
-  const isInValueRow = isHeaderAbove && cells.slice(labelIndex, -1).some(hasValue);
-  const label = labelIndex === -1 || isInValueRow ? above : cells[labelIndex];
+  const isInValueRow = labelIndex === -1 || cells.slice(labelIndex, -1).some(hasValue);
+  const label = isHeaderAbove && isInValueRow ? above : (cells[labelIndex] ?? '');
   // Dropping the points makes "T.T.C." and "TTC" one spelling.
   return label.replace(/(?<=\b[a-z])\.(?=[a-z]\b)/g, '');
 }

@@ -1,105 +1,9 @@
 import { roundTo } from '../../../../domain/numbers.js';
 import { DOUBTFUL_EVIDENCE, VERIFIED_SCORE } from '../electField.js';
-import { containsText, matchAnyWord } from '../text/findMatches.js';
-import { getLabel } from './getLabel.js';
-import { findAmounts, findPercentages } from './printedNumbers.js';
+import { containsText } from '../text/findMatches.js';
+import { findAmountsWithRoles } from './amountRoles.js';
+import { findPercentages } from './printedNumbers.js';
 import { findFuelSales } from './readQuantity.js';
-
-// The first role whose pattern matches an amount's label applies. A role without points is never
-// the total. What is due ranks below the gross total, because a deposit reduces it.
-const AMOUNT_ROLES = [
-  {
-    name: 'unrelated',
-    words: [
-      'capital',
-      'indemnite',
-      'penalites?',
-      'max(imum)?',
-      'plafond',
-      'pre-?auth?ori[sz]\\w*',
-      'rendue?',
-      'monnaie',
-      'change',
-      'especes?',
-      'cash',
-      'tender(ed)?',
-      'acomptes?',
-      'deposit',
-      'remises?',
-      'discount',
-      'sav(ed|ings?)',
-      'cagnotte',
-      'fidelite',
-      'points',
-      'unit(aire)?',
-      'pu',
-      'prix ?/ ?\\w+',
-      'price ?/ ?\\w+',
-      'volume',
-      'litres',
-      'gallons',
-      'ruckgeld',
-      'gegeben',
-    ],
-  },
-  { name: 'includedTax', words: ['dont', 'of which', 'includes', 'enthaltene'] },
-  {
-    name: 'gross',
-    points: 4,
-    words: [
-      '(total|tot|montant|mt|net|somme)\\W+(\\w+ ){0,2}ttc',
-      'grand total',
-      'invoice total',
-      'total general',
-      'total\\W+inc\\w*',
-      'gesamt(betrag|summe)?',
-      'rechnungsbetrag',
-      'montant reel',
-    ],
-  },
-  {
-    name: 'due',
-    points: 3,
-    words: ['a ?(payer|regler)', '(amount|balance|total) (due|payable)', 'to pay', 'zu zahlen'],
-  },
-  {
-    name: 'net',
-    words: [
-      'ht',
-      'hors taxes?',
-      'sub[ -]?total',
-      'sous[ -]total',
-      'net(to)?',
-      'ex(cl)?\\W+(vat|tax)',
-    ],
-  },
-  { name: 'tax', words: ['tva', 'vat', 'tax(es?)?', 'mwst', 'ust', 'iva', 'btw', '[ghp]st'] },
-  { name: 'total', points: 3, words: ['t[o0]ta[l1i]e?', 'tot', 'summe', 'totaal'] },
-  {
-    name: 'payment',
-    points: 2,
-    words: [
-      'ttc',
-      'montant',
-      'amount',
-      'betrag',
-      'importe',
-      'sale',
-      'cb',
-      'carte',
-      'card',
-      'visa',
-      'mastercard',
-      'debit',
-      'credit',
-      'paye',
-      'paid',
-      'regle(ment)?',
-      'cheque',
-    ],
-  },
-].map(({ words, ...role }) => ({ ...role, pattern: matchAnyWord(words) }));
-const UNLABELLED = { name: 'unlabelled', points: 0 };
 
 const CREDIT_NOTE_TITLE =
   /(^| {2})(facture d'avoir|avoir|credit note|credit memo|gutschrift)( {2}|$| n|.{0,8}\d)/;
@@ -107,16 +11,6 @@ const ROUNDING_TOLERANCE = 0.011;
 const POINTS = { taxCheck: 3, fuelCheck: 1.5, largest: 1, repeated: 0.5, computed: 1.5 };
 
 const isClose = (a, b) => Math.abs(a - b) < ROUNDING_TOLERANCE;
-
-function listLabelledAmounts(lines) {
-  return findAmounts(lines).map((amount) => {
-    const label = getLabel(amount);
-    return {
-      ...amount,
-      role: AMOUNT_ROLES.find(({ pattern }) => pattern.test(label)) ?? UNLABELLED,
-    };
-  });
-}
 
 function listValues(amounts, ...roleNames) {
   return amounts.filter(({ role }) => roleNames.includes(role.name)).map(({ value }) => value);
@@ -135,12 +29,19 @@ function listImpliedTotals(amounts, taxRates) {
   );
 }
 
+function listCashTotals(amounts) {
+  return listValues(amounts, 'tendered').flatMap((tendered) =>
+    listValues(amounts, 'change').map((change) => roundTo(tendered - change, 2)),
+  );
+}
+
 function rankTotals(lines) {
-  const amounts = listLabelledAmounts(lines);
+  const amounts = findAmountsWithRoles(lines);
   const taxRates = findPercentages(lines).map(({ value }) => value / 100);
   const taxes = listValues(amounts, 'tax', 'includedTax');
   const impliedTotals = listImpliedTotals(amounts, taxRates);
   const fuelSales = findFuelSales(lines);
+  const cashTotals = listCashTotals(amounts);
   const eligibleAmounts = [
     ...amounts.filter(({ role, value }) => role.points !== undefined && value > 0),
     // Stands in for a total that the OCR missed or misread.
@@ -152,7 +53,8 @@ function rankTotals(lines) {
 
   const totals = values.map((value) => {
     const occurrences = eligibleAmounts.filter((amount) => amount.value === value);
-    const isSum = impliedTotals.some((implied) => implied.value === value);
+    const isSum =
+      cashTotals.includes(value) || impliedTotals.some((implied) => implied.value === value);
     const includesTax = taxes.some((tax) =>
       taxRates.some((rate) => rate > 0 && isClose((value * rate) / (1 + rate), tax)),
     );

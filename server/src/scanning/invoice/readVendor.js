@@ -2,9 +2,10 @@ import { sumBy } from '../../../../domain/numbers.js';
 import { RECORD_LIMITS } from '../../../../domain/records.js';
 import { foldText } from '../../../../domain/text.js';
 import { DOUBTFUL_EVIDENCE } from '../electField.js';
-import { matchAnyWord } from '../text/findMatches.js';
+import { findMatches, matchAnyWord } from '../text/findMatches.js';
 
 const HEADER_LINE_COUNT = 12;
+const MAX_NAME_WORD_COUNT = 8;
 const MIN_WORD_SCORE = 0.4;
 
 const CHAIN_NAME = matchAnyWord([
@@ -69,10 +70,12 @@ const BUSINESS_WORD = matchAnyWord([
   'inc',
   'llc',
   'gmbh',
+  'ag',
+  'b\\.?v',
 ]);
 const NOT_A_NAME = matchAnyWord([
-  'facture',
-  'invoice',
+  'fa[ck]tu\\w+',
+  'invoices?',
   'rechnung',
   'avoir',
   'devis',
@@ -130,9 +133,13 @@ const ADDRESS = matchAnyWord([
   '\\d{5}',
 ]);
 
+const DOMAIN_NAME = /(?<=www\.|@)[a-z\d-]{4,}(?=\.[a-z]{2})/g;
+
 /** Cuts a letterhead such as "Garage du Port - 4 rue Haute" to its name, without OCR specks. */
 function getNameWords({ words }) {
-  const separatorIndex = words.findIndex(({ text }, index) => index > 0 && /^[-–—•·]$/.test(text));
+  const separatorIndex = words.findIndex(
+    ({ text }, index) => index > 0 && /^[-–—•·]$|^\(\d/.test(text),
+  );
   const nameWords = separatorIndex === -1 ? words : words.slice(0, separatorIndex);
   const isPartOfName = ({ text, score }) =>
     /[\p{L}\d]{3}/u.test(text) || (/[\p{L}\d]/u.test(text) && score >= 2 * MIN_WORD_SCORE);
@@ -153,6 +160,7 @@ function listNames(lines) {
         /[a-z]{3}|^bp\b/.test(text) &&
         !/[@:]|\d{4}|\d[.,/]\d|^\d+,? /.test(text) &&
         !NOT_A_NAME.test(text) &&
+        words.length <= MAX_NAME_WORD_COUNT &&
         value.length <= RECORD_LIMITS.maxVendorLength &&
         score >= MIN_WORD_SCORE;
       return isName ? [{ value, text, score, lineIndex, height: cell.height }] : [];
@@ -166,6 +174,7 @@ export function readVendor(lines) {
     words.some(({ text, score }) => text.length >= 2 && score >= MIN_WORD_SCORE),
   );
   const names = listNames(textLines.slice(0, HEADER_LINE_COUNT));
+  const domainNames = findMatches(lines, DOMAIN_NAME).map(({ text }) => text.replaceAll('-', ''));
   const heights = textLines.map(({ top, bottom }) => bottom - top).sort((a, b) => a - b);
   const bodyHeight = heights[Math.floor(heights.length / 2)];
 
@@ -175,9 +184,11 @@ export function readVendor(lines) {
         2 * Math.min(Math.max(height / bodyHeight - 1, 0), 1) +
         2 / (1 + index) +
         2.5 * Number(CHAIN_NAME.test(text)) +
+        2.5 * Number(domainNames.some((domain) => text.replace(/\W/g, '').startsWith(domain))) +
         1.5 * Number(BUSINESS_WORD.test(text)) +
         1.5 * Number(ADDRESS.test(textLines[lineIndex + 1]?.text ?? '')) -
         3 * Number(ADDRESS.test(text)) -
+        0.15 * lineIndex -
         2 * (1 - candidate.score);
       return { ...candidate, points };
     })

@@ -18,7 +18,7 @@ const FIELD_LABELS = {
     caption: "(type de )?carburant|(source d')?energie|(type of )?fuel( type)?",
   },
   fiscalPower: {
-    code: '[pr]\\W?[6eg]',
+    code: '[pr]\\W?[6eg]e?',
     caption: 'puissance (fiscale|administrative)( nationale)?',
   },
 };

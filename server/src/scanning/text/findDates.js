@@ -1,13 +1,13 @@
 import { isCalendarDate, joinDate } from '../../../../domain/dates.js';
 import { findMatches } from './findMatches.js';
 
-// French, English and German names, as folded prefixes.
+// French, English, German and Dutch names, as folded prefixes.
 const MONTH_PREFIXES = [
   'jan',
-  'f[e]?[vb]',
-  'ma?r',
+  'fe[vb]',
+  'ma{0,2}r',
   'a[vp]r',
-  'ma[iy]',
+  'm[ae][iy]',
   'jui?n',
   'jui?l',
   'a[ou][ug]',
@@ -25,7 +25,7 @@ const DATE_PATTERNS = [
   // The lookarounds keep out French telephone numbers, as in 04.12.11.20.18.
   String.raw`(?<!\d|\d[/.,-])(?<first>\d\d?) ?(?<separator>[/.-]) ?(?<second>\d\d?) ?\k<separator> ?${YEAR}(?!-\d\d-)`,
   String.raw`(?<!\d)${DAY}[ ./-]{0,2}${MONTH_NAME}[ ,/-]{0,2}${YEAR}`,
-  String.raw`(?<![a-z])${MONTH_NAME} ?${DAY}(?:, ?| )(?<year>(?:19|20)\d\d)(?!\d)`,
+  String.raw`(?<![a-z])${MONTH_NAME} ?${DAY}(?: ?, ?| )(?<year>(?:19|20)\d\d)(?!\d)`,
 ].map((source) => new RegExp(source, 'g'));
 
 function getMonthNumber(monthName) {

@@ -1,0 +1,179 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { isDoubtfulField } from '../../../domain/documents/scans.js';
+import { readInvoiceFields } from '../../src/scanning/invoice/readInvoiceFields.js';
+import { TODAY, toTranscript } from './transcripts.js';
+
+const readFields = (text) => readInvoiceFields([toTranscript(text)], TODAY);
+const readOcrFields = (...texts) =>
+  readInvoiceFields(
+    texts.map((text) => toTranscript(text, 0.9)),
+    TODAY,
+  );
+
+/** Each case is `[description, text, expectedValue]`; undefined means that the field is absent. */
+function testValues(fieldName, cases) {
+  test.each(cases)('%s', (_description, text, expectedValue) => {
+    expect(readFields(text)[fieldName]?.value).toEqual(expectedValue);
+  });
+}
+
+describe('amountMinor', () => {
+  testValues('amountMinor', [
+    ['is the total with tax', 'Total HT  180,00\nTVA 20 %  36,00\nTotal T.T.C.  216,00 €', 21_600],
+    ['is not the cash tendered', 'TOTAL  45,20\nESPECES  50,00\nRENDU  4,80', 4520],
+    [
+      'is not the balance after a deposit',
+      'Total TTC  600,00\nAcompte  200,00\nNet à payer  400,00',
+      60_000,
+    ],
+    ['is not the share capital', 'Montant  89,00 €\nSARL au capital de 15 000,00 €', 8900],
+    [
+      'is not the pre-authorised amount',
+      'Montant max autorisé  150,00\nMONTANT REEL  62,10 EUR',
+      6210,
+    ],
+    [
+      'is read under its column header',
+      'Total HT   TVA      Total TTC\n100,00     20,00    120,00',
+      12_000,
+    ],
+    ['accepts grouped thousands', 'Total due  $1,234.56', 123_456],
+    ['accepts the sign as separator', 'TOTAL  45€50', 4550],
+    ['is computed when its line is lost', 'Total HT  180,00\nTVA 20 %  36,00', 21_600],
+    ['is negative on a credit note', 'Avoir AV-12\nTotal TTC  50,00 €', -5000],
+    ['has no decimals in yen', 'Total  ¥4,500', 4500],
+    ['is not a date', 'Total le 12.03.2024', undefined],
+  ]);
+
+  test('is doubtful without a label', () => {
+    expect(isDoubtfulField(readFields('12,00\n30,50').amountMinor)).toBe(true);
+  });
+
+  test('is doubtful when the OCR passes disagree', () => {
+    expect(isDoubtfulField(readOcrFields('Total  86,00', 'Total  36,00').amountMinor)).toBe(true);
+  });
+
+  test('follows the pass in which the totals add up', () => {
+    const { amountMinor } = readOcrFields(
+      'Total TTC  276,00',
+      'HT  180,00\nTVA  36,00\nTotal TTC  216,00',
+    );
+    expect([amountMinor.value, isDoubtfulField(amountMinor)]).toEqual([21_600, false]);
+  });
+
+  test('equals any printed total, in French and English notation', () => {
+    const totals = fc.integer({ min: 1, max: 99_999_999 });
+    const property = fc.property(
+      totals,
+      fc.constantFrom('fr-FR', 'en-GB', 'de-DE'),
+      (total, locale) => {
+        const text = (total / 100).toLocaleString(locale, { minimumFractionDigits: 2 });
+        expect(readFields(`Total  ${text}`).amountMinor.value).toBe(total);
+      },
+    );
+    fc.assert(property, { seed: 1 });
+  });
+});
+
+describe('date', () => {
+  testValues('date', [
+    ['is not the due date', 'Échéance : 10/05/2026\nDate : 10/04/2026', '2026-04-10'],
+    [
+      'is not the first registration',
+      'Mise en circulation 01/02/2019\n03/04/26 14:05',
+      '2026-04-03',
+    ],
+    ['has the month first in US dollars', '03/04/2026\nTotal $12.00', '2026-03-04'],
+    ['accepts a French month name', 'Le 1er août 2025', '2025-08-01'],
+    ['accepts an English month name', 'Date: August 3 , 2024', '2024-08-03'],
+    ['is not a telephone number', 'Tél. 04.12.11.20.18', undefined],
+    ['is not in the future', 'Date : 10/04/2028', undefined],
+    ['is not an impossible day', 'Date : 31/02/2026', undefined],
+  ]);
+
+  test('is doubtful when nothing tells the order of day and month', () => {
+    expect(isDoubtfulField(readFields('Date 03/04/2026').date)).toBe(true);
+  });
+});
+
+describe('currency', () => {
+  testValues('currency', [
+    ['follows the sign', 'Total £58.00', 'GBP'],
+    ['follows the code', 'Total CHF 58.00', 'CHF'],
+    ['follows the tax words without a sign', 'Total TTC 58,00', 'EUR'],
+    ['tells Canadian dollars by their tax', 'HST 13%  $1.30\nTotal  $11.30', 'CAD'],
+    ['is absent without a clue', 'Total 58.00', undefined],
+  ]);
+});
+
+describe('odometer', () => {
+  testValues('odometer', [
+    ['is read after its label', 'Kilométrage : 59 100', 59_100],
+    ['is converted from miles', 'Mileage: 10,000 mi', 16_093.44],
+    ['is not the next service', 'Prochaine vidange à 74 100 km', undefined],
+    ['is not a service interval', 'Forfait révision 60 000 km', undefined],
+  ]);
+});
+
+describe('quantity', () => {
+  testValues('quantity', [
+    ['is read before its unit', 'Gazole\n41,75 L x 1,799 €/L\nTotal  75,11', 41.75],
+    ['is read after its label', 'SP98\nVolume  20.00\nPrix/L  1.950', 20],
+    ['is converted from US gallons', 'PUMP 3\nGALLONS  10.000\nPRICE/GAL  $3.499', 37.854118],
+    ['is the energy of a charge', 'Énergie  32,50 kWh\nTarif  0,450 €/kWh', 32.5],
+    ['is found by arithmetic alone', 'GAZOLE  41,75  1,799  75,11', 41.75],
+    ['is not the oil of a service', 'Energie : Diesel\nVidange, huile 4,50 L  54,00', undefined],
+  ]);
+});
+
+describe('partKeys', () => {
+  testValues('partKeys', [
+    ['follow the axle', 'Plaquettes AR  60,00\nFront tyres  180.00', ['brake_rear', 'tyre_front']],
+    ['tell brake fluid from brakes', 'Purge liquide de frein  49,00', ['brake_fluid']],
+    ['omit what was only checked', 'Contrôle batterie  0,00', undefined],
+    ['omit the letterhead', 'Hilltop Tyres & Exhausts\nLeeds\nLabour  40.00', undefined],
+  ]);
+
+  test('are doubtful when the axle is not stated', () => {
+    expect(isDoubtfulField(readFields('Plaquettes de frein  60,00').partKeys)).toBe(true);
+  });
+});
+
+describe('vendor', () => {
+  testValues('vendor', [
+    ['skips the title', 'FACTURE\nGarage du Port\n4 rue Haute', 'Garage du Port'],
+    ['ends before the address', 'Garage du Port - 4 rue Haute - Brest', 'Garage du Port'],
+    [
+      'skips the card header',
+      'CARTE BANCAIRE\nSANS CONTACT\nRELAIS DU VAL\n30100 ALES',
+      'RELAIS DU VAL',
+    ],
+  ]);
+});
+
+test('any text gives fields with a confidence from 0 to 1', () => {
+  const token = fc.oneof(
+    fc.constantFrom(
+      'Total',
+      'TVA',
+      '20 %',
+      'km',
+      'L',
+      'gazole',
+      '€',
+      '$',
+      '12/03/24',
+      '1,799',
+      '0,00',
+      '\n',
+      ' ',
+    ),
+    fc.string(),
+  );
+  const property = fc.property(fc.array(token, { maxLength: 40 }), (tokens) => {
+    const fields = Object.values(readFields(tokens.join(' ')));
+    expect(fields.filter(({ confidence }) => !(confidence >= 0 && confidence <= 1))).toEqual([]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
+});
