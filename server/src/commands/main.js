@@ -1,5 +1,6 @@
 import { systemClock } from '../adapters/clock.js';
 import { readSettings, storageSettingsSchema } from '../settings/settings.js';
+import { backupCommands } from './backup.js';
 import { mapCommands } from './map.js';
 import { premiumCommands } from './premium.js';
 
@@ -11,7 +12,7 @@ import { premiumCommands } from './premium.js';
  */
 
 /** @type {Record<string, Command>} */
-const commands = { ...premiumCommands, ...mapCommands };
+const commands = { ...backupCommands, ...premiumCommands, ...mapCommands };
 
 function formatUsage() {
   const lines = Object.entries(commands).map(

@@ -11,7 +11,7 @@ export const idSchema = z.guid();
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const dateSchema = z.iso
-  .date()
+  .date({ abort: true })
   .refine((date) => date >= minDate && date <= maxDate, `Expected ${minDate} to ${maxDate}`);
 
 /** Normalises to `toISOString()`, so that stored instants compare as strings. */

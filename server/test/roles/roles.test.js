@@ -3,18 +3,7 @@ import { routes } from '../../src/routes/index.js';
 import { addMember, addVehicle } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 import { EVERYONE } from './callers.js';
-
-/**
- * Each file in cases/ maps 'METHOD /path' to a case:
- * - `allowed`: the callers that succeed (callers.js).
- * - `send(caller, { server, owner, vehicle, callerName })`: prepares and sends a valid request.
- * - `getStatus(response)`, optional: the status to check, where it is not the response's.
- * - `createOverrides()`, optional: entries of the server's context.
- */
-const caseModules = import.meta.glob('./cases/*.js', { eager: true, import: 'default' });
-const cases = Object.assign({}, ...Object.values(caseModules));
-
-const getRouteName = ({ method, path }) => `${method.toUpperCase()} ${path}`;
+import { getRouteName, roleCases } from './roleCases.js';
 
 // Every caller has Premium, so that only the role can refuse.
 const PREMIUM = { premium: true };
@@ -46,13 +35,13 @@ async function callRoute(server, route, roleCase, callerName) {
 }
 
 test('the table has one case for each route', () => {
-  expect(Object.keys(cases).sort()).toEqual(routes.map(getRouteName).sort());
+  expect(Object.keys(roleCases).sort()).toEqual(routes.map(getRouteName).sort());
 });
 
 test.each(routes.map((route) => [getRouteName(route), route]))(
   '%s admits only its allowed callers',
   async (routeName, route) => {
-    const roleCase = cases[routeName];
+    const roleCase = roleCases[routeName];
     const server = await startTestServer(await roleCase.createOverrides?.());
 
     const outcomes = {};

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { pino } from 'pino';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 import { createDevSession, setPremiumUntil } from '../../../dev/server/devRoutes.mjs';
@@ -11,6 +12,9 @@ export const START_TIME_MS = Date.parse('2026-06-15T12:00:00.000Z');
 export function getInstantBeforeStart(minuteCount) {
   return toIsoTime(START_TIME_MS - minuteCount * 60_000);
 }
+
+// Vitest prints console output only for a test that fails.
+const logger = pino({ level: 'error' }, { write: (line) => console.error(line) });
 
 export function createTestClock() {
   let timeMs = START_TIME_MS;
@@ -33,7 +37,7 @@ export function createClient(url, token) {
  * moves, and closes it after the current test. `overrides` replace entries of the context.
  */
 export async function startTestServer(overrides) {
-  const server = await startDevServer({ clock: createTestClock(), ...overrides });
+  const server = await startDevServer({ clock: createTestClock(), logger, ...overrides });
   onTestFinished(server.close);
   const { url, context } = server;
 

@@ -1,0 +1,57 @@
+import { closeSync, existsSync, openSync } from 'node:fs';
+import { expect, onTestFinished, test } from 'vitest';
+import { createLogger } from '../../src/adapters/logger.js';
+import {
+  addRecord,
+  buildRecord,
+  describeError,
+  getChanges,
+  startServerWithVehicle,
+} from '../support/fixtures.js';
+import { createTemporaryDirectory } from '../support/processes.js';
+
+const STORAGE_FULL = describeError(507, 'storage_full');
+const LONG_NOTES = { notes: 'x'.repeat(5000) };
+
+/** SQLite reports a database at its page limit with the same error as a full disk. */
+async function startFullServer(freePageCount) {
+  const fixture = await startServerWithVehicle({ dataDirectory: createTemporaryDirectory() });
+  const record = await addRecord(fixture.owner, fixture.vehicle);
+  const client = fixture.server.database.$client;
+  const pageCount = client.pragma('page_count', { simple: true });
+  client.pragma(`max_page_count = ${pageCount + freePageCount}`);
+  return { ...fixture, record, freeSpace: () => client.pragma('max_page_count = 1000000') };
+}
+
+test('a write gives 507, and earlier records stay readable', async () => {
+  const { owner, vehicle, record } = await startFullServer(0);
+  expect(await owner.post('/records', buildRecord(vehicle, LONG_NOTES))).toMatchObject(
+    STORAGE_FULL,
+  );
+  expect(await getChanges(owner, vehicle)).toMatchObject({
+    items: [{ data: record }],
+    revision: 1,
+  });
+});
+
+test('a batch that fills the disk stores none of its items', async () => {
+  const { owner, vehicle, record } = await startFullServer(5);
+  const items = Array.from({ length: 20 }, () => buildRecord(vehicle, LONG_NOTES));
+  expect(await owner.post('/records/batch', { items })).toMatchObject(STORAGE_FULL);
+  expect((await getChanges(owner, vehicle)).items).toMatchObject([{ id: record.id }]);
+});
+
+test('the retry succeeds once space is free, without a restart', async () => {
+  const { owner, vehicle, freeSpace } = await startFullServer(0);
+  const body = buildRecord(vehicle, LONG_NOTES);
+  await owner.post('/records', body).expect(507);
+  freeSpace();
+  expect((await owner.post('/records', body)).status).toBe(201);
+});
+
+test.runIf(existsSync('/dev/full'))('a log on a full disk does not stop the server', async () => {
+  const fileDescriptor = openSync('/dev/full', 'w');
+  onTestFinished(() => closeSync(fileDescriptor));
+  const { server } = await startServerWithVehicle({ logger: createLogger('info', fileDescriptor) });
+  expect((await server.anonymous.get('/health')).status).toBe(200);
+});
