@@ -1,0 +1,145 @@
+CREATE TABLE `profile` (
+	`id` text PRIMARY KEY NOT NULL,
+	`email` text,
+	`display_name` text,
+	`units` text NOT NULL,
+	`volume_unit` text NOT NULL,
+	`economy_unit` text NOT NULL,
+	`currency` text NOT NULL,
+	`auto_trips` integer NOT NULL,
+	`ai_consent_at` text,
+	`premium_until` text
+);
+--> statement-breakpoint
+CREATE TABLE `records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`author_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`author_name` text,
+	`kind` text NOT NULL,
+	`date` text NOT NULL,
+	`recorded_at` text NOT NULL,
+	`odometer` real,
+	`amount_minor` integer,
+	`currency` text,
+	`quantity` real,
+	`energy_type` text,
+	`full_tank` integer,
+	`missed_fill` integer NOT NULL,
+	`category` text,
+	`title` text NOT NULL,
+	`vendor` text NOT NULL,
+	`notes` text NOT NULL,
+	`part_ids` text NOT NULL,
+	`series_id` text,
+	`reminder_id` text,
+	`search_text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `records_by_date` ON `records` (`vehicle_id`,`date`);--> statement-breakpoint
+CREATE INDEX `records_by_kind` ON `records` (`vehicle_id`,`kind`,`date`);--> statement-breakpoint
+CREATE INDEX `records_by_odometer` ON `records` (`vehicle_id`,`odometer`,`recorded_at`);--> statement-breakpoint
+CREATE INDEX `service_records` ON `records` (`vehicle_id`) WHERE (reminder_id is not null or part_ids <> '[]');--> statement-breakpoint
+CREATE TABLE `recurring_expenses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`author_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`start_date` text NOT NULL,
+	`end_date` text,
+	`interval_months` integer NOT NULL,
+	`amount_minor` integer NOT NULL,
+	`currency` text NOT NULL,
+	`category` text NOT NULL,
+	`title` text NOT NULL,
+	`vendor` text NOT NULL,
+	`notes` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `trip_summaries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text,
+	`vehicle_id` text,
+	`date` text NOT NULL,
+	`start_at` text NOT NULL,
+	`end_at` text NOT NULL,
+	`distance_km` real NOT NULL,
+	`category` text NOT NULL,
+	`vehicle_name` text,
+	`vehicle_plate` text,
+	`vehicle_type` text,
+	`vehicle_fuel_type` text,
+	`fiscal_power` integer,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `trip_summaries_by_vehicle` ON `trip_summaries` (`vehicle_id`,`end_at`);--> statement-breakpoint
+CREATE INDEX `trip_summaries_by_user` ON `trip_summaries` (`user_id`,`start_at`);--> statement-breakpoint
+CREATE TABLE `vehicles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`owner_id` text NOT NULL,
+	`owner_name` text,
+	`owner_is_premium` integer DEFAULT false NOT NULL,
+	`owned_since` text NOT NULL,
+	`role` text NOT NULL,
+	`is_read_only` integer DEFAULT false NOT NULL,
+	`is_shared` integer DEFAULT false NOT NULL,
+	`type` text NOT NULL,
+	`make` text NOT NULL,
+	`model` text NOT NULL,
+	`year` integer,
+	`plate` text DEFAULT '' NOT NULL,
+	`vin` text,
+	`fuel_type` text NOT NULL,
+	`fiscal_power` integer,
+	`initial_odometer` real NOT NULL,
+	`initial_odometer_at` text NOT NULL,
+	`photo_doc_id` text,
+	`registration_doc_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `feed_cursors` (
+	`feed_id` text PRIMARY KEY NOT NULL,
+	`revision` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `local_values` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text
+);
+--> statement-breakpoint
+CREATE TABLE `outbox` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`resource` text NOT NULL,
+	`entity_id` text NOT NULL,
+	`vehicle_id` text,
+	`operation` text NOT NULL,
+	`payload` text NOT NULL,
+	`edited_at` text NOT NULL,
+	`undo` text
+);
+--> statement-breakpoint
+CREATE INDEX `outbox_by_entity` ON `outbox` (`entity_id`);--> statement-breakpoint
+CREATE TABLE `rejected_edits` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`resource` text NOT NULL,
+	`entity_id` text NOT NULL,
+	`vehicle_id` text,
+	`operation` text NOT NULL,
+	`payload` text NOT NULL,
+	`edited_at` text NOT NULL,
+	`error_code` text NOT NULL,
+	`entity` text
+);
+--> statement-breakpoint
+CREATE TABLE `tombstones` (
+	`entity_id` text PRIMARY KEY NOT NULL,
+	`resource` text NOT NULL,
+	`vehicle_id` text,
+	`is_local` integer NOT NULL
+);

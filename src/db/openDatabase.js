@@ -1,0 +1,74 @@
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
+
+import { migrateDatabase } from './migrate';
+
+/** The topic of every write and query that names no other. */
+export const LOGBOOK_TOPIC = 'logbook';
+
+function createDrizzle(runStatement) {
+  const runQuery = async (sql, params, method) => {
+    const rows = await runStatement(sql, params, method);
+    return { rows: method === 'get' ? rows[0] : rows };
+  };
+  return drizzle(runQuery, undefined, { casing: 'snake_case' });
+}
+
+function createTaskQueue() {
+  let tail = Promise.resolve();
+  return function enqueueTask(task) {
+    const result = tail.then(task);
+    // The caller receives the rejection through `result`; the queue only needs to continue.
+    tail = result.catch(() => {});
+    return result;
+  };
+}
+
+/**
+ * Migrates `connection` and returns:
+ * - `reader`, a read-only Drizzle instance that sees committed data only;
+ * - `write(task, { topic })`, which runs `task(db)` in a transaction and then notifies subscribers.
+ * Both share one queue, so inside `task` use its `db`: awaiting `reader` there would deadlock.
+ */
+export async function openDatabase(connection) {
+  await connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+  await migrateDatabase(connection);
+
+  const enqueueTask = createTaskQueue();
+  const listeners = new Set();
+  let hasWritten = false;
+
+  const reader = createDrizzle((sql, params, method) => {
+    if (method === 'run') throw new Error(`Use database.write for this statement: ${sql}`);
+    return enqueueTask(() => connection.query(sql, params));
+  });
+  const writer = createDrizzle((sql, params) => {
+    hasWritten ||= !sql.startsWith('select');
+    return connection.query(sql, params);
+  });
+
+  async function runTransaction(task, topic) {
+    hasWritten = false;
+    await connection.execute('BEGIN IMMEDIATE');
+    let result;
+    try {
+      result = await task(writer);
+      await connection.execute('COMMIT');
+    } catch (error) {
+      // After a full disk SQLite has already rolled back, and ROLLBACK would hide that error.
+      await connection.execute('ROLLBACK').catch(() => {});
+      throw error;
+    }
+    if (hasWritten) listeners.forEach((listener) => listener(topic));
+    return result;
+  }
+
+  return {
+    reader,
+    write: (task, { topic = LOGBOOK_TOPIC } = {}) => enqueueTask(() => runTransaction(task, topic)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => enqueueTask(() => connection.close()),
+  };
+}

@@ -1,0 +1,56 @@
+import { and, desc, eq, gt, gte, isNotNull, lt, lte, ne, sql } from 'drizzle-orm';
+
+import { records } from './schema/logbook';
+
+const { odometer, date, recordedAt } = records;
+
+function selectReadings(db, vehicleId, ...conditions) {
+  return db
+    .select({ odometer, date, recordedAt })
+    .from(records)
+    .where(and(eq(records.vehicleId, vehicleId), ...conditions));
+}
+
+const hasOdometer = isNotNull(odometer);
+// The unary plus keeps SQLite off the odometer index where a date range is far more selective.
+const unindexedOdometer = sql`+${odometer}`;
+const hasUnindexedOdometer = sql`${unindexedOdometer} is not null`;
+
+function selectHighestReading(db, vehicleId, ...conditions) {
+  return selectReadings(db, vehicleId, hasOdometer, ...conditions)
+    .orderBy(desc(odometer), desc(recordedAt))
+    .limit(1);
+}
+
+/** Returns the vehicle's highest record reading as a list of none or one. */
+export function listHighestReading(db, vehicleId) {
+  return selectHighestReading(db, vehicleId);
+}
+
+/** Lists the highest reading up to `candidateDate` and the lowest one after it. */
+export async function listNeighbourReadings(db, vehicleId, candidateDate, excludedRecordId) {
+  const isOtherRecord = excludedRecordId ? ne(records.id, excludedRecordId) : undefined;
+  const earlier = await selectHighestReading(
+    db,
+    vehicleId,
+    isOtherRecord,
+    lte(date, candidateDate),
+  );
+  const later = await selectReadings(
+    db,
+    vehicleId,
+    hasUnindexedOdometer,
+    isOtherRecord,
+    gt(date, candidateDate),
+  )
+    .orderBy(unindexedOdometer)
+    .limit(1);
+  return [...earlier, ...later];
+}
+
+/** Lists the readings from `startDate` on, and the highest one before it. */
+export async function listReadingsFrom(db, vehicleId, startDate) {
+  const earlier = await selectHighestReading(db, vehicleId, lt(date, startDate));
+  const later = await selectReadings(db, vehicleId, hasUnindexedOdometer, gte(date, startDate));
+  return [...earlier, ...later];
+}

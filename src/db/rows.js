@@ -1,0 +1,49 @@
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+
+// Keeps a statement of the widest table far below SQLite's limit of 32,766 parameters.
+const CHUNK_SIZE = 200;
+
+export function splitIntoChunks(items) {
+  const chunks = [];
+  for (let start = 0; start < items.length; start += CHUNK_SIZE) {
+    chunks.push(items.slice(start, start + CHUNK_SIZE));
+  }
+  return chunks;
+}
+
+export async function findRow(db, table, id) {
+  return (await db.select().from(table).where(eq(table.id, id)).get()) ?? null;
+}
+
+/** Selects the rows of `table` whose `column` is among `values`, however many those are. */
+export async function listRowsIn(db, table, column, values) {
+  const rows = [];
+  for (const chunk of splitIntoChunks(values)) {
+    rows.push(...(await db.select().from(table).where(inArray(column, chunk))));
+  }
+  return rows;
+}
+
+export async function deleteRowsIn(db, table, column, values, condition = sql`true`) {
+  for (const chunk of splitIntoChunks(values)) {
+    await db.delete(table).where(sql`${inArray(column, chunk)} and ${condition}`);
+  }
+}
+
+export async function insertRows(db, table, rows) {
+  for (const chunk of splitIntoChunks(rows)) await db.insert(table).values(chunk);
+}
+
+/** Inserts whole `rows`, replacing those with the same `id`. Keys without a column are ignored. */
+export async function upsertRows(db, table, rows) {
+  const set = Object.fromEntries(
+    Object.keys(getTableColumns(table)).map((key) => [
+      key,
+      sql`excluded.${sql.identifier(toSnakeCase(key))}`,
+    ]),
+  );
+  for (const chunk of splitIntoChunks(rows)) {
+    await db.insert(table).values(chunk).onConflictDoUpdate({ target: table.id, set });
+  }
+}

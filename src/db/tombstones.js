@@ -1,0 +1,27 @@
+import { eq } from 'drizzle-orm';
+
+import { deleteRowsIn, listRowsIn, splitIntoChunks } from './rows';
+import { tombstones } from './schema/sync';
+
+export async function addTombstones(db, rows) {
+  for (const chunk of splitIntoChunks(rows)) {
+    await db.insert(tombstones).values(chunk).onConflictDoNothing();
+  }
+}
+
+export async function listTombstonedIds(db, entityIds) {
+  const rows = await listRowsIn(db, tombstones, tombstones.entityId, entityIds);
+  return rows.map(({ entityId }) => entityId);
+}
+
+export function listLocalTombstones(db) {
+  return db.select().from(tombstones).where(eq(tombstones.isLocal, true));
+}
+
+export function deleteTombstones(db, entityIds) {
+  return deleteRowsIn(db, tombstones, tombstones.entityId, entityIds);
+}
+
+export async function deleteVehicleTombstones(db, vehicleId) {
+  await db.delete(tombstones).where(eq(tombstones.vehicleId, vehicleId));
+}

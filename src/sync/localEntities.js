@@ -1,0 +1,51 @@
+import { and, eq, isNull, ne, or } from 'drizzle-orm';
+
+import { resetFeedCursor } from '../db/feedCursors';
+import { listOutboxEntriesOf } from '../db/outbox';
+import { deleteRowsIn, upsertRows } from '../db/rows';
+import { tripSummaries, vehicles } from '../db/schema/logbook';
+import { addTombstones, deleteVehicleTombstones } from '../db/tombstones';
+import { RESOURCES, VEHICLE_RESOURCE_NAMES } from './resources';
+
+export function storeEntities(db, resourceName, entities) {
+  const { table, toRow } = RESOURCES[resourceName];
+  return upsertRows(db, table, entities.map(toRow));
+}
+
+/** Stores the server's state of entities, keeping on top of it each edit that is still queued. */
+export async function applyServerEntities(db, resourceName, responseObjects) {
+  const entities = responseObjects.map(RESOURCES[resourceName].fromApi);
+  const entitiesById = new Map(entities.map((entity) => [entity.id, entity]));
+  for (const entry of await listOutboxEntriesOf(db, [...entitiesById.keys()])) {
+    const entity = entitiesById.get(entry.entityId);
+    if (entry.operation === 'delete') entitiesById.delete(entry.entityId);
+    else if (entity) entitiesById.set(entry.entityId, { ...entity, ...entry.payload });
+  }
+  await storeEntities(db, resourceName, [...entitiesById.values()]);
+}
+
+/** Removes entities that the server reports as deleted from the feed of `vehicleId`. */
+export async function applyServerDeletes(db, resourceName, entityIds, vehicleId) {
+  const { table } = RESOURCES[resourceName];
+  // A trip summary that moved is deleted in its old vehicle's feed and present in the new one's.
+  const isInFeed = vehicleId ? eq(table.vehicleId, vehicleId) : undefined;
+  await deleteRowsIn(db, table, table.id, entityIds, isInFeed);
+  if (!VEHICLE_RESOURCE_NAMES.includes(resourceName)) return;
+  await addTombstones(
+    db,
+    entityIds.map((entityId) => ({ entityId, resource: resourceName, vehicleId, isLocal: false })),
+  );
+}
+
+/** Removes a vehicle and all that belongs to it. The trip summaries of `userId` stay. */
+export async function removeVehicleData(db, vehicleId, userId) {
+  for (const resourceName of VEHICLE_RESOURCE_NAMES) {
+    const { table } = RESOURCES[resourceName];
+    await db.delete(table).where(eq(table.vehicleId, vehicleId));
+  }
+  const isOtherAuthor = or(ne(tripSummaries.userId, userId), isNull(tripSummaries.userId));
+  await db.delete(tripSummaries).where(and(eq(tripSummaries.vehicleId, vehicleId), isOtherAuthor));
+  await db.delete(vehicles).where(eq(vehicles.id, vehicleId));
+  await deleteVehicleTombstones(db, vehicleId);
+  await resetFeedCursor(db, vehicleId);
+}

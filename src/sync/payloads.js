@@ -1,0 +1,27 @@
+function pickFields(entity, fields) {
+  const presentFields = fields.filter((field) => entity[field] !== undefined);
+  return Object.fromEntries(presentFields.map((field) => [field, entity[field]]));
+}
+
+/** Returns the entries of `values` that differ from those of `original`. */
+export function getChangedValues(original, values) {
+  const changedFields = Object.keys(values).filter(
+    (field) => JSON.stringify(values[field]) !== JSON.stringify(original[field]),
+  );
+  return pickFields(values, changedFields);
+}
+
+export function createCreationPayload(resource, entity) {
+  return pickFields(entity, [...resource.creationFields, ...resource.editableFields]);
+}
+
+/** Returns the editable fields in which `entity` differs from `original`, with their linked ones. */
+export function createUpdatePayload(resource, original, entity) {
+  const changedFields = Object.keys(
+    getChangedValues(original, pickFields(entity, resource.editableFields)),
+  );
+  const linkedFields = resource.linkedFields.filter((group) =>
+    group.some((field) => changedFields.includes(field)),
+  );
+  return pickFields(entity, [...changedFields, ...linkedFields.flat()]);
+}
