@@ -1,0 +1,50 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { Dialog } from '../components/Dialog';
+import { colors } from '../constants/theme';
+
+/** Opens the system dialog once; the declarative component would reopen it on every render. */
+function AndroidPicker({ title, onConfirm, onCancel, ...options }) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...options,
+      onValueChange: (event, value) => onConfirm(value),
+      onDismiss: onCancel,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+  }, []);
+  return null;
+}
+
+function IosPicker({ title, value, onConfirm, onCancel, ...options }) {
+  const [selection, setSelection] = useState(value);
+  return (
+    <Dialog
+      title={title}
+      confirmLabel="Done"
+      onConfirm={() => onConfirm(selection)}
+      onCancel={onCancel}
+    >
+      <DateTimePicker
+        {...options}
+        value={selection}
+        display={options.mode === 'date' ? 'inline' : 'spinner'}
+        accentColor={colors.primary}
+        themeVariant="light"
+        onValueChange={(event, newValue) => setSelection(newValue)}
+      />
+    </Dialog>
+  );
+}
+
+/**
+ * `Picker` is mounted while open. Its props: `title`, `mode` ('date' or 'time'), `value`,
+ * `minimumDate` and `maximumDate` (Date objects), `onConfirm(value)` and `onCancel()`.
+ */
+export function createDatePickerAdapter() {
+  return { Picker: Platform.OS === 'android' ? AndroidPicker : IosPicker };
+}

@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+export const RuntimeContext = createContext(null);
+
+export function useRuntime() {
+  return useContext(RuntimeContext);
+}
+
+export function useAdapters() {
+  return useRuntime().adapters;
+}

@@ -1,0 +1,23 @@
+import { getPartLabel } from '../../domain/parts/catalog';
+import { getRecordTitle } from '../../domain/records';
+
+export function getFillLabel({ energyType, fullTank }) {
+  if (energyType === 'electricity') return fullTank ? 'Full charge' : 'Partial charge';
+  return fullTank ? 'Full tank' : 'Partial fill';
+}
+
+/** Returns the name under which a record is listed, such as "Full tank · 36.2 L". */
+export function formatRecordTitle(record, formatter) {
+  const { kind, title, quantity, energyType, partIds } = record;
+  if (kind === 'fuel' && quantity) {
+    return `${getFillLabel(record)} · ${formatter.formatQuantity(quantity, energyType)}`;
+  }
+  if (kind === 'maintenance' && !title && partIds.length > 0) {
+    return partIds.map(getPartLabel).join(', ');
+  }
+  return getRecordTitle(record);
+}
+
+export function joinDetails(...details) {
+  return details.filter(Boolean).join(' · ');
+}

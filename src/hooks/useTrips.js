@@ -1,0 +1,3 @@
+export function usePendingTripCount() {
+  return 0;
+}

@@ -1,0 +1,46 @@
+import { createHttpClient } from '../api/client';
+import { openDatabase } from '../db/openDatabase';
+import { deleteProfile, getProfile } from '../db/profile';
+import { createEditor } from '../sync/editor';
+import { storeEntities } from '../sync/localEntities';
+import { createSyncEngine } from '../sync/syncEngine';
+import { deriveId } from './ids';
+
+/** The key follows the address, which survives a server restore that loses the user's id. */
+const getStorageKey = ({ email, id }) => deriveId('account', email ?? id);
+
+async function ensureProfile(db, user) {
+  if ((await getProfile(db))?.id === user.id) return;
+  await deleteProfile(db);
+  await storeEntities(db, 'user', [user]);
+}
+
+/** Opens the user's own database, and returns the object that every service takes as `account`. */
+export async function openAccount(adapters, { token, user }) {
+  const { clock, ids, sqlite } = adapters;
+  const userId = user.id;
+  const storageKey = getStorageKey(user);
+  const databaseName = `${storageKey}.db`;
+  const database = await openDatabase(await sqlite.open(databaseName));
+  await database.write((db) => ensureProfile(db, user));
+
+  const http = createHttpClient(adapters.transport, token);
+  const sync = createSyncEngine({ database, http, userId, clock }, adapters);
+
+  /** Runs `task(editor)` in one transaction, then starts a sync without waiting for it. */
+  async function edit(task) {
+    const result = await database.write((db) =>
+      task(createEditor({ db, userId, nowMs: clock.now(), createId: ids.createId })),
+    );
+    sync.requestSync();
+    return result;
+  }
+
+  async function close({ shouldDeleteData = false } = {}) {
+    await sync.waitUntilIdle();
+    await database.close();
+    if (shouldDeleteData) await sqlite.remove(databaseName);
+  }
+
+  return { userId, storageKey, adapters, db: database.reader, database, http, sync, edit, close };
+}

@@ -1,0 +1,5 @@
+export function startDocumentUploads(account) {
+  return () => {};
+}
+
+export async function deleteDocumentFiles(account) {}

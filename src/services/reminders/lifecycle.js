@@ -1,0 +1,5 @@
+export function startReminderNotifications(account, { navigate }) {
+  return () => {};
+}
+
+export async function cancelReminderNotifications(account) {}

@@ -1,0 +1,5 @@
+export function startTripMonitoring(account, { navigate }) {
+  return () => {};
+}
+
+export async function stopTripRecording(account) {}
