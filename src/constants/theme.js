@@ -5,7 +5,6 @@ export const colors = {
   primaryTint: '#FEE2E2',
   onPrimary: '#FFFFFF',
   onPrimaryDivider: 'rgba(255, 255, 255, 0.25)',
-  onPrimaryPressed: 'rgba(255, 255, 255, 0.18)',
 
   screen: '#F3F4F6',
   card: '#FFFFFF',
@@ -15,7 +14,6 @@ export const colors = {
   onDarkSecondary: '#D1D5DB',
   border: '#E5E7EB',
   borderStrong: '#D1D5DB',
-  pressed: 'rgba(17, 24, 39, 0.08)',
   backdrop: 'rgba(17, 24, 39, 0.5)',
 
   text: '#111827',
@@ -76,8 +74,10 @@ export const typography = {
   heading: { fontSize: fontSizes.lg, lineHeight: 24, fontWeight: '700' },
   bodyStrong: { fontSize: fontSizes.md, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: fontSizes.md, lineHeight: 22, fontWeight: '400' },
+  rowTitle: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   label: { fontSize: fontSizes.sm, lineHeight: 20, fontWeight: '600' },
   secondary: { fontSize: fontSizes.sm, lineHeight: 20, fontWeight: '400' },
+  detail: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   captionStrong: { fontSize: fontSizes.xs, lineHeight: 16, fontWeight: '600' },
   caption: { fontSize: fontSizes.xs, lineHeight: 16, fontWeight: '400' },
 };
