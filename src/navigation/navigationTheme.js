@@ -1,0 +1,8 @@
+import { DefaultTheme } from '@react-navigation/native';
+
+import { colors } from '../constants/theme';
+
+export const navigationTheme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.screen },
+};

@@ -1,0 +1,3 @@
+export function AppleSignInButton({ onError }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AttachChip({ onPick }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AttachmentList({ recordId, files, isEditable, onRemoveFile }) {
+  return null;
+}

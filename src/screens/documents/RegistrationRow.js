@@ -1,0 +1,3 @@
+export function RegistrationRow({ vehicle }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScanSummary({ scan }) {
+  return null;
+}

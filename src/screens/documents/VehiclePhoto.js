@@ -1,0 +1,3 @@
+export function VehiclePhoto({ documentId, fallback }) {
+  return fallback;
+}

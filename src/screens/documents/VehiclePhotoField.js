@@ -1,0 +1,3 @@
+export function VehiclePhotoField({ documentId, file, fallback, onPick, onRemove }) {
+  return fallback;
+}

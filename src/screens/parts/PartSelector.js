@@ -1,0 +1,3 @@
+export function PartSelector({ vehicle, value, confidence, onChange }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PartsTab({ vehicle }) {
+  return null;
+}

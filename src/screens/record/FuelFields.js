@@ -1,0 +1,135 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import { StyleSheet, View } from 'react-native';
+
+import { assessFill } from '../../../domain/fillAssessment';
+import { ENERGY_TYPE_LABELS } from '../../../domain/records';
+import { getEnergyTypes } from '../../../domain/vehicles';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Chip, ChipGroup } from '../../components/Chip';
+import { FIELD_IN_ROW, FieldRow } from '../../components/form/Field';
+import { FormTextField } from '../../components/form/FormTextField';
+import { SwitchRow } from '../../components/SwitchRow';
+import { spacing, tones } from '../../constants/theme';
+import { useFormatter } from '../../context/AccountContext';
+import { useEconomySummaries } from '../../hooks/useEconomy';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { listNeighbourFills } from '../../services/economy';
+import { AmountField, OdometerField, RecordDateField, VendorField } from './commonFields';
+import { getFigureChanges } from './recordForm';
+
+const WORDING = {
+  fuel: { fill: 'fill-up', tank: 'tank', fullLabel: 'Full tank', vendorLabel: 'Station' },
+  electricity: { fill: 'charge', tank: 'charge', fullLabel: 'Full charge', vendorLabel: 'Charger' },
+};
+
+function EnergyTypeChips({ editor: { vehicle, formValues, setValues } }) {
+  const energyTypes = [...new Set([...getEnergyTypes(vehicle.fuelType), formValues.energyType])];
+  if (energyTypes.length === 1) return null;
+  return (
+    <ChipGroup>
+      {energyTypes.map((energyType) => (
+        <Chip
+          key={energyType}
+          label={ENERGY_TYPE_LABELS[energyType]}
+          isSelected={energyType === formValues.energyType}
+          onPress={() => setValues({ energyType })}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+function FigureFields({ editor }) {
+  const { form, formValues, setValues, confidences } = editor;
+  const formatter = useFormatter();
+  const quantitySymbol = formatter.getQuantitySymbol(formValues.energyType);
+  const bindFigure = (name) => ({
+    form,
+    name,
+    inputMode: 'decimal',
+    selectTextOnFocus: true,
+    isDerived: name === formValues.entryOrder.at(-1),
+    style: FIELD_IN_ROW,
+    onChangeText: () => setValues(getFigureChanges(form.getValues(), name, formatter)),
+  });
+  return (
+    <FieldRow>
+      <AmountField editor={editor} {...bindFigure('amount')} label="Total" nextName="quantity" />
+      <FormTextField
+        {...bindFigure('quantity')}
+        label="Quantity"
+        unit={quantitySymbol}
+        confidence={confidences.quantity}
+      />
+      <FormTextField {...bindFigure('unitPrice')} label="Price" unit={`/${quantitySymbol}`} />
+    </FieldRow>
+  );
+}
+
+function EconomyPreview({ vehicle, assessment: { interval, anomaly }, wording }) {
+  const formatter = useFormatter();
+  const summaries = useEconomySummaries(vehicle.id);
+  if (!interval) return null;
+
+  const { economy, energyType } = interval;
+  const average = summaries?.find((summary) => summary.energyType === energyType)?.average;
+  const tone = anomaly ? 'warning' : 'info';
+  return (
+    <Banner icon={Gauge} tone={tone}>
+      <AppText variant="label" color={tones[tone].text}>
+        {formatter.formatEconomy(economy, energyType)}
+      </AppText>
+      {` on this ${wording.tank}.`}
+      {average ? ` Your average is ${formatter.formatEconomyValue(average, energyType)}.` : ''}
+    </Banner>
+  );
+}
+
+export function FuelFields({ editor }) {
+  const { formValues, setValues, record, vehicle, shouldFocus } = editor;
+  const { energyType, date } = formValues;
+  const formatter = useFormatter();
+  const wording = WORDING[energyType] ?? WORDING.fuel;
+  const { data: neighbourFills = [] } = useLocalQuery(
+    ['neighbourFills', vehicle.id, energyType, date],
+    (account) => listNeighbourFills(account, vehicle.id, { energyType, date }),
+  );
+  const assessment = assessFill(record, neighbourFills);
+  const distanceHint =
+    assessment.distanceKm &&
+    `${formatter.formatDistance(assessment.distanceKm)} since your last ${wording.fill}`;
+
+  return (
+    <>
+      <EnergyTypeChips editor={editor} />
+      <OdometerField
+        editor={editor}
+        hint={distanceHint}
+        nextName="amount"
+        autoFocus={shouldFocus}
+      />
+      <FigureFields editor={editor} />
+      <EconomyPreview vehicle={vehicle} assessment={assessment} wording={wording} />
+      <View style={styles.switches}>
+        <SwitchRow
+          title={wording.fullLabel}
+          value={formValues.fullTank}
+          onChange={(fullTank) => setValues({ fullTank })}
+        />
+        <SwitchRow
+          title={`I missed a ${wording.fill} before this one`}
+          value={formValues.missedFill}
+          hasDivider
+          onChange={(missedFill) => setValues({ missedFill })}
+        />
+      </View>
+      <RecordDateField editor={editor} />
+      <VendorField editor={editor} label={wording.vendorLabel} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  switches: { marginVertical: -spacing.sm },
+});

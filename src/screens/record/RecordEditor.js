@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { RECORD_KIND_LABELS } from '../../../domain/records';
+import { getVehicleName } from '../../../domain/vehicles';
+import { FormScreen } from '../../components/form/FormScreen';
+import { setFormValues } from '../../components/form/setFormValues';
+import { toOptions } from '../../components/OptionSheet';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useAccount, useFormatter, useUser } from '../../context/AccountContext';
+import { askConfirmation } from '../../feedback/confirmation';
+import { showToast } from '../../feedback/toast';
+import { createResolver } from '../../formatting/inputs';
+import { useAction } from '../../hooks/useAction';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useScanResult } from '../../hooks/useScanResult';
+import { saveRecord } from '../../services/records';
+import { listRecordWarnings } from '../../services/recordWarnings';
+import { ScanSummary } from '../documents/ScanSummary';
+import { ExpenseFields } from './ExpenseFields';
+import { FuelFields } from './FuelFields';
+import { MaintenanceFields } from './MaintenanceFields';
+import { MileageFields } from './MileageFields';
+import { OptionalFields } from './OptionalFields';
+import {
+  createRecordFormValues,
+  getScannedFormValues,
+  parseRecordFields,
+  readPartialRecord,
+  toRecordValues,
+} from './recordForm';
+import { toWarningQuestion } from './warningQuestions';
+
+const FIELDS_BY_KIND = {
+  fuel: FuelFields,
+  maintenance: MaintenanceFields,
+  expense: ExpenseFields,
+  odometer: MileageFields,
+};
+
+export function RecordEditor({ vehicle, original, initialRecord, scan }) {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const formatter = useFormatter();
+  const context = { user: useUser(), formatter, original };
+  const [defaultValues] = useState(() => createRecordFormValues(initialRecord, context));
+  const form = useForm({
+    defaultValues,
+    resolver: createResolver((formValues) => parseRecordFields(formValues, context)),
+  });
+  const formValues = useWatch({ control: form.control });
+  const record = readPartialRecord(formValues, vehicle.id, context);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const setValues = (values) => setFormValues(form, values);
+
+  useScanResult(scan, () => setValues(getScannedFormValues(scan, record, formValues, context)));
+
+  const save = useAction(
+    form.handleSubmit(async ({ files, intervalMonths, ...parsedValues }) => {
+      const values = toRecordValues(parsedValues, vehicle.id);
+      for (const warning of await listRecordWarnings(account, { vehicle, original, values })) {
+        if (!(await askConfirmation(toWarningQuestion(warning, values, formatter)))) return;
+      }
+      const recurrence = values.kind === 'expense' && { intervalMonths };
+      await saveRecord(account, { original, values, files, ...recurrence });
+      account.adapters.haptics.signalSuccess();
+      showToast(`${RECORD_KIND_LABELS[values.kind]} saved.`);
+      allowLeaving();
+      navigation.goBack();
+    }),
+  );
+
+  const { kind } = formValues;
+  const KindFields = FIELDS_BY_KIND[kind];
+  const title = `${original ? 'Edit' : 'Add'} ${RECORD_KIND_LABELS[kind].toLowerCase()}`;
+  const canChangeKind =
+    !original && !formValues.reminderId && vehicle.access.remainingRecordCount > 0;
+  const scanAction = kind !== 'odometer' && {
+    icon: ScanLine,
+    label: 'Scan invoice',
+    onPress: () =>
+      navigation.navigate('Scan', {
+        target: 'invoice',
+        vehicleId: vehicle.id,
+        returnTo: 'RecordEditor',
+      }),
+  };
+  // Everything that the field components need, passed as one prop.
+  const editor = {
+    form,
+    formValues,
+    setValues,
+    record,
+    vehicle,
+    original,
+    confidences: scan?.confidences ?? {},
+    shouldFocus: !original && !scan,
+  };
+
+  return (
+    <FormScreen
+      title={scan ? 'Review' : title}
+      subtitle={getVehicleName(vehicle)}
+      actions={[scanAction]}
+      submit={save}
+    >
+      {scan ? <ScanSummary scan={scan} /> : null}
+      {canChangeKind ? (
+        <SegmentedControl
+          label="Kind"
+          options={toOptions(RECORD_KIND_LABELS)}
+          value={kind}
+          onChange={(value) => setValues({ kind: value })}
+        />
+      ) : null}
+      <KindFields editor={editor} />
+      <OptionalFields editor={editor} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,115 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { StyleSheet } from 'react-native';
+
+import { getPartLabel } from '../../../domain/parts/catalog';
+import { ENERGY_TYPE_LABELS, EXPENSE_CATEGORY_LABELS } from '../../../domain/records';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { DetailRows } from '../../components/DetailRows';
+import { IconTile } from '../../components/IconTile';
+import { getRecordIcon } from '../../components/record/recordIcons';
+import { StatRow, StatTile } from '../../components/StatTile';
+import { colors, spacing } from '../../constants/theme';
+import { useFormatter, useUser } from '../../context/AccountContext';
+import { formatRecordTitle } from '../../formatting/records';
+
+const VENDOR_LABELS = { fuel: 'Station', maintenance: 'Workshop', expense: 'Paid to' };
+
+function getAuthorText({ authorId, authorName }, vehicle, userId) {
+  if (authorId === userId) return vehicle.isShared || vehicle.role !== 'owner' ? 'You' : null;
+  return authorName ?? 'A former member';
+}
+
+function listDetails(record, formatter) {
+  const { kind, odometer, quantity, energyType, amountMinor } = record;
+  return [
+    {
+      label: 'Odometer',
+      value: kind !== 'odometer' && odometer !== null && formatter.formatDistance(odometer),
+    },
+    { label: 'Fuel', value: ENERGY_TYPE_LABELS[energyType] },
+    { label: 'Quantity', value: quantity && formatter.formatQuantity(quantity, energyType, 2) },
+    {
+      label: 'Price',
+      value: quantity && amountMinor !== null && formatter.formatUnitPrice(record),
+    },
+    { label: 'Previous fill-up', value: record.missedFill && 'Not logged' },
+    { label: 'Category', value: EXPENSE_CATEGORY_LABELS[record.category] },
+    { label: 'Parts', value: record.partIds.map(getPartLabel).join(', ') },
+    { label: VENDOR_LABELS[kind] ?? 'Place', value: record.vendor },
+  ];
+}
+
+function formatHeadline({ kind, odometer, amountMinor, currency }, formatter) {
+  if (kind === 'odometer' && odometer !== null) return formatter.formatDistance(odometer);
+  return amountMinor === null ? null : formatter.formatMoney(amountMinor, currency);
+}
+
+export function RecordSummary({ details: { record, vehicle, interval, isUnsynced } }) {
+  const formatter = useFormatter();
+  const user = useUser();
+  const headline = formatHeadline(record, formatter);
+  const rows = [
+    ...listDetails(record, formatter),
+    { label: 'Added by', value: getAuthorText(record, vehicle, user.id) },
+  ];
+  return (
+    <>
+      <Card style={styles.hero}>
+        <IconTile icon={getRecordIcon(record)} tone={record.kind} size={56} />
+        {headline ? (
+          <AppText variant="display" align="center">
+            {headline}
+          </AppText>
+        ) : null}
+        <AppText variant="bodyStrong" align="center">
+          {formatRecordTitle(record, formatter)}
+        </AppText>
+        <AppText variant="secondary" color={colors.textSecondary}>
+          {formatter.formatCalendarDate(record.date, {
+            weekday: 'long',
+            day: 'numeric',
+            month: 'long',
+            year: 'numeric',
+          })}
+        </AppText>
+        {record.amountMinor < 0 ? <Badge tone="success" label="Refund" /> : null}
+        {isUnsynced ? <Badge icon={CloudOff} label="Not synced yet" /> : null}
+      </Card>
+      {interval ? (
+        <StatRow>
+          <StatTile
+            variant="dark"
+            label="Consumption"
+            value={formatter.formatEconomyValue(interval.economy, interval.energyType)}
+            unit={formatter.getEconomySymbol(interval.energyType)}
+          />
+          <StatTile
+            label="Since last full"
+            value={formatter.formatDistanceValue(interval.distanceKm)}
+            unit={formatter.distanceSymbol}
+          />
+        </StatRow>
+      ) : null}
+      {rows.some(({ value }) => value) ? (
+        <Card isList>
+          <DetailRows rows={rows} />
+        </Card>
+      ) : null}
+      {record.notes ? (
+        <Card style={styles.note}>
+          <AppText variant="secondary" color={colors.textSecondary}>
+            Note
+          </AppText>
+          <AppText selectable>{record.notes}</AppText>
+        </Card>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: spacing.xs + 2, paddingVertical: spacing.xl },
+  note: { gap: spacing.xs },
+});

@@ -1,0 +1,192 @@
+import { deriveFillFigure, updateEntryOrder } from '../../../domain/fillFigures';
+import { getCurrencyDecimalCount, toMajorUnits } from '../../../domain/money';
+import { parseTypedNumber } from '../../../domain/numbers';
+import { RECORD_LIMITS } from '../../../domain/records';
+import { fromStoredQuantity, getQuantityUnit, toStoredQuantity } from '../../../domain/units';
+import {
+  formatAmountInput,
+  formatNumberInput,
+  formatOdometerInput,
+  parseAmountInput,
+  parseOdometerInput,
+  requireValue,
+} from '../../formatting/inputs';
+
+// `context` is `{ user, formatter, original }`, `original` being the record edited, if any.
+
+const QUANTITY_DECIMAL_COUNT = 2;
+
+function formatFigure(name, value, currency, formatter) {
+  const currencyDecimalCount = getCurrencyDecimalCount(currency);
+  const decimalCounts = {
+    amount: currencyDecimalCount,
+    quantity: QUANTITY_DECIMAL_COUNT,
+    unitPrice: currencyDecimalCount + 1,
+  };
+  return formatNumberInput(value, decimalCounts[name], formatter);
+}
+
+function formatQuantityInput({ quantity, energyType, currency }, { user, formatter }) {
+  if (quantity === null) return '';
+  const displayQuantity = fromStoredQuantity(
+    quantity,
+    getQuantityUnit(energyType, user.volumeUnit),
+  );
+  return formatFigure('quantity', displayQuantity, currency ?? user.currency, formatter);
+}
+
+/** Returns the text of the last figure of `entryOrder`, computed from the other two. */
+function deriveFigureText({ amount, quantity, unitPrice, currency, entryOrder }, formatter) {
+  const amountMinor = parseAmountInput(amount, currency).value ?? null;
+  const name = entryOrder.at(-1);
+  const value = deriveFillFigure(name, {
+    amount: amountMinor === null ? null : toMajorUnits(amountMinor, currency),
+    quantity: parseTypedNumber(quantity),
+    unitPrice: parseTypedNumber(unitPrice),
+  });
+  return formatFigure(name, value, currency, formatter);
+}
+
+/** Returns the form changes that follow from typing in one of a fill's three figures. */
+export function getFigureChanges(formValues, editedName, formatter) {
+  const entryOrder = updateEntryOrder(formValues.entryOrder, editedName);
+  const derivedName = entryOrder.at(-1);
+  const text = deriveFigureText({ ...formValues, entryOrder }, formatter);
+  // A figure that the user typed is only replaced by a value, never by nothing.
+  const wasDerived = derivedName === formValues.entryOrder.at(-1);
+  return text || wasDerived ? { entryOrder, [derivedName]: text } : { entryOrder };
+}
+
+/** `record` has every record field; a `unitPrice` on it, per stored unit, prefills the price. */
+export function createRecordFormValues(record, context) {
+  const { user, formatter } = context;
+  const { amountMinor, energyType } = record;
+  const currency = record.currency ?? user.currency;
+  const storedUnitsPerDisplayUnit = toStoredQuantity(
+    1,
+    getQuantityUnit(energyType, user.volumeUnit),
+  );
+  const figures = {
+    quantity: formatQuantityInput(record, context),
+    amount: formatAmountInput(amountMinor && Math.abs(amountMinor), currency, formatter),
+    unitPrice: record.unitPrice
+      ? formatFigure('unitPrice', record.unitPrice * storedUnitsPerDisplayUnit, currency, formatter)
+      : '',
+  };
+  const names = Object.keys(figures);
+  const entryOrder = [
+    ...names.filter((name) => figures[name]),
+    ...names.filter((name) => !figures[name]),
+  ];
+  const formValues = {
+    ...figures,
+    entryOrder,
+    kind: record.kind,
+    date: record.date,
+    odometer: formatOdometerInput(record.odometer, user.units),
+    currency,
+    isRefund: amountMinor < 0,
+    energyType,
+    fullTank: record.fullTank ?? true,
+    missedFill: record.missedFill,
+    category: record.category,
+    title: record.title,
+    vendor: record.vendor,
+    notes: record.notes,
+    partIds: record.partIds,
+    reminderId: record.reminderId,
+    intervalMonths: record.intervalMonths ?? null,
+    files: [],
+  };
+  return { ...formValues, [entryOrder.at(-1)]: deriveFigureText(formValues, formatter) };
+}
+
+const FORM_FIELDS_BY_SCANNED_FIELD = {
+  amountMinor: ['amount', 'isRefund', 'unitPrice', 'entryOrder'],
+  quantity: ['quantity', 'unitPrice', 'entryOrder'],
+};
+
+/** Returns the form changes for a scan: the fields that it found, and its file as an attachment. */
+export function getScannedFormValues({ file, values }, currentRecord, formValues, context) {
+  const scannedValues = createRecordFormValues({ ...currentRecord, ...values }, context);
+  const names = Object.keys(values).flatMap((name) => FORM_FIELDS_BY_SCANNED_FIELD[name] ?? name);
+  const changes = Object.fromEntries(names.map((name) => [name, scannedValues[name]]));
+  return { ...changes, files: [...formValues.files, file] };
+}
+
+// A field whose text is unchanged keeps the original value, which its display rounds.
+
+function parseOdometer({ kind, odometer }, { user, original }) {
+  if (original && odometer === formatOdometerInput(original.odometer, user.units)) {
+    return { value: original.odometer };
+  }
+  const result = parseOdometerInput(odometer, user.units);
+  return kind === 'odometer' ? requireValue(result, 'Enter what the odometer shows.') : result;
+}
+
+function parseQuantity({ kind, quantity, energyType }, context) {
+  const { user, original } = context;
+  if (kind !== 'fuel') return { value: null };
+  if (original?.energyType === energyType && quantity === formatQuantityInput(original, context)) {
+    return { value: original.quantity };
+  }
+  const number = parseTypedNumber(quantity);
+  const value = toStoredQuantity(number ?? 0, getQuantityUnit(energyType, user.volumeUnit));
+  if (value <= 0) return { error: 'Enter a quantity.' };
+  return value > RECORD_LIMITS.maxQuantity ? { error: 'That is too high.' } : { value };
+}
+
+function parseAmount({ kind, amount, currency, isRefund }) {
+  if (kind === 'odometer') return { value: null };
+  const result = parseAmountInput(amount, currency);
+  if (result.value > 0 && isRefund) return { value: -result.value };
+  return kind === 'expense' ? requireValue(result, 'Enter the amount.') : result;
+}
+
+function parseTitle({ kind, title, partIds, amount }) {
+  const isUndescribed = kind === 'maintenance' && partIds.length === 0 && !amount.trim();
+  const result = { value: title.trim() };
+  return isUndescribed ? requireValue(result, 'Say what was done, or choose the parts.') : result;
+}
+
+export function parseRecordFields(formValues, context) {
+  return {
+    odometer: parseOdometer(formValues, context),
+    amount: parseAmount(formValues),
+    quantity: parseQuantity(formValues, context),
+    title: parseTitle(formValues),
+  };
+}
+
+/** Builds the record from parsed form values. Fields that its kind lacks are left out of it. */
+export function toRecordValues(parsedValues, vehicleId) {
+  const { kind, amount } = parsedValues;
+  const isFuel = kind === 'fuel';
+  const isMaintenance = kind === 'maintenance';
+  return {
+    vehicleId,
+    kind,
+    date: parsedValues.date,
+    odometer: parsedValues.odometer,
+    amountMinor: amount,
+    currency: amount === null ? null : parsedValues.currency,
+    quantity: parsedValues.quantity,
+    energyType: isFuel ? parsedValues.energyType : null,
+    fullTank: isFuel ? parsedValues.fullTank : null,
+    missedFill: isFuel && parsedValues.missedFill,
+    category: kind === 'expense' ? (parsedValues.category ?? 'other') : null,
+    title: isMaintenance || kind === 'expense' ? parsedValues.title : '',
+    vendor: kind === 'odometer' ? '' : parsedValues.vendor.trim(),
+    notes: parsedValues.notes.trim(),
+    partIds: isMaintenance ? parsedValues.partIds : [],
+    reminderId: isMaintenance ? parsedValues.reminderId : null,
+  };
+}
+
+/** Returns the record as typed so far, with null for each figure that is not valid yet. */
+export function readPartialRecord(formValues, vehicleId, context) {
+  const results = Object.entries(parseRecordFields(formValues, context));
+  const values = results.map(([name, { value }]) => [name, value ?? null]);
+  const record = toRecordValues({ ...formValues, ...Object.fromEntries(values) }, vehicleId);
+  return { ...record, id: context.original?.id, title: formValues.title };
+}

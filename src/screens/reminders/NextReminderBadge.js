@@ -1,0 +1,3 @@
+export function NextReminderBadge({ vehicle }) {
+  return null;
+}

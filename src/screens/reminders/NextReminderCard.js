@@ -1,0 +1,3 @@
+export function NextReminderCard({ vehicle }) {
+  return null;
+}

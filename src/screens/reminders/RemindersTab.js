@@ -1,0 +1,3 @@
+export function RemindersTab({ vehicle }) {
+  return null;
+}

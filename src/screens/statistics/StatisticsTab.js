@@ -1,0 +1,3 @@
+export function StatisticsTab({ vehicle }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PendingTripsBanner() {
+  return null;
+}

@@ -1,0 +1,88 @@
+import { isValidVin, normalizeVin, VEHICLE_LIMITS } from '../../../domain/vehicles';
+import {
+  formatOdometerInput,
+  parseIntegerInput,
+  parseOdometerInput,
+  requireValue,
+} from '../../formatting/inputs';
+
+const NEW_VEHICLE = {
+  type: 'car',
+  fuelType: 'petrol',
+  make: '',
+  model: '',
+  year: null,
+  plate: '',
+  vin: null,
+  fiscalPower: null,
+  initialOdometer: null,
+  photoDocId: null,
+};
+
+const toText = (value) => String(value ?? '');
+
+export function createVehicleFormValues(vehicle, units) {
+  const {
+    type,
+    fuelType,
+    make,
+    model,
+    year,
+    plate,
+    vin,
+    fiscalPower,
+    initialOdometer,
+    photoDocId,
+  } = vehicle ?? NEW_VEHICLE;
+  return {
+    type,
+    fuelType,
+    make,
+    model,
+    plate,
+    year: toText(year),
+    vin: toText(vin),
+    fiscalPower: toText(fiscalPower),
+    initialOdometer: formatOdometerInput(initialOdometer, units),
+    photoDocId,
+    photoFile: null,
+    registrationFile: null,
+  };
+}
+
+export function getScannedFormValues({ file, values }) {
+  const texts = Object.entries(values).map(([name, value]) => [name, toText(value)]);
+  return { ...Object.fromEntries(texts), registrationFile: file };
+}
+
+function parseVin(text) {
+  const vin = normalizeVin(text);
+  if (!vin) return { value: null };
+  if (isValidVin(vin)) return { value: vin };
+  if (vin.length !== 17) return { error: `A VIN has 17 characters; this one has ${vin.length}.` };
+  return { error: 'A VIN has only digits and letters, and never I, O or Q.' };
+}
+
+/** An odometer whose text is unchanged keeps the `original` value, which its display rounds. */
+export function parseVehicleFields(formValues, { original, units }) {
+  const { minYear, maxYear, minFiscalPower, maxFiscalPower } = VEHICLE_LIMITS;
+  const isOdometerUnchanged =
+    original && formValues.initialOdometer === formatOdometerInput(original.initialOdometer, units);
+  return {
+    make: requireValue({ value: formValues.make.trim() }, 'Enter the make.'),
+    model: requireValue({ value: formValues.model.trim() }, 'Enter the model.'),
+    initialOdometer: isOdometerUnchanged
+      ? { value: original.initialOdometer }
+      : requireValue(
+          parseOdometerInput(formValues.initialOdometer, units),
+          'Enter what the odometer shows.',
+        ),
+    plate: { value: formValues.plate.trim().toUpperCase() },
+    year: parseIntegerInput(formValues.year, { min: minYear, max: maxYear }),
+    vin: parseVin(formValues.vin),
+    fiscalPower: parseIntegerInput(formValues.fiscalPower, {
+      min: minFiscalPower,
+      max: maxFiscalPower,
+    }),
+  };
+}
