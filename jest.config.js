@@ -32,6 +32,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 30_000,
+  globalSetup: '<rootDir>/dev/testing/startSharedServer.js',
+  globalTeardown: '<rootDir>/dev/testing/stopSharedServer.js',
   projects: [
     {
       displayName: 'logic',

@@ -1,0 +1,3 @@
+export function BillingSection({ runtime, onClose }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DocumentsSection({ runtime, onClose }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TripsSection({ runtime, onClose }) {
+  return null;
+}

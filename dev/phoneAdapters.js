@@ -1,0 +1,18 @@
+import { createDeviceAdapters } from '../src/adapters';
+import { createBillingStandIn } from './standIns/billing';
+import { createClockStandIn } from './standIns/clock';
+import { createNetworkStandIn } from './standIns/network';
+
+/** The phone's real adapters, with the fake store, an offline switch and an adjustable clock. */
+export function createAdapters({ apiUrl }) {
+  const adapters = createDeviceAdapters({ apiUrl });
+  const { network, transport } = createNetworkStandIn({ apiUrl });
+  adapters.network.subscribe(network.setOnline);
+  return {
+    ...adapters,
+    network,
+    transport,
+    clock: createClockStandIn(),
+    billing: createBillingStandIn(),
+  };
+}
