@@ -21,7 +21,7 @@ function createNotice(reminder, { stage, leadDays, leadKm }, nowMs) {
   const isWithinDistance = reminder.remainingKm !== null && reminder.remainingKm <= leadKm;
   const dateFireAtMs = date && getNotificationTimeMs(date);
   return {
-    key: `reminder.${reminder.id}.${reminder.completionCount}.${stage}`,
+    key: `reminder.${reminder.id}.${reminder.completions.length}.${stage}`,
     reminder,
     stage,
     hasBegun: isWithinDistance || (date !== null && date <= toLocalDate(nowMs)),

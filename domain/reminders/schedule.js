@@ -27,7 +27,13 @@ export const REMINDER_DEFAULTS = {
   unrecordedCompletions: [],
 };
 
-const SCHEDULE_FIELDS = ['dueDate', 'dueOdometer', 'intervalMonths', 'intervalKm', 'hasFixedDate'];
+export const SCHEDULE_FIELDS = [
+  'dueDate',
+  'dueOdometer',
+  'intervalMonths',
+  'intervalKm',
+  'hasFixedDate',
+];
 
 /** Each completion moves to the next anniversary of `dueDate` that is later than the completion. */
 function advanceFixedDate({ dueDate, intervalMonths }, completions) {
@@ -64,7 +70,7 @@ function listOwnServices(reminder, services) {
 }
 
 /**
- * Returns the current `{ dueDate, dueOdometer, isDone, lastCompletion, completionCount }` of the
+ * Returns the current `{ dueDate, dueOdometer, isDone, completions, lastCompletion }` of the
  * stored `reminder`, given the `services` of its vehicle.
  */
 export function deriveSchedule(reminder, services) {
@@ -81,19 +87,17 @@ export function deriveSchedule(reminder, services) {
     dueOdometer,
     isDone: isCompleted && !isRepeating(reminder),
     lastCompletion: allCompletions.at(-1) ?? null,
-    completionCount: allCompletions.length,
+    completions: allCompletions,
   };
 }
 
 /**
- * Returns the fields to store when the user saves `values`, which start from the current schedule.
+ * Returns the fields to store for `changes`, the user's edits to the current values.
  * A changed schedule replaces the derived one; otherwise the reminder keeps following its services.
  */
-export function getReminderChanges(reminder, services, values) {
-  const current = { ...reminder, ...deriveSchedule(reminder, services) };
-  if (SCHEDULE_FIELDS.every((field) => values[field] === current[field])) {
-    return { title: values.title, partId: values.partId };
-  }
+export function getReminderChanges(reminder, services, changes) {
+  if (!SCHEDULE_FIELDS.some((field) => field in changes)) return changes;
+  const { dueDate, dueOdometer } = deriveSchedule(reminder, services);
   const appliedRecordIds = listOwnServices(reminder, services).map(({ id }) => id);
-  return { ...values, appliedRecordIds, unrecordedCompletions: [] };
+  return { dueDate, dueOdometer, ...changes, appliedRecordIds, unrecordedCompletions: [] };
 }

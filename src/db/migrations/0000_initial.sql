@@ -103,6 +103,36 @@ CREATE TABLE `vehicles` (
 	`updated_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `parts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`author_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`key` text NOT NULL,
+	`life_km` real,
+	`life_months` integer
+);
+--> statement-breakpoint
+CREATE INDEX `parts_by_vehicle` ON `parts` (`vehicle_id`);--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`author_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`title` text NOT NULL,
+	`part_id` text,
+	`due_date` text,
+	`due_odometer` real,
+	`interval_months` integer,
+	`interval_km` real,
+	`has_fixed_date` integer NOT NULL,
+	`applied_record_ids` text NOT NULL,
+	`unrecorded_completions` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `reminders_by_vehicle` ON `reminders` (`vehicle_id`);--> statement-breakpoint
 CREATE TABLE `feed_cursors` (
 	`feed_id` text PRIMARY KEY NOT NULL,
 	`revision` integer NOT NULL

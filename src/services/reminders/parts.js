@@ -1,0 +1,18 @@
+import { findStoredPart, listPartConditions } from '../../../domain/parts/wear';
+import { listPartRows } from '../../db/reminders';
+import { loadServiceHistory } from './serviceHistory';
+
+/** Lists the vehicle's parts as `listPartConditions` returns them, worst first. */
+export async function listParts({ db }, vehicle, today) {
+  const { services, odometer } = await loadServiceHistory(db, vehicle, { includesParts: true });
+  const storedParts = await listPartRows(db, vehicle.id);
+  return listPartConditions({ vehicle: { ...vehicle, odometer }, storedParts, services, today });
+}
+
+export function savePartLife(account, vehicleId, { key, lifeKm, lifeMonths }) {
+  return account.edit(async (editor) => {
+    const storedPart = findStoredPart(await listPartRows(editor.db, vehicleId), key);
+    if (storedPart) return editor.update('part', storedPart.id, { lifeKm, lifeMonths });
+    return editor.create('part', { vehicleId, key, lifeKm, lifeMonths });
+  });
+}
