@@ -22,7 +22,7 @@ export const INITIAL_DETECTOR_STATE = {
 };
 
 const toPoint = ({ lat, lng, timeMs }) => ({ lat, lng, timeMs });
-const isManual = (state) => state.manualStartMs !== null;
+export const isManual = (state) => state.manualStartMs !== null;
 
 /** Runs `mutate` on a result that holds a shallow copy of `state`. */
 function runTransition(state, mutate) {

@@ -1,5 +1,6 @@
 import { DAY_MS } from '../dates.js';
 import { roundTo } from '../numbers.js';
+import { getVehicleName } from '../vehicles.js';
 
 export const TRIP_CATEGORY_LABELS = { personal: 'Personal', business: 'Business' };
 
@@ -11,18 +12,36 @@ export const TRIP_LIMITS = {
 
 /** Trips with a longer stop between them are separate journeys. */
 const MAX_MERGE_GAP_MS = DAY_MS / 4;
+const MAX_FUEL_STOP_MS = 15 * 60_000;
 
-/** Returns the only fields of a trip that leave the phone. */
-export function toTripSummary({ id, vehicleId, date, startAt, endAt, distanceKm, category }) {
-  return { tripId: id, vehicleId, date, startAt, endAt, distanceKm, category };
+/** Returns the details of `vehicle` that a trip keeps after the vehicle is sold or deleted. */
+export function copyVehicleFields(vehicle) {
+  return {
+    vehicleName: getVehicleName(vehicle),
+    vehiclePlate: vehicle.plate,
+    vehicleType: vehicle.type,
+    vehicleFuelType: vehicle.fuelType,
+    fiscalPower: vehicle.fiscalPower,
+  };
 }
+
+const getGapMs = (earlier, later) => Date.parse(later.startAt) - Date.parse(earlier.endAt);
 
 /** Whether `later` can be appended to `earlier`, the trip just before it. */
 export function canMergeTrips(earlier, later) {
-  const gapMs = Date.parse(later.startAt) - Date.parse(earlier.endAt);
+  const gapMs = getGapMs(earlier, later);
   const areBothConfirmed = earlier.status === 'confirmed' && later.status === 'confirmed';
   const isConsistent = earlier.vehicleId === later.vehicleId && earlier.category === later.category;
   return gapMs >= 0 && gapMs <= MAX_MERGE_GAP_MS && (!areBothConfirmed || isConsistent);
+}
+
+/**
+ * A trip that spans a reading counts for its share of time after it. With a long stop inside the
+ * merged trip, that share would count again a distance that the reading includes.
+ */
+export function distortsOdometer(earlier, later, readingAt) {
+  const spansReading = readingAt > earlier.startAt && readingAt < later.endAt;
+  return spansReading && getGapMs(earlier, later) > MAX_FUEL_STOP_MS;
 }
 
 const joinDistinct = (texts) => [...new Set(texts.filter(Boolean))].join('; ');

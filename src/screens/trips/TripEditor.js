@@ -1,0 +1,155 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { RECORD_LIMITS } from '../../../domain/records';
+import { listQuickVehicles } from '../../../domain/trips/suggestions';
+import { TRIP_LIMITS } from '../../../domain/trips/trips';
+import { Banner } from '../../components/Banner';
+import { DateField } from '../../components/form/DateField';
+import { FIELD_IN_ROW, FieldRow } from '../../components/form/Field';
+import { FormScreen } from '../../components/form/FormScreen';
+import { FormTextField } from '../../components/form/FormTextField';
+import { SelectField } from '../../components/form/SelectField';
+import { setFormValues } from '../../components/form/setFormValues';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { toVehicleOptions } from '../../components/vehicle/vehicleOptions';
+import { useAccount, useFormatter, useToday, useVehicles } from '../../context/AccountContext';
+import { showToast } from '../../feedback/toast';
+import { createResolver } from '../../formatting/inputs';
+import { useAction } from '../../hooks/useAction';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { saveTrip } from '../../services/trips/tripEdits';
+import { isTripLocked } from '../../services/trips/tripQueries';
+import { CATEGORY_OPTIONS } from './CategoryControl';
+import { TimeField } from './TimeField';
+import { createTripFormValues, parseTripFields, resolveTripTimes, toTripChanges } from './tripForm';
+import { TRIP_ERROR_MESSAGES } from './tripMessages';
+
+function useTripForm(trip, writableVehicles) {
+  const account = useAccount();
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const getContext = () => ({ formatter, nowMs: account.adapters.clock.now() });
+  const [defaultValues] = useState(() => {
+    const [defaultVehicle] = listQuickVehicles(writableVehicles, trip?.vehicleId);
+    return createTripFormValues(trip, {
+      ...getContext(),
+      defaultVehicleId: defaultVehicle?.id ?? null,
+    });
+  });
+  // A pending trip's vehicle is only a suggestion, so saving it always counts as a change.
+  const storedValues = trip && {
+    ...defaultValues,
+    ...(trip.status === 'pending' && { vehicleId: null }),
+  };
+
+  const form = useForm({
+    defaultValues,
+    resolver: createResolver((formValues) =>
+      parseTripFields(formValues, storedValues, getContext()),
+    ),
+  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+
+  async function saveValues(values) {
+    await saveTrip(account, trip?.id ?? null, toTripChanges(values, storedValues));
+    account.adapters.haptics.signalSuccess();
+    showToast('Trip saved.');
+    allowLeaving();
+    navigation.goBack();
+  }
+  return {
+    form,
+    save: useAction(form.handleSubmit(saveValues), { errorMessages: TRIP_ERROR_MESSAGES }),
+  };
+}
+
+function TimeFields({ form, formValues, bindValue }) {
+  return (
+    <>
+      <DateField
+        {...bindValue('date')}
+        label="Date"
+        minDate={RECORD_LIMITS.minDate}
+        maxDate={useToday()}
+      />
+      <FieldRow>
+        <TimeField {...bindValue('startTime')} label="Left at" style={FIELD_IN_ROW} />
+        <TimeField
+          {...bindValue('endTime')}
+          label="Arrived at"
+          hint={resolveTripTimes(formValues).isOvernight ? 'The next day' : undefined}
+          error={form.formState.errors.endTime?.message}
+          style={FIELD_IN_ROW}
+        />
+      </FieldRow>
+    </>
+  );
+}
+
+/** Edits `trip`, or adds one by hand when it is null. */
+export function TripEditor({ trip, writableVehicles }) {
+  const formatter = useFormatter();
+  const vehicles = useVehicles();
+  const { form, save } = useTripForm(trip, writableVehicles);
+  const formValues = useWatch({ control: form.control });
+  const bindValue = (name) => ({
+    value: formValues[name],
+    onChange: (value) => setFormValues(form, { [name]: value }),
+  });
+  const isLocked = trip !== null && isTripLocked(trip, vehicles);
+  const willConfirm = trip?.status === 'pending' && formValues.vehicleId !== null;
+  const textProps = { form, maxLength: TRIP_LIMITS.maxTextLength };
+
+  return (
+    <FormScreen
+      title={trip ? 'Edit trip' : 'Add a trip'}
+      submit={save}
+      submitLabel={willConfirm ? 'Save and confirm' : 'Save'}
+    >
+      <SegmentedControl {...bindValue('category')} label="Category" options={CATEGORY_OPTIONS} />
+      {isLocked ? (
+        <Banner icon={Lock} tone="neutral">
+          {`You can no longer change ${trip.vehicleName ?? 'this vehicle'}, so this trip’s distance is fixed.`}
+        </Banner>
+      ) : (
+        <>
+          <FormTextField
+            form={form}
+            name="distanceKm"
+            label="Distance"
+            unit={formatter.distanceSymbol}
+            inputMode="decimal"
+            autoFocus={!trip}
+          />
+          {writableVehicles.length > 0 ? (
+            <SelectField
+              {...bindValue('vehicleId')}
+              label="Vehicle"
+              options={toVehicleOptions(writableVehicles)}
+            />
+          ) : null}
+          {trip?.route ? null : (
+            <TimeFields form={form} formValues={formValues} bindValue={bindValue} />
+          )}
+        </>
+      )}
+      <FormTextField
+        {...textProps}
+        name="purpose"
+        nextName="destination"
+        label="Purpose"
+        placeholder="Optional"
+      />
+      <FormTextField
+        {...textProps}
+        name="destination"
+        label="Destination"
+        placeholder={trip?.endLocation?.name ?? 'Optional'}
+        hint="Purpose and destination stay on this phone, and appear in your exports."
+      />
+    </FormScreen>
+  );
+}

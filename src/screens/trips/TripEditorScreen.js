@@ -1,0 +1,48 @@
+import Car from 'lucide-react-native/icons/car';
+
+import { EmptyState } from '../../components/EmptyState';
+import { MissingScreen } from '../../components/MissingScreen';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { useVehicles } from '../../context/AccountContext';
+import { useLocalQuery } from '../../hooks/useLocalQuery';
+import {
+  getTrip,
+  listUsedVehicleIds,
+  rankWritableVehicles,
+} from '../../services/trips/tripQueries';
+import { TripEditor } from './TripEditor';
+
+export function TripEditorScreen({ navigation, route }) {
+  const { tripId } = route.params;
+  const vehicles = useVehicles();
+  const query = useLocalQuery(['tripEditor', tripId], async (account) => ({
+    trip: tripId ? await getTrip(account, tripId) : null,
+    usedVehicleIds: await listUsedVehicleIds(account),
+  }));
+
+  if (!query.data) {
+    return (
+      <Screen title="Trip" leading="close">
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+
+  const { trip, usedVehicleIds } = query.data;
+  const writableVehicles = rankWritableVehicles(vehicles, usedVehicleIds);
+  if (tripId && !trip) return <MissingScreen subject="trip" />;
+  if (trip || writableVehicles.length > 0) {
+    return <TripEditor trip={trip} writableVehicles={writableVehicles} />;
+  }
+  return (
+    <Screen title="Add a trip" leading="close">
+      <EmptyState
+        icon={Car}
+        title="A trip needs a vehicle"
+        message="Add your vehicle first. Its mileage will then follow your trips."
+        action={{ label: 'Add a vehicle', onPress: () => navigation.navigate('VehicleEditor', {}) }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import Merge from 'lucide-react-native/icons/merge';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { ActionSheet } from '../../components/ActionSheet';
+import { useAccount, useFormatter, useVehicles } from '../../context/AccountContext';
+import { askConfirmation } from '../../feedback/confirmation';
+import { showToast } from '../../feedback/toast';
+import { formatTripDistance, formatTripTimes } from '../../formatting/trips';
+import { useAction } from '../../hooks/useAction';
+import { mergeConsecutiveTrips } from '../../services/trips/tripEdits';
+import { isTripLocked } from '../../services/trips/tripQueries';
+import { TRIP_ERROR_MESSAGES } from './tripMessages';
+
+/** The other props are Sheet's. */
+export function TripMenu({ trip, mergeCandidates: { previous, next }, onDelete, ...sheetProps }) {
+  const account = useAccount();
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const vehicles = useVehicles();
+
+  async function mergeTrips(earlier, later) {
+    const times = formatTripTimes({ startAt: earlier.startAt, endAt: later.endAt }, formatter);
+    const distance = formatTripDistance(earlier.distanceKm + later.distanceKm, formatter);
+    const isConfirmed = await askConfirmation({
+      title: 'Merge these trips?',
+      message: `They become one trip of ${distance}, ${times}. This can’t be undone.`,
+      confirmLabel: 'Merge',
+    });
+    if (!isConfirmed) return;
+    navigation.setParams({ tripId: earlier.id });
+    await mergeConsecutiveTrips(account, earlier.id, later.id);
+    showToast('Trips merged');
+  }
+  const merge = useAction(mergeTrips, { errorMessages: TRIP_ERROR_MESSAGES });
+
+  function createMergeAction(label, other, pair) {
+    if (!other || pair.some((member) => isTripLocked(member, vehicles))) return false;
+    return {
+      label,
+      subtitle: `${formatTripTimes(other, formatter)} · ${formatTripDistance(other.distanceKm, formatter)}`,
+      icon: Merge,
+      onPress: () => merge.run(...pair),
+    };
+  }
+
+  const actions = [
+    createMergeAction('Merge with the previous trip', previous, [previous, trip]),
+    createMergeAction('Merge with the next trip', next, [trip, next]),
+    { label: 'Delete trip', icon: Trash, isDestructive: true, onPress: onDelete },
+  ];
+  return <ActionSheet {...sheetProps} actions={actions} />;
+}
