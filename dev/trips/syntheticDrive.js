@@ -1,4 +1,5 @@
 import { EARTH_RADIUS_KM, toRadians } from '../../domain/geo.js';
+import { SIGNAL_LOSS_TIMEOUT_MS } from '../../domain/trips/thresholds.js';
 
 const KM_PER_DEGREE = toRadians(EARTH_RADIUS_KM);
 export const DEFAULT_ORIGIN = { lat: 45.764, lng: 4.8357 };
@@ -58,3 +59,6 @@ export const TOWN_DRIVE = TOWN_HEADINGS.flatMap((heading) => [
 ]);
 
 export const PARKING = createStop(330);
+
+/** After a gap this long, the detector does not link a drive with the end of the previous one. */
+export const UNOBSERVED_RETURN_MS = SIGNAL_LOSS_TIMEOUT_MS + 60_000;

@@ -1,5 +1,5 @@
 import { roundTo } from '../numbers.js';
-import { isJump, isPossibleJump, toFix } from './fixes.js';
+import { isJump, isPossibleJump, isUnreachable, toFix } from './fixes.js';
 import { applyCircuity, estimateDeparture, extendLeadIn, showsDriving } from './leadIn.js';
 import { createOpenTrip, extendOpenTrip, isBraking, isPaused } from './openTrip.js';
 import { measureSegment } from './segments.js';
@@ -88,16 +88,14 @@ function addSegment(result, segment) {
 
 function acceptFix(result, fix) {
   const { state } = result;
-  state.anchorFix ??= fix;
-  const segment = measureSegment(state.anchorFix, fix);
-
-  if (segment?.averageSpeedKmh > thresholds.MAX_ROAD_SPEED_KMH) {
-    if (fix.timeMs - state.anchorFix.timeMs < thresholds.MAX_JUMP_MS) return;
+  if (state.lastFix && isUnreachable(state.lastFix, fix)) {
+    if (fix.timeMs - state.lastFix.timeMs < thresholds.MAX_JUMP_MS) return;
     // The phone has flown, or the earlier position was the wrong one.
     if (state.trip) endTrip(result);
-    Object.assign(state, { lastFix: fix, anchorFix: fix, leadIn: [] });
-    return;
+    Object.assign(state, { anchorFix: null, leadIn: [] });
   }
+  state.anchorFix ??= fix;
+  const segment = measureSegment(state.anchorFix, fix);
 
   // A gap in the fixes that was crossed at driving speed is a tunnel, not a stop.
   const isAtSpeed = segment?.averageSpeedKmh > thresholds.START_SPEED_KMH;

@@ -136,6 +136,13 @@ describe('faulty fixes', () => {
     expect(getDistances(detect(locations))).toEqual([closeToKm(5)]);
   });
 
+  test('adds no distance for a jump that follows a long wait', () => {
+    const locations = changeCoords(generate([createStop(200), ...DRIVE]), (coords, index) =>
+      index >= 90 && index < 95 ? shiftCoords(coords, 2, 0) : {},
+    );
+    expect(getDistances(detect(locations))).toEqual([closeToKm(5)]);
+  });
+
   test('ignores duplicate and out-of-order fixes', () => {
     const locations = generate(DRIVE);
     const withRepeats = locations.flatMap((location, index) => [

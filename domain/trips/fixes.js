@@ -1,5 +1,11 @@
 import { getDistanceKm } from '../geo.js';
-import { DEFAULT_ACCURACY_KM, JUMP_DISTANCE_KM, MAX_ACCURACY_KM } from './thresholds.js';
+import { HOUR_MS } from './segments.js';
+import {
+  DEFAULT_ACCURACY_KM,
+  JUMP_DISTANCE_KM,
+  MAX_ACCURACY_KM,
+  MAX_ROAD_SPEED_KMH,
+} from './thresholds.js';
 
 // A fix is `{ lat, lng, timeMs, accuracyKm, speedKmh }`; `speedKmh` is null when unknown.
 
@@ -30,4 +36,10 @@ export function isPossibleJump(previousFix, fix) {
 /** A jump goes out and back: `nextFix` is nearer to `previousFix` than to `suspectFix`. */
 export function isJump(previousFix, suspectFix, nextFix) {
   return getDistanceKm(previousFix, nextFix) < getDistanceKm(suspectFix, nextFix);
+}
+
+/** Whether no road vehicle could have gone from `previousFix` to `fix`, whatever their errors. */
+export function isUnreachable(previousFix, fix) {
+  const minDistanceKm = getDistanceKm(previousFix, fix) - previousFix.accuracyKm - fix.accuracyKm;
+  return minDistanceKm > (MAX_ROAD_SPEED_KMH * (fix.timeMs - previousFix.timeMs)) / HOUR_MS;
 }

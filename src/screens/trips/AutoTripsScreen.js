@@ -14,12 +14,12 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { AutoTripsSwitch } from '../../components/trips/AutoTripsSwitch';
+import { AutoTripsSetting } from './AutoTripsSetting';
 import { colors } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { showToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
-import { useAutoTrips } from '../../hooks/useAutoTrips';
+import { useAutoTrips } from './useAutoTrips';
 import { enableAutoTrips, setAutoTrips } from '../../services/trips/autoTrips';
 import { RoutePreview } from './RoutePreview';
 import { ACCESS_PROBLEM_MESSAGES, ALWAYS_OPTION } from './tripMessages';
@@ -102,7 +102,7 @@ export function AutoTripsScreen({ navigation }) {
       <ScrollBody>
         {status?.accessProblem === null ? (
           <Card isList>
-            <AutoTripsSwitch />
+            <AutoTripsSetting />
             <ListRow
               icon={MapPin}
               title="Your places"

@@ -9,11 +9,11 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
-import { AutoTripsSwitch } from '../../components/trips/AutoTripsSwitch';
+import { AutoTripsSetting } from './AutoTripsSetting';
 import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/useAction';
-import { useAutoTrips } from '../../hooks/useAutoTrips';
+import { useAutoTrips } from './useAutoTrips';
 import { enableTripNotifications } from '../../services/trips/autoTrips';
 import { dismissInterruption } from '../../services/trips/monitoring';
 import { ACCESS_PROBLEM_MESSAGES } from './tripMessages';
@@ -58,7 +58,7 @@ export function RecordingStatus() {
   if (!isOn && !isBlocked) {
     return (
       <Card isList>
-        <AutoTripsSwitch />
+        <AutoTripsSetting />
       </Card>
     );
   }

@@ -13,7 +13,7 @@ import { spacing } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { askConfirmation } from '../../feedback/confirmation';
 import { useAction } from '../../hooks/useAction';
-import { useAutoTrips } from '../../hooks/useAutoTrips';
+import { useAutoTrips } from './useAutoTrips';
 import { useLiveTrip } from '../../hooks/useTrips';
 import { startTripByHand } from '../../services/trips/monitoring';
 import { LiveTripCard } from './LiveTripCard';

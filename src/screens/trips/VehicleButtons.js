@@ -6,12 +6,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { getShortVehicleName, listQuickVehicles } from '../../../domain/trips/suggestions';
 import { getVehicleName } from '../../../domain/vehicles';
-import { ActionSheet } from '../../components/ActionSheet';
 import { AppText } from '../../components/AppText';
+import { OptionSheet } from '../../components/OptionSheet';
 import { Touchable } from '../../components/Touchable';
-import { VEHICLE_TYPE_ICONS } from '../../components/vehicle/vehicleOptions';
+import { toVehicleOptions } from '../../components/vehicle/vehicleOptions';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useRankedVehicles } from '../../hooks/useTrips';
+
+const REJECT_OPTION = {
+  value: 'reject',
+  label: 'Not my vehicle',
+  subtitle: 'A bus, a train, a bike or a lift. The trip is deleted.',
+  icon: BusFront,
+};
 
 /** Three of these share 256 points on a small phone, which a Button's margins do not allow. */
 function ChoiceButton({ label, isPrimary, ...props }) {
@@ -37,21 +44,12 @@ export function VehicleButtons({ suggestedVehicleId, onSelect, onReject }) {
   if (!vehicles) return <View style={styles.row} />;
   const quickVehicles = listQuickVehicles(vehicles, suggestedVehicleId);
 
-  const sheetActions = [
-    ...vehicles.map((vehicle) => ({
-      key: vehicle.id,
-      label: getVehicleName(vehicle),
-      subtitle: vehicle.plate,
-      icon: VEHICLE_TYPE_ICONS[vehicle.type],
-      onPress: () => onSelect(vehicle),
-    })),
-    onReject && {
-      label: 'Not my vehicle',
-      subtitle: 'A bus, a train, a bike or a lift. The trip is deleted.',
-      icon: BusFront,
-      onPress: onReject,
-    },
-  ];
+  const sheetOptions = [...toVehicleOptions(vehicles), ...(onReject ? [REJECT_OPTION] : [])];
+
+  function selectOption(vehicleId) {
+    if (vehicleId === REJECT_OPTION.value) onReject();
+    else onSelect(vehicles.find(({ id }) => id === vehicleId));
+  }
 
   return (
     <View style={styles.row}>
@@ -73,10 +71,11 @@ export function VehicleButtons({ suggestedVehicleId, onSelect, onReject }) {
       {onReject || vehicles.length > quickVehicles.length ? (
         <ChoiceButton label="Other…" onPress={() => setIsSheetOpen(true)} />
       ) : null}
-      <ActionSheet
+      <OptionSheet
         isOpen={isSheetOpen}
         title="Which vehicle did you drive?"
-        actions={sheetActions}
+        options={sheetOptions}
+        onSelect={selectOption}
         onClose={() => setIsSheetOpen(false)}
       />
     </View>

@@ -1,1 +1,14 @@
-export const tripRoutes = [];
+import { EDITOR_SCREEN_OPTIONS } from '../../constants/screenOptions';
+import { AutoTripsScreen } from './AutoTripsScreen';
+import { ConfirmTripsScreen } from './ConfirmTripsScreen';
+import { NamedLocationsScreen } from './NamedLocationsScreen';
+import { TripEditorScreen } from './TripEditorScreen';
+import { TripScreen } from './TripScreen';
+
+export const tripRoutes = [
+  { name: 'Trip', component: TripScreen },
+  { name: 'TripEditor', component: TripEditorScreen, options: EDITOR_SCREEN_OPTIONS },
+  { name: 'ConfirmTrips', component: ConfirmTripsScreen },
+  { name: 'AutoTrips', component: AutoTripsScreen },
+  { name: 'NamedLocations', component: NamedLocationsScreen },
+];
