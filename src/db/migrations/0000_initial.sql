@@ -173,3 +173,37 @@ CREATE TABLE `tombstones` (
 	`vehicle_id` text,
 	`is_local` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `named_locations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `pending_trips` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text,
+	`date` text NOT NULL,
+	`start_at` text NOT NULL,
+	`end_at` text NOT NULL,
+	`distance_km` real NOT NULL,
+	`category` text NOT NULL,
+	`is_announced` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `pending_trips_by_start` ON `pending_trips` (`start_at`);--> statement-breakpoint
+CREATE TABLE `route_points` (
+	`time_ms` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `route_points_by_time` ON `route_points` (`time_ms`);--> statement-breakpoint
+CREATE TABLE `trip_details` (
+	`id` text PRIMARY KEY NOT NULL,
+	`purpose` text NOT NULL,
+	`destination` text NOT NULL,
+	`ends` text,
+	`route` text
+);
