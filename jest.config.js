@@ -1,3 +1,6 @@
+// A zone west of UTC with daylight saving exposes dates taken from UTC by mistake.
+process.env.TZ = 'America/New_York';
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

@@ -29,7 +29,7 @@ export const DEMO_PROFILES = [
       energyType: 'petrol',
       economy: 5.9,
       unitPrice: 1.79,
-      daysPerFill: 15,
+      daysPerFill: 10,
       stations: ['Station des Brotteaux', 'Relais de Dardilly', 'Station Gerland'],
     },
     services: [

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, radii, shadows, spacing } from '../constants/theme';
+import { colors, fontSizes, radii, shadows, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { Figure } from './Figure';
 
@@ -16,12 +16,13 @@ const VARIANTS = {
 
 // The screen width that each character of a figure needs, with two tiles in a row.
 const SCREEN_WIDTH_PER_CHARACTER = 38;
+const UNIT_WIDTH_RATIO = 0.55;
 
 /** `variant` is 'light', 'dark' or 'primary'. Tiles go in a StatRow. */
 export function StatTile({ label, value, unit, caption, variant = 'light' }) {
   const { backgroundColor, color, mutedColor } = VARIANTS[variant];
   const { width } = useWindowDimensions();
-  const characterCount = String(value).length + (unit?.length ?? 0);
+  const characterCount = String(value).length + UNIT_WIDTH_RATIO * (unit?.length ?? 0);
   const isLong = characterCount * SCREEN_WIDTH_PER_CHARACTER > width;
   return (
     <View accessible style={[styles.tile, { backgroundColor }]}>
@@ -51,5 +52,5 @@ export function StatRow({ children }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   tile: { flex: 1, gap: 2, padding: spacing.lg, borderRadius: radii.card, ...shadows.card },
-  longFigure: { fontSize: 18 },
+  longFigure: { fontSize: fontSizes.lg },
 });

@@ -12,7 +12,7 @@ import { listVehicles } from './vehicles';
 // Every phone generates the same occurrence. This edit time makes it lose to any user's edit.
 const GENERATED_EDIT_TIME = toIsoTime(0);
 
-const getOccurrenceId = (seriesId, date) => deriveId('occurrence', seriesId, date);
+export const getOccurrenceId = (seriesId, date) => deriveId('occurrence', seriesId, date);
 
 function pickExpenseFields({ vehicleId, amountMinor, currency, category, title, vendor, notes }) {
   return { vehicleId, amountMinor, currency, category, title, vendor, notes };

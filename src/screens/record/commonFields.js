@@ -1,10 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RECORD_LIMITS } from '../../../domain/records';
 import { foldText } from '../../../domain/text';
 import { Chip, ChipRow } from '../../components/Chip';
 import { DateField } from '../../components/form/DateField';
 import { FormTextField } from '../../components/form/FormTextField';
+import { spacing } from '../../constants/theme';
 import { useFormatter, useToday } from '../../context/AccountContext';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { listVendorSuggestions } from '../../services/records';
@@ -79,7 +80,7 @@ export function VendorField({ editor, label }) {
     .filter((name) => name !== vendor && foldText(name).includes(foldText(vendor.trim())))
     .slice(0, MAX_SUGGESTION_COUNT);
   return (
-    <View>
+    <View style={styles.vendor}>
       <FormTextField
         form={editor.form}
         name="vendor"
@@ -99,3 +100,7 @@ export function VendorField({ editor, label }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  vendor: { gap: spacing.xs },
+});

@@ -1,0 +1,29 @@
+import { AxiosError } from 'axios';
+
+import { createNetworkError } from '../standIns/network';
+
+/** Replaces the device's next request other than a GET with `handle(config, send)`. */
+function interceptNextWrite({ adapters: { network } }, handle) {
+  let isArmed = true;
+  network.intercept = (config, send) => {
+    if (!isArmed || config.method === 'get') return send(config);
+    isArmed = false;
+    return handle(config, send);
+  };
+}
+
+/** The server receives the device's next write, but its response never arrives. */
+export function loseNextResponse(device) {
+  interceptNextWrite(device, async (config, send) => {
+    await send(config).catch(() => {});
+    throw createNetworkError(config);
+  });
+}
+
+/** The device's next write is answered with `status` and never reaches the server. */
+export function refuseNextWrite(device, status, code) {
+  interceptNextWrite(device, async (config) => {
+    const response = { status, config, data: code ? { error: { code, message: code } } : '<html>' };
+    throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+  });
+}
