@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { toLocalDate } from '../../domain/dates';
 import { isPremium } from '../../domain/plans';
-import { createFormatter } from '../formatting/createFormatter';
+import { createFormatter } from '../../domain/formatting/createFormatter';
 import { LOGBOOK_TOPIC } from '../db/openDatabase';
 import { getUser } from '../services/profile';
 import { listVehicles } from '../services/vehicles';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RECURRENCE_LABELS } from '../../../domain/recurrence';
 import { colors, spacing, tones } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
-import { formatRecordTitle, joinDetails } from '../../formatting/records';
+import { formatRecordTitle, joinDetails } from '../../../domain/formatting/records';
 import { AppText } from '../AppText';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';

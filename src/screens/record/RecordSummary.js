@@ -12,7 +12,7 @@ import { getRecordIcon } from '../../components/record/recordIcons';
 import { StatRow, StatTile } from '../../components/StatTile';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatter, useUser } from '../../context/AccountContext';
-import { formatRecordTitle } from '../../formatting/records';
+import { formatRecordTitle } from '../../../domain/formatting/records';
 
 const VENDOR_LABELS = { fuel: 'Station', maintenance: 'Workshop', expense: 'Paid to' };
 

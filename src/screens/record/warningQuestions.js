@@ -1,4 +1,4 @@
-import { formatRecordTitle } from '../../formatting/records';
+import { formatRecordTitle } from '../../../domain/formatting/records';
 
 function describeReading({ odometer, date }, formatter) {
   return `${formatter.formatDistance(odometer)} on ${formatter.formatDate(date)}`;

@@ -17,7 +17,7 @@ import { EXPENSE_CATEGORY_ICONS } from '../../components/record/recordIcons';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useFormatter, useToday, useVehicle } from '../../context/AccountContext';
-import { joinDetails } from '../../formatting/records';
+import { joinDetails } from '../../../domain/formatting/records';
 import { useAddRecord } from '../../hooks/useAddRecord';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { listSeries } from '../../services/recurringExpenses';

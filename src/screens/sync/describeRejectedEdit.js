@@ -1,5 +1,5 @@
 import { getVehicleName } from '../../../domain/vehicles';
-import { formatRecordTitle, joinDetails } from '../../formatting/records';
+import { formatRecordTitle, joinDetails } from '../../../domain/formatting/records';
 
 const RESOURCE_NOUNS = {
   user: 'settings',

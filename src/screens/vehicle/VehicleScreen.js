@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
 import { TabBar } from '../../components/TabBar';
 import { useVehicle } from '../../context/AccountContext';
-import { joinDetails } from '../../formatting/records';
+import { joinDetails } from '../../../domain/formatting/records';
 import { DocumentsTab } from '../documents/DocumentsTab';
 import { HistoryTab } from '../history/HistoryTab';
 import { PartsTab } from '../parts/PartsTab';

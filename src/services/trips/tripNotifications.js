@@ -1,6 +1,6 @@
 import { getShortVehicleName, QUICK_VEHICLE_COUNT } from '../../../domain/trips/suggestions';
 import { listUnannouncedTripIds, updatePendingTrip } from '../../db/trips';
-import { createFormatter } from '../../formatting/createFormatter';
+import { createFormatter } from '../../../domain/formatting/createFormatter';
 import { formatTripDistance, formatTripEnds, formatTripTimes } from '../../formatting/trips';
 import { getUser } from '../profile';
 import { listVehicles } from '../vehicles';

@@ -1,5 +1,5 @@
-import { getPartLabel } from '../../domain/parts/catalog';
-import { getRecordTitle } from '../../domain/records';
+import { getPartLabel } from '../parts/catalog.js';
+import { getRecordTitle } from '../records.js';
 
 export function getFillLabel({ energyType, fullTank }) {
   if (energyType === 'electricity') return fullTank ? 'Full charge' : 'Partial charge';

@@ -1,5 +1,5 @@
-import { DEFAULT_PREFERENCES } from '../../domain/preferences';
-import { createFormatter } from './createFormatter';
+import { DEFAULT_PREFERENCES } from '../preferences.js';
+import { createFormatter } from './createFormatter.js';
 
 const normalizeSpaces = (text) => text.replace(/\s/g, ' ');
 const british = createFormatter('en-GB', {

@@ -1,5 +1,5 @@
-import { countDaysBetween } from '../../domain/dates';
-import { getCurrencyDecimalCount, toMajorUnits } from '../../domain/money';
+import { countDaysBetween } from '../dates.js';
+import { getCurrencyDecimalCount, toMajorUnits } from '../money.js';
 import {
   convertEconomy,
   fromKm,
@@ -7,7 +7,7 @@ import {
   getEconomySymbol,
   getQuantitySymbol,
   getQuantityUnit,
-} from '../../domain/units';
+} from '../units.js';
 
 const NO_BREAK_SPACE = '\u00a0';
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
@@ -82,6 +82,14 @@ export function createFormatter(locale, preferences) {
     formatDistanceValue,
     formatDistance: (distanceKm, decimalCount) =>
       appendUnit(formatDistanceValue(distanceKm, decimalCount), units),
+
+    /** Formats the cost of one km or mile, with a decimal more than the currency has. */
+    formatCostPerDistance: ({ amountMinor, currency, distanceKm }) =>
+      formatCurrency(
+        toMajorUnits(amountMinor, currency) / fromKm(distanceKm, units),
+        currency,
+        getCurrencyDecimalCount(currency) + 1,
+      ),
 
     getQuantitySymbol: (energyType) => getQuantitySymbol(energyType, volumeUnit),
     formatQuantity: (quantity, energyType, decimalCount = 1) =>
