@@ -5,6 +5,7 @@ import { App } from '../src/App';
 import { createRuntime } from '../src/services/runtime';
 import { registerTripTasks } from '../src/services/trips/backgroundTasks';
 import { ControlPanel } from './controlPanel/ControlPanel';
+import { seedDemoRoutesOnSignIn } from './demo/seedRecordedTrips';
 import { devSettings } from './settings';
 
 // Each branch loads modules that only its platform can evaluate.
@@ -13,6 +14,7 @@ const { createAdapters } =
 
 const runtime = createRuntime(createAdapters(devSettings));
 registerTripTasks(runtime);
+if (devSettings.showsControlPanel) seedDemoRoutesOnSignIn(runtime);
 
 // The acceptance tests and the debugger's console reach the stand-ins through this.
 globalThis.kilomark = runtime;

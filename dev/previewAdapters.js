@@ -4,9 +4,17 @@ import { createStandIns } from './standIns';
 import { createSecureStoreStandIn } from './standIns/secureStore';
 import { createViewStandIns } from './standIns/views';
 
+/** Lets a stand-in's state survive a reload, as the phone's permissions and notifications do. */
+function persistStore(key, store) {
+  store.setState(JSON.parse(localStorage.getItem(key)) ?? {});
+  store.subscribe((state) => localStorage.setItem(key, JSON.stringify(state)));
+}
+
 /** Stand-ins for what a browser lacks. SQLite and the locale are the real adapters. */
 export function createAdapters({ apiUrl, isOnline }) {
   const standIns = createStandIns({ apiUrl, isOnline });
+  persistStore('location', standIns.location.store);
+  persistStore('notifications', standIns.notifications.store);
   addEventListener('online', () => standIns.network.setOnline(true));
   addEventListener('offline', () => standIns.network.setOnline(false));
   addEventListener('focus', standIns.appState.enterForeground);
