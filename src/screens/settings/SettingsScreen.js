@@ -1,5 +1,90 @@
-import { Screen } from '../../components/Screen';
+import Crown from 'lucide-react-native/icons/crown';
+import Download from 'lucide-react-native/icons/download';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Upload from 'lucide-react-native/icons/upload';
 
-export function SettingsScreen() {
-  return <Screen title="Settings" leading="menu" />;
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useIsPremium, useUser } from '../../context/AccountContext';
+import { AssistantConsentSetting } from '../assistant/AssistantConsentSetting';
+import { usePlanDescription } from '../paywall/usePlanDescription';
+import { AutoTripsSetting } from '../trips/AutoTripsSetting';
+import { DeleteAccountRow, SignOutRow } from './accountRows';
+import { UnitSettings } from './UnitSettings';
+
+function Section({ title, children }) {
+  return (
+    <>
+      <SectionHeader title={title} />
+      <Card isList>{children}</Card>
+    </>
+  );
+}
+
+export function SettingsScreen({ navigation }) {
+  const { displayName, email } = useUser();
+  const isPremium = useIsPremium();
+  const planDescription = usePlanDescription();
+
+  return (
+    <Screen title="Settings" leading="menu">
+      <ScrollBody>
+        <Card isList>
+          <ListRow
+            leading={<Avatar name={displayName || email} />}
+            title={displayName || 'Add your name'}
+            subtitle={email}
+            onPress={() => navigation.navigate('NameEditor')}
+          />
+          <ListRow
+            leading={<IconTile icon={Crown} tone="warning" />}
+            title={isPremium ? 'Kilomark Premium' : 'Get Premium'}
+            subtitle={planDescription}
+            hasDivider
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        </Card>
+        <Section title="Units and currency">
+          <UnitSettings />
+        </Section>
+        <Section title="Trips">
+          <AutoTripsSetting />
+        </Section>
+        <Section title="Assistant">
+          <AssistantConsentSetting />
+        </Section>
+        <Section title="Your logbook">
+          <ListRow
+            icon={Download}
+            title="Import"
+            subtitle="From another app or a spreadsheet"
+            onPress={() => navigation.navigate('Import', {})}
+          />
+          <ListRow
+            icon={Upload}
+            title="Export"
+            subtitle="Records and documents in a ZIP file"
+            hasDivider
+            onPress={() => navigation.navigate('Export', {})}
+          />
+          <ListRow
+            icon={Ticket}
+            title="Enter an invitation code"
+            subtitle="For a vehicle sent to another address"
+            hasDivider
+            onPress={() => navigation.navigate('InvitationCode')}
+          />
+        </Section>
+        <Section title="Account">
+          <SignOutRow />
+          <DeleteAccountRow />
+        </Section>
+      </ScrollBody>
+    </Screen>
+  );
 }

@@ -1,1 +1,10 @@
-export const settingsRoutes = [];
+import { EDITOR_SCREEN_OPTIONS } from '../../constants/screenOptions';
+import { PaywallScreen } from '../paywall/PaywallScreen';
+import { InvitationCodeScreen } from './InvitationCodeScreen';
+import { NameEditorScreen } from './NameEditorScreen';
+
+export const settingsRoutes = [
+  { name: 'Paywall', component: PaywallScreen, options: EDITOR_SCREEN_OPTIONS },
+  { name: 'NameEditor', component: NameEditorScreen, options: EDITOR_SCREEN_OPTIONS },
+  { name: 'InvitationCode', component: InvitationCodeScreen, options: EDITOR_SCREEN_OPTIONS },
+];

@@ -1,0 +1,56 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { SectionHeader } from '../../components/SectionHeader';
+import { colors } from '../../constants/theme';
+import { useIsPremium } from '../../context/AccountContext';
+import { useAdapters } from '../../context/RuntimeContext';
+import { useAction } from '../../hooks/useAction';
+import { useStoreSubscription } from '../../hooks/useSubscription';
+import { BenefitList } from './BenefitList';
+import { PERIOD_LABELS } from './billingTexts';
+import { PaywallHero } from './PaywallHero';
+import { PremiumOffer } from './PremiumOffer';
+import { RestoreButton } from './RestoreButton';
+
+const TITLES_BY_REASON = {
+  vehicleLimit: 'Make room for more vehicles',
+  recordLimit: 'Keep logging, with no limit',
+};
+
+function PremiumStatus() {
+  const { linking } = useAdapters();
+  const subscription = useStoreSubscription();
+  const openStore = useAction(() => linking.openUrl(subscription.managementUrl));
+  return (
+    <ScrollBody>
+      <PaywallHero title="You have Premium" />
+      {subscription ? (
+        <Card isList>
+          <ListRow
+            title={`${PERIOD_LABELS[subscription.period].title} plan`}
+            subtitle="Change or cancel it in the store"
+            trailing={<ExternalLink color={colors.textSecondary} size={20} />}
+            onPress={() => openStore.run()}
+          />
+        </Card>
+      ) : null}
+      <SectionHeader title="Included" />
+      <BenefitList />
+      <RestoreButton />
+    </ScrollBody>
+  );
+}
+
+export function PaywallScreen({ route }) {
+  const isPremium = useIsPremium();
+  const title = TITLES_BY_REASON[route.params?.reason] ?? 'Get more from your logbook';
+  return (
+    <Screen title="Kilomark Premium" leading="close">
+      {isPremium ? <PremiumStatus /> : <PremiumOffer title={title} />}
+    </Screen>
+  );
+}
