@@ -1,3 +1,86 @@
-export function IncomingTransfers() {
-  return null;
+import { StyleSheet, View } from 'react-native';
+
+import { FREE_RECORD_LIMIT } from '../../../domain/plans';
+import { getTransferRestriction } from '../../../domain/sharing';
+import { Button } from '../../components/Button';
+import { spacing } from '../../constants/theme';
+import { useAccount, useIsPremium, useVehicles } from '../../context/AccountContext';
+import { askConfirmation } from '../../feedback/confirmation';
+import { showToast } from '../../feedback/toast';
+import { useAction } from '../../hooks/useAction';
+import { useIncomingTransfers } from '../../hooks/useSharing';
+import { decideTransfer } from '../../services/sharing';
+import { SHARING_ERROR_MESSAGES } from './sharingTexts';
+import { TransferCard } from './TransferCard';
+
+const RESTRICTION_MESSAGES = {
+  vehicle:
+    'You already have the free plan’s vehicle, so this one is read-only until you get Premium. Nothing is lost.',
+  records: `On the free plan, its first ${FREE_RECORD_LIMIT} records can be edited and the rest are read-only. Nothing is lost.`,
+};
+
+function IncomingTransfer({ transfer, onDecided }) {
+  const account = useAccount();
+  const isPremium = useIsPremium();
+  const ownedVehicleCount = useVehicles().filter(({ role }) => role === 'owner').length;
+  const { id, vehicleName, fromName, fromEmail, entityCounts } = transfer;
+  const options = { errorMessages: SHARING_ERROR_MESSAGES };
+  // A refusal usually means that the transfer has ended, so the list is fetched again either way.
+  const sendDecision = (decision) => decideTransfer(account, id, decision).finally(onDecided);
+
+  const accept = useAction(async () => {
+    const recordCount = entityCounts.record;
+    const restriction = getTransferRestriction({ isPremium, ownedVehicleCount, recordCount });
+    const isConfirmed =
+      !restriction ||
+      (await askConfirmation({
+        title: `Accept ${vehicleName}?`,
+        message: RESTRICTION_MESSAGES[restriction],
+        confirmLabel: 'Accept',
+      }));
+    if (!isConfirmed) return;
+    await sendDecision('accept');
+    showToast(`${vehicleName} is now yours.`);
+  }, options);
+
+  const decline = useAction(async () => {
+    const isConfirmed = await askConfirmation({
+      title: `Decline ${vehicleName}?`,
+      message: `It stays with ${fromName}.`,
+      confirmLabel: 'Decline',
+    });
+    if (isConfirmed) await sendDecision('decline');
+  }, options);
+
+  const getButtonProps = (action) => ({
+    isCompact: true,
+    isLoading: action.isRunning,
+    style: styles.button,
+    onPress: () => action.run(),
+  });
+
+  return (
+    <TransferCard
+      transfer={transfer}
+      message={`${fromName} (${fromEmail}) wants to transfer this vehicle to you.`}
+    >
+      <View style={styles.buttons}>
+        <Button variant="secondary" label="Decline" {...getButtonProps(decline)} />
+        <Button label="Accept" {...getButtonProps(accept)} />
+      </View>
+    </TransferCard>
+  );
 }
+
+/** The Garage works offline, so a list that did not load shows nothing. */
+export function IncomingTransfers() {
+  const { data: transfers = [], refetch } = useIncomingTransfers();
+  return transfers.map((transfer) => (
+    <IncomingTransfer key={transfer.id} transfer={transfer} onDecided={refetch} />
+  ));
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});
