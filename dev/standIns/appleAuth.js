@@ -1,3 +1,15 @@
+import { Button } from '../../src/components/Button';
+import { createFakeAppleCredential } from './appleCredential';
+
+function SignInButton({ onPress }) {
+  return <Button variant="dark" label="Sign in with Apple" onPress={onPress} />;
+}
+
+/** Signs in at once, as a user who hides their address. */
 export function createAppleAuthStandIn() {
-  return {};
+  return {
+    isAvailable: async () => true,
+    signIn: async ({ nonce }) => createFakeAppleCredential({ nonce }),
+    SignInButton,
+  };
 }
