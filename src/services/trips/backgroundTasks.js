@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { updateReminderNotifications } from '../reminders/lifecycle';
 import { recordLocations } from './monitoring';
 import { confirmTrips, TripError } from './tripEdits';
 import {
@@ -33,6 +34,8 @@ async function handleNotificationResponse(runtime, { actionId, data: { tripId } 
   }
   try {
     await confirmTrips(account, [tripId], { vehicleId });
+    // With the app closed, nothing else notices that the new odometer makes a reminder due.
+    await updateReminderNotifications(account);
   } catch (error) {
     if (!(error instanceof TripError)) throw error;
     // The vehicle has gone since the notification was shown, so the user chooses another.
