@@ -1,4 +1,4 @@
-import { getPresetFilters } from './filters.js';
+import { getPresetFilters, getSearchCriteria } from './filters.js';
 
 test.each([
   [undefined, { segment: 'stations', fuel: 'diesel' }],
@@ -10,4 +10,9 @@ test.each([
   [{ fuelType: 'petrol', type: 'motorcycle' }, { profession: 'motorcycle' }],
 ])('presets the filters for %j', (vehicle, expected) => {
   expect(getPresetFilters(vehicle)).toMatchObject(expected);
+});
+
+test('the criteria hold only the active filters of the segment', () => {
+  const filters = { segment: 'professionals', fuel: 'e10', profession: 'tyres', specialty: null };
+  expect(getSearchCriteria(filters)).toEqual({ segment: 'professionals', profession: 'tyres' });
 });

@@ -24,11 +24,12 @@ export function createClusterIndex(places) {
   return new Supercluster(options).load(features);
 }
 
+export function createSingleGroup(place) {
+  return { lat: place.lat, lng: place.lng, places: [place], expansionBounds: null };
+}
+
 function toGroup(index, { geometry, properties }, { bounds, zoom }) {
-  if (!properties.cluster) {
-    const { place } = properties;
-    return { lat: place.lat, lng: place.lng, places: [place], expansionBounds: null };
-  }
+  if (!properties.cluster) return createSingleGroup(properties.place);
   const [lng, lat] = geometry.coordinates;
   const expansionZoom = index.getClusterExpansionZoom(properties.cluster_id);
   const scale = 2 ** (zoom - Math.max(expansionZoom + 0.25, zoom + 1));
