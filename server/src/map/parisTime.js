@@ -4,10 +4,8 @@ const MINUTE_MS = 60_000;
 const TIMESTAMP_PATTERN =
   /^(\d{4}-\d{2}-\d{2})[T ](\d{2}:\d{2}(?::\d{2})?)(?:\.\d+)? ?(Z|UTC|[+-]\d{2}(?::?\d{2})?)?$/;
 
-const offsetFormat = new Intl.DateTimeFormat('en', {
-  timeZone: 'Europe/Paris',
-  timeZoneName: 'longOffset',
-});
+// Created at first use: it loads several megabytes of time-zone data.
+let offsetFormat;
 
 /** Converts a zone designator (`Z`, `UTC`, `+02`, `+0200`, `GMT+02:00`) to milliseconds. */
 function parseOffsetMs(zone) {
@@ -16,6 +14,10 @@ function parseOffsetMs(zone) {
 }
 
 function getParisOffsetMs(timeMs) {
+  offsetFormat ??= new Intl.DateTimeFormat('en', {
+    timeZone: 'Europe/Paris',
+    timeZoneName: 'longOffset',
+  });
   return parseOffsetMs(offsetFormat.format(timeMs));
 }
 

@@ -15,7 +15,7 @@ import {
   formatPower,
   formatProfessions,
 } from '../../formatting/places';
-import { joinDetails } from '../../formatting/records';
+import { joinDetails } from '../../../domain/formatting/records';
 import { FuelPrice } from './FuelPrice';
 import { getPlaceIcon, getPlaceTitle, SEGMENTS } from './segments';
 

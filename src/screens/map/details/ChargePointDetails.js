@@ -4,7 +4,7 @@ import { DetailRows } from '../../../components/DetailRows';
 import { ListRow } from '../../../components/ListRow';
 import { useFormatter } from '../../../context/AccountContext';
 import { describeAvailability, formatOpeningHours, formatPower } from '../../../formatting/places';
-import { joinDetails } from '../../../formatting/records';
+import { joinDetails } from '../../../../domain/formatting/records';
 import { DetailSection } from './DetailSection';
 
 export function ChargePointDetails({ place }) {

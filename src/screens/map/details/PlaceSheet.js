@@ -18,7 +18,7 @@ import {
   formatPlaceDistance,
   formatProfessions,
 } from '../../../formatting/places';
-import { joinDetails } from '../../../formatting/records';
+import { joinDetails } from '../../../../domain/formatting/records';
 import { useAddRecord } from '../../../hooks/useAddRecord';
 import { Credits } from '../Credits';
 import { getPlaceIcon, getPlaceTitle, SEGMENTS } from '../segments';
