@@ -10,10 +10,12 @@ export async function startSmtpServer(options) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 10,
-    async onData(stream, { envelope }, callback) {
+    onData(stream, { envelope }, callback) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      messages.push({ recipients, source: await text(stream) });
-      callback();
+      text(stream).then((source) => {
+        messages.push({ recipients, source });
+        callback();
+      }, callback);
     },
     ...options,
   });
