@@ -26,9 +26,7 @@ const CORS_HEADERS = new Map([
   ['Access-Control-Max-Age', '7200'],
 ]);
 
-function createRequestListener(context, mailbox) {
-  const app = createApp(context);
-  const handleDevRequest = createDevRequestListener(context, mailbox);
+function createRequestListener(app, handleDevRequest) {
   return (request, response) => {
     response.setHeaders(CORS_HEADERS);
     if (request.method === 'OPTIONS') response.writeHead(204).end();
@@ -69,8 +67,9 @@ export async function startDevServer({
     ...overrides,
   };
 
-  const listener = createRequestListener(context, mailbox);
-  const httpServer = await startHttpServer(listener, { host, port, gracePeriodMs: 0 });
+  const app = createApp(context);
+  const handleRequest = createRequestListener(app, createDevRequestListener(context, mailbox));
+  const httpServer = await startHttpServer(app, { host, port, gracePeriodMs: 0, handleRequest });
   const stopJobs = startJobs(context);
 
   async function close() {

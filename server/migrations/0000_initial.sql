@@ -126,6 +126,7 @@ CREATE TABLE `records` (
 	`updated_at` text NOT NULL,
 	`field_times` text NOT NULL,
 	`revision` integer NOT NULL,
+	`author_name` text,
 	`kind` text NOT NULL,
 	`date` text NOT NULL,
 	`recorded_at` text NOT NULL,

@@ -1,5 +1,5 @@
 import express from 'express';
-import helmet from 'helmet';
+import { contentSecurityPolicy, strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import { handleErrors, handleUnknownRoute } from './middleware/handleErrors.js';
 import { logRequests } from './middleware/logRequests.js';
 import { registerRoute } from './registerRoute.js';
@@ -29,7 +29,13 @@ export function createApp(context) {
   app.disable('x-powered-by');
   app.set('trust proxy', context.trustedProxyCount || false);
 
-  app.use(logRequests(context), helmet());
+  app.use(logRequests(context));
+  // The API serves no pages. These keep a browser from running an uploaded file as one.
+  app.use(
+    contentSecurityPolicy({ useDefaults: false, directives: { defaultSrc: "'none'" } }),
+    xContentTypeOptions(),
+    strictTransportSecurity(),
+  );
   for (const route of routes) registerRoute(app, context, route);
   app.use(handleUnknownRoute, handleErrors(context));
   return app;

@@ -30,7 +30,7 @@ function listBodyParsers(context, { request, multipart, bodyLimit }) {
 function createHandler(context, route) {
   const { status, schema, contentTypes } = route.response;
   return async (request, response) => {
-    const result = await route.handle(context, { ...response.locals, request, response });
+    const result = await route.handle(context, { request, response, ...response.locals });
     if (contentTypes) return;
     response.status(status).setHeader('Cache-Control', 'no-store');
     if (schema) response.json(result);

@@ -6,19 +6,20 @@ import { ApiError, createFieldError } from '../errors.js';
 import { recordFields } from '../schemas/records.js';
 import { defineSyncedResource } from '../services/sync/defineSyncedResource.js';
 import { assertNotDeleted, findEntity } from '../services/sync/entities.js';
-import { getPublicName, getUserProfile } from '../services/users.js';
+import { getPublicName } from '../services/users.js';
 import { assertRecordWithinLimit } from '../services/vehicles/planLimits.js';
 import { recurringExpenseResource } from './recurringExpenses.js';
 
 function completeFields({ clock }, { fields, previous, access }) {
-  const completedFields = { ...fields };
-  if (fields.date && fields.date !== previous?.date) {
-    completedFields.recordedAt ??= getRecordedAt(fields.date, clock.now());
+  const impliedFields = {};
+  if (fields.date && fields.date !== previous?.date && !fields.recordedAt) {
+    impliedFields.recordedAt = getRecordedAt(fields.date, clock.now());
   }
-  if (!previous && fields.kind === 'fuel') {
-    completedFields.energyType ??= getEnergyTypes(access.vehicle.fuelType)[0];
+  if (!previous) impliedFields.authorName = getPublicName(access.user);
+  if (!previous && fields.kind === 'fuel' && !fields.energyType) {
+    impliedFields.energyType = getEnergyTypes(access.vehicle.fuelType)[0];
   }
-  return completedFields;
+  return Object.assign({}, fields, impliedFields);
 }
 
 // Each rule relates a field to the immutable `kind`, or to a field that is written with it,
@@ -57,12 +58,9 @@ export const recordResource = defineSyncedResource({
   name: 'record',
   table: records,
   fields: recordFields,
-  // completeFields supplies recordedAt.
+  // completeFields supplies recordedAt and authorName.
   defaults: { ...RECORD_DEFAULTS, recordedAt: undefined },
   readOnlyFields: { authorName: z.string().nullable() },
-  getDerivedValues: (context, { authorId }) => ({
-    authorName: authorId && getPublicName(getUserProfile(context, authorId)),
-  }),
   completeFields,
   checkWrite,
 });

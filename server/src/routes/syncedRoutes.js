@@ -5,7 +5,6 @@ import {
   deleteEntity,
   findEntity,
   getEntity,
-  serializeEntity,
   updateEntity,
 } from '../services/sync/entities.js';
 
@@ -35,7 +34,7 @@ export function createSyncedRoutes(path, resource) {
       request: { body: resource.createSchema },
       response: { status: 201, schema },
       handle: (context, { access, body }) =>
-        serializeEntity(context, resource, createEntity(context, resource, access, body)),
+        resource.serialize(createEntity(context, resource, access, body)),
     },
     {
       method: 'get',
@@ -44,8 +43,7 @@ export function createSyncedRoutes(path, resource) {
       access: createEntityAccess(resource, 'read'),
       request: { params: idParamsSchema },
       response: { status: 200, schema },
-      handle: (context, { params }) =>
-        serializeEntity(context, resource, getEntity(context, resource, params.id)),
+      handle: (context, { params }) => resource.serialize(getEntity(context, resource, params.id)),
     },
     {
       method: 'patch',
@@ -56,7 +54,7 @@ export function createSyncedRoutes(path, resource) {
       response: { status: 200, schema },
       handle(context, { access, params, body }) {
         const input = { ...getUpdateFields(params, body), id: params.id };
-        return serializeEntity(context, resource, updateEntity(context, resource, access, input));
+        return resource.serialize(updateEntity(context, resource, access, input));
       },
     },
     {

@@ -3,6 +3,7 @@ import { runTransaction } from '../db/queries.js';
 import { signInCodes, users } from '../db/schema/accounts.js';
 import { memberships, transfers } from '../db/schema/sharing.js';
 import { syncedResources } from '../resources/index.js';
+import { setRecordAuthorName } from './account.js';
 import { revokeAppleTokens } from './auth/appleSignIn.js';
 import { deleteUnattachedDocuments } from './documents/cleanup.js';
 import { purgeDeletedFiles } from './fileDeletions.js';
@@ -22,6 +23,7 @@ function removeUser(context, user) {
   for (const vehicle of listOwnedVehicles(context, user.id)) removeVehicle(context, vehicle);
   deleteUnattachedDocuments(context, user.id);
   // What the user added to other people's vehicles stays; the foreign key clears its author.
+  setRecordAuthorName(context, user.id, null);
   for (const resource of syncedResources) republishAuthoredEntities(context, resource, user.id);
   deleteRowsWithEmail(context, user.email);
   context.database.delete(users).where(eq(users.id, user.id)).run();

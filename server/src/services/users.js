@@ -8,21 +8,9 @@ import { userSchema } from '../schemas/users.js';
 import { createFieldTimes } from './sync/fieldMerge.js';
 import { getCurrentInstant } from './time.js';
 
-const profileQuery = defineQuery((database) =>
-  database
-    .select({
-      email: users.email,
-      displayName: users.displayName,
-      premiumUntil: users.premiumUntil,
-    })
-    .from(users)
-    .where(matchPlaceholder(users.id, 'userId')),
+const userQuery = defineQuery((database) =>
+  database.select().from(users).where(matchPlaceholder(users.id, 'userId')),
 );
-
-/** Returns the `{ email, displayName, premiumUntil }` of an existing user. */
-export function getUserProfile({ database }, userId) {
-  return profileQuery(database).get({ userId });
-}
 
 /** Returns the name that other users see. It never contains the whole address. */
 export function getPublicName({ displayName, email }) {
@@ -30,7 +18,7 @@ export function getPublicName({ displayName, email }) {
 }
 
 export function findUserById({ database }, userId) {
-  return database.select().from(users).where(eq(users.id, userId)).get();
+  return userQuery(database).get({ userId });
 }
 
 export function findUserByEmail({ database }, email) {

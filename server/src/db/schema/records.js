@@ -11,6 +11,8 @@ export const records = sqliteTable(
   'records',
   {
     ...createSyncedColumns(),
+    /** A copy of the author's public name, so that reading a record needs no join. */
+    authorName: text(),
     kind: text().notNull(),
     date: text().notNull(),
     recordedAt: text().notNull(),

@@ -8,6 +8,7 @@ import { mergeFields } from '../sync/fieldMerge.js';
 import { allocateRevision } from '../sync/revisions.js';
 import { getCurrentInstant } from '../time.js';
 import { detachTripSummaries } from '../trips/tripSummaries.js';
+import { findUserById, getPublicName } from '../users.js';
 import { getVehicleOdometer } from '../vehicles/odometer.js';
 import { setVehicleValues } from '../vehicles/vehicles.js';
 import { revokeMemberships } from './membershipStatus.js';
@@ -21,6 +22,7 @@ function recordOdometer(context, vehicle) {
   const reading = buildEntity(context, recordResource, {
     vehicleId: vehicle.id,
     authorId: vehicle.ownerId,
+    authorName: getPublicName(findUserById(context, vehicle.ownerId)),
     kind: 'odometer',
     date: getCurrentDate(context),
     recordedAt: getCurrentInstant(context),

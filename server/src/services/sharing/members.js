@@ -12,7 +12,7 @@ import { pickSchemaFields } from '../../schemas/serialize.js';
 import { memberSchema } from '../../schemas/sharing.js';
 import { sendMail } from '../mail.js';
 import { getCurrentInstant } from '../time.js';
-import { getPublicName, getUserProfile } from '../users.js';
+import { findUserById, getPublicName } from '../users.js';
 import { authorizeVehicle, listUserMemberships } from '../vehicles/access.js';
 import { generateInvitationCode, hashInvitationCode } from './invitationCodes.js';
 import { createShareMail } from './invitationMail.js';
@@ -33,7 +33,7 @@ function listMemberships({ database }, vehicleId) {
 }
 
 function serializeMember(context, membership) {
-  const name = membership.userId && getPublicName(getUserProfile(context, membership.userId));
+  const name = membership.userId && getPublicName(findUserById(context, membership.userId));
   return pickSchemaFields(memberSchema, { ...membership, name });
 }
 
@@ -43,7 +43,7 @@ export function listMembers(context, { vehicle, role }) {
     id: vehicle.ownerId,
     vehicleId: vehicle.id,
     userId: vehicle.ownerId,
-    invitedEmail: getUserProfile(context, vehicle.ownerId).email,
+    invitedEmail: findUserById(context, vehicle.ownerId).email,
     role: 'owner',
     status: 'active',
     createdAt: vehicle.ownedSince,

@@ -3,7 +3,7 @@ import { getVehicleName } from '../../../../domain/vehicles.js';
 import { syncedResources } from '../../resources/index.js';
 import { pickSchemaFields } from '../../schemas/serialize.js';
 import { transferSchema } from '../../schemas/sharing.js';
-import { getPublicName, getUserProfile } from '../users.js';
+import { findUserById, getPublicName } from '../users.js';
 import { getVehicle } from '../vehicles/access.js';
 import { getTransferStatus } from './transfers.js';
 
@@ -16,7 +16,7 @@ function countEntities({ database }, vehicleId) {
 
 export function serializeTransfer(context, user, transfer) {
   const vehicle = getVehicle(context, transfer.vehicleId);
-  const sender = getUserProfile(context, transfer.fromUserId);
+  const sender = findUserById(context, transfer.fromUserId);
   const status = getTransferStatus(context, transfer);
   return pickSchemaFields(transferSchema, {
     ...transfer,

@@ -3,7 +3,6 @@ import { matchPlaceholder } from '../../db/queries.js';
 import { tombstones } from '../../db/schema/sync.js';
 import { syncedResources } from '../../resources/index.js';
 import { listOtherMembersTripChanges } from '../trips/tripFeeds.js';
-import { serializeEntity } from './entities.js';
 import { createFeedPage, defineChangesQuery } from './pagination.js';
 
 const tombstonesQuery = defineChangesQuery(
@@ -26,7 +25,7 @@ function listEntityChanges(context, resource, filter) {
     resource: resource.name,
     id: row.id,
     revision: row.revision,
-    data: serializeEntity(context, resource, row),
+    data: resource.serialize(row),
   }));
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineInsert, defineQuery, matchPlaceholder } from '../../db/queries.js';
+import { pickSchemaFields } from '../../schemas/serialize.js';
 import {
   editedAtSchema,
   idSchema,
@@ -17,9 +18,7 @@ import { defineChangesQuery } from './pagination.js';
  * @property {object} table A Drizzle table with `createSyncedColumns()`.
  * @property {object} fields The zod shape of the fields that clients write.
  * @property {object} [defaults] The value of each field that a create may leave out.
- * @property {object} [readOnlyFields] The zod shape of the other response fields: columns that
- *   the server sets, and the values of `getDerivedValues`.
- * @property {Function} [getDerivedValues] `(context, row)`
+ * @property {object} [readOnlyFields] The zod shape of the response's columns that the server sets.
  * @property {Function} [completeFields] `(context, { fields, previous, access })` returns the
  *   fields to write, with those that follow from them. `previous` is undefined on an insert.
  * @property {Function} [checkWrite] `(context, { entity, previous, access })` throws to refuse an
@@ -39,6 +38,7 @@ function createSchemas({ name, fields, defaults, readOnlyFields }) {
   });
   return {
     schema: entitySchema.meta({ id: name[0].toUpperCase() + name.slice(1) }),
+    serialize: (row) => pickSchemaFields(entitySchema, row),
     createSchema: z.strictObject({
       id: idSchema.optional(),
       vehicleId: idSchema,

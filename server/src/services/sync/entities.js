@@ -4,19 +4,17 @@ import { toIsoTime } from '../../../../domain/dates.js';
 import { canDeleteEntity } from '../../../../domain/roles.js';
 import { matchPlaceholder, runTransaction } from '../../db/queries.js';
 import { createDeletedError, createForbiddenError, createNotFoundError } from '../../errors.js';
-import { pickSchemaFields } from '../../schemas/serialize.js';
 import { capClientTimeMs } from '../time.js';
 import { assertVehicleWritable } from '../vehicles/planLimits.js';
 import { createFieldTimes, getLatestFieldInstant, mergeFields } from './fieldMerge.js';
 import { addTombstone, allocateRevision, hasTombstone } from './revisions.js';
 
 // `resource` is the result of defineSyncedResource, and `access` that of authorizeVehicle.
+// On the insert path, no object literal starts with a spread and then adds keys: V8 in Node 20
+// builds a new hidden class for each such object, which multiplies an import's time and memory.
 
-export function serializeEntity(context, resource, row) {
-  return pickSchemaFields(resource.schema, {
-    ...row,
-    ...resource.getDerivedValues?.(context, row),
-  });
+export function serializeEntity(_context, resource, row) {
+  return resource.serialize(row);
 }
 
 export function findEntity({ database }, resource, id) {
@@ -38,18 +36,18 @@ export function getEntity(context, resource, id) {
 export function buildEntity(context, resource, { id, createdAt, editedAt, ...values }) {
   const editedAtMs = capClientTimeMs(context, editedAt);
   return {
-    ...resource.defaults,
-    ...values,
     id: id ?? randomUUID(),
     createdAt: toIsoTime(capClientTimeMs(context, createdAt)),
     updatedAt: toIsoTime(editedAtMs),
     fieldTimes: createFieldTimes(editedAtMs),
+    ...resource.defaults,
+    ...values,
   };
 }
 
-/** Inserts `entity` and publishes it in the change feed, without checks. Call in a transaction. */
+/** Inserts and publishes the result of `buildEntity`, without checks. Call in a transaction. */
 export function insertEntity(context, resource, entity) {
-  const row = { ...entity, revision: allocateRevision(context, entity.vehicleId) };
+  const row = { revision: allocateRevision(context, entity.vehicleId), ...entity };
   resource.insertRow(context.database, row);
   return row;
 }
@@ -96,12 +94,12 @@ export function createEntity(context, resource, access, input) {
 
     assertNotDeleted(context, resource, id);
     const entity = buildEntity(context, resource, {
-      ...completeFields(context, resource, { fields, access }),
       id,
       vehicleId: access.vehicle.id,
       authorId: access.user.id,
       createdAt,
       editedAt,
+      ...completeFields(context, resource, { fields, access }),
     });
     checkWrite(context, resource, { entity, access });
     return insertEntity(context, resource, entity);

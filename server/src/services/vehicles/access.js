@@ -1,12 +1,17 @@
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { hasPermission } from '../../../../domain/roles.js';
 import { defineQuery, matchPlaceholder } from '../../db/queries.js';
+import { users } from '../../db/schema/accounts.js';
 import { memberships } from '../../db/schema/sharing.js';
 import { vehicles, vehicleTombstones } from '../../db/schema/vehicles.js';
 import { createDeletedError, createForbiddenError, createNotFoundError } from '../../errors.js';
 
 const vehicleQuery = defineQuery((database) =>
-  database.select().from(vehicles).where(matchPlaceholder(vehicles.id, 'id')),
+  database
+    .select({ ...getTableColumns(vehicles), ownerPremiumUntil: users.premiumUntil })
+    .from(vehicles)
+    .innerJoin(users, eq(users.id, vehicles.ownerId))
+    .where(matchPlaceholder(vehicles.id, 'id')),
 );
 
 const ownedVehiclesQuery = defineQuery((database) =>
@@ -27,6 +32,7 @@ const membershipsQuery = defineQuery((database) =>
     .orderBy(sql`${memberships.status} = 'pending'`),
 );
 
+/** Returns the vehicle's row with `ownerPremiumUntil`, which the plan limits read. */
 export function findVehicle({ database }, id) {
   return vehicleQuery(database).get({ id });
 }

@@ -9,7 +9,6 @@ import {
 import { defineQuery, matchPlaceholder } from '../../db/queries.js';
 import { IS_LIMITED_RECORD, records } from '../../db/schema/records.js';
 import { ApiError } from '../../errors.js';
-import { getUserProfile } from '../users.js';
 import { listOwnedVehicles } from './access.js';
 
 const freeRecordsQuery = defineQuery((database) =>
@@ -22,8 +21,8 @@ const freeRecordsQuery = defineQuery((database) =>
 );
 
 /** A vehicle's limits follow its owner's plan, whoever writes to it. */
-export function isOwnerPremium(context, vehicle) {
-  return isPremium(getUserProfile(context, vehicle.ownerId), context.clock.now());
+export function isOwnerPremium({ clock }, vehicle) {
+  return isPremium({ premiumUntil: vehicle.ownerPremiumUntil }, clock.now());
 }
 
 export function isVehicleReadOnly(context, vehicle) {

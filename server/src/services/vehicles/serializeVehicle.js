@@ -3,7 +3,7 @@ import { defineQuery, matchPlaceholder } from '../../db/queries.js';
 import { memberships } from '../../db/schema/sharing.js';
 import { pickSchemaFields } from '../../schemas/serialize.js';
 import { vehicleSchema } from '../../schemas/vehicles.js';
-import { getPublicName, getUserProfile } from '../users.js';
+import { findUserById, getPublicName } from '../users.js';
 import { getVehicleOdometer } from './odometer.js';
 import { isOwnerPremium, isVehicleReadOnly } from './planLimits.js';
 
@@ -21,7 +21,7 @@ export function serializeVehicle(context, { vehicle, role }) {
     role,
     odometer: getVehicleOdometer(context, vehicle).odometer,
     photoPath: vehicle.photoDocId && `/documents/${vehicle.photoDocId}`,
-    ownerName: getPublicName(getUserProfile(context, vehicle.ownerId)),
+    ownerName: getPublicName(findUserById(context, vehicle.ownerId)),
     ownerIsPremium: isOwnerPremium(context, vehicle),
     isReadOnly: isVehicleReadOnly(context, vehicle),
     isShared: role !== 'owner' || activeMemberQuery(context.database).get(vehicle) !== undefined,

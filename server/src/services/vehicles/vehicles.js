@@ -15,8 +15,9 @@ import { assertVehicleNotDeleted, findVehicle } from './access.js';
 import { assertCanAddVehicle, assertVehicleWritable } from './planLimits.js';
 
 /** Sets columns without a field merge, and returns the updated vehicle. */
-export function setVehicleValues({ database }, vehicleId, values) {
-  return database.update(vehicles).set(values).where(eq(vehicles.id, vehicleId)).returning().get();
+export function setVehicleValues(context, vehicleId, values) {
+  context.database.update(vehicles).set(values).where(eq(vehicles.id, vehicleId)).run();
+  return findVehicle(context, vehicleId);
 }
 
 /** Merges `fields` into `vehicle` as a synced entity's are merged, and returns the new row. */
@@ -58,7 +59,8 @@ export function createVehicle(context, user, input) {
     updatedAt: toIsoTime(editedAtMs),
     fieldTimes: createFieldTimes(editedAtMs),
   };
-  return context.database.insert(vehicles).values(row).returning().get();
+  context.database.insert(vehicles).values(row).run();
+  return findVehicle(context, id);
 }
 
 /** Deletes the vehicle's row, which cascades to its entities. Call in a transaction. */
