@@ -1,6 +1,7 @@
+import { createFormatter } from '../../../domain/formatting/createFormatter';
+import { joinDetails } from '../../../domain/formatting/records';
 import { getShortVehicleName, QUICK_VEHICLE_COUNT } from '../../../domain/trips/suggestions';
 import { listUnannouncedTripIds, updatePendingTrip } from '../../db/trips';
-import { createFormatter } from '../../../domain/formatting/createFormatter';
 import { formatTripDistance, formatTripEnds, formatTripTimes } from '../../formatting/trips';
 import { getUser } from '../profile';
 import { listVehicles } from '../vehicles';
@@ -27,13 +28,13 @@ function createNotification(trip, rankedVehicles, formatter) {
   }));
   const hasVehicle = vehicleActions.length > 0;
   const subject = trip.category === 'business' ? 'Business trip' : 'Trip';
-  const summary = [formatTripEnds(trip), formatTripTimes(trip, formatter)].filter(Boolean);
+  const summary = joinDetails(formatTripEnds(trip), formatTripTimes(trip, formatter));
   const prompt = hasVehicle ? 'Which vehicle did you drive?' : 'Add a vehicle to log this trip.';
   return {
     id: getNotificationId(trip.id),
     channel: 'trips',
     title: `${subject} recorded: ${formatTripDistance(trip.distanceKm, formatter)}`,
-    body: `${summary.join(' · ')}\n${prompt}`,
+    body: `${summary}\n${prompt}`,
     data: { type: TRIP_NOTIFICATION_TYPE, tripId: trip.id },
     actions: hasVehicle ? [...vehicleActions, OTHER_ACTION] : [],
   };
