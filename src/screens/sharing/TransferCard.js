@@ -10,7 +10,7 @@ import { VehicleIllustration } from '../../components/illustrations/VehicleIllus
 import { Plate } from '../../components/vehicle/Plate';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
-import { joinDetails } from '../../formatting/records';
+import { joinDetails } from '../../../domain/formatting/records';
 
 const COUNTED_RESOURCES = ['record', 'document', 'reminder'];
 const NEUTRAL_PAINT_INDEX = 1;

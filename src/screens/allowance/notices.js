@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Route from 'lucide-react-native/icons/route';
+
+import { formatCount } from '../../../domain/text';
+import { Banner } from '../../components/Banner';
+
+export function PendingTripsNotice({ tripCount }) {
+  const navigation = useNavigation();
+  if (tripCount === 0) return null;
+  return (
+    <Banner
+      icon={Route}
+      tone="warning"
+      title={`${formatCount(tripCount, 'trip')} to confirm`}
+      action={{ label: 'Review', onPress: () => navigation.navigate('Trips') }}
+    >
+      Only confirmed trips count.
+    </Banner>
+  );
+}
+
+function MissingScaleNotice({ report: { year, powerBand }, hasScales }) {
+  if (hasScales && !powerBand) {
+    return <Banner icon={Info}>Choose the power band to see the allowance.</Banner>;
+  }
+  return (
+    <Banner icon={CircleAlert} tone="danger" title={`No tax scale for ${year}`}>
+      Kilomark doesn’t have {hasScales ? 'this power band’s' : 'this year’s'} rates, so the report
+      can’t be exported.
+    </Banner>
+  );
+}
+
+function MissingPurposeNotice({ trips }) {
+  const navigation = useNavigation();
+  const incompleteTrips = trips.filter(({ purpose }) => purpose === '');
+  if (incompleteTrips.length === 0) return null;
+  const openFirstTrip = () => navigation.navigate('TripEditor', { tripId: incompleteTrips[0].id });
+  return (
+    <Banner
+      icon={PenLine}
+      tone="warning"
+      title={`${formatCount(incompleteTrips.length, 'trip')} without a purpose`}
+      action={{ label: 'Add', onPress: openFirstTrip }}
+    >
+      The tax office can ask for one.
+    </Banner>
+  );
+}
+
+/** What keeps the report from being complete or exported. */
+export function ReportNotices({ report, hasScales }) {
+  return (
+    <>
+      {report.scale ? null : <MissingScaleNotice report={report} hasScales={hasScales} />}
+      <MissingPurposeNotice trips={report.trips} />
+      {report.vehicle.type === 'commercial' ? (
+        <Banner icon={Info}>
+          The car scale is used for this van. Whether a van qualifies depends on your tax status:
+          check before you declare it.
+        </Banner>
+      ) : null}
+    </>
+  );
+}
