@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState } from 'react';
 import { PanResponder, Pressable, StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { CountryOutline } from './CountryOutline';
 import { fitCamera, getCameraBounds, panCamera, projectPosition, zoomCamera } from './mapCamera';
 import { createStreetPaths } from './streetPattern';
 
@@ -8,6 +9,7 @@ const IDLE_DELAY_MS = 120;
 const DRAG_THRESHOLD = 4;
 const WHEEL_DISTANCE_PER_ZOOM = 300;
 const ANCHOR_SIZE = 160;
+const MIN_STREET_ZOOM = 10;
 
 const LAYERS = [
   { name: 'districts', fill: '#F3EBDD' },
@@ -71,11 +73,12 @@ function MapCanvas({ size, targetBounds, markers, userPosition, onBoundsChange, 
   }, [camera, size]);
 
   const changeZoom = (zoomChange) => setCamera((current) => zoomCamera(current, zoomChange));
+  const Background = camera.zoom < MIN_STREET_ZOOM ? CountryOutline : StreetPlan;
   const getAnchorStyle = (position) => [styles.anchor, projectPosition(position, camera, size)];
 
   return (
     <View {...panHandlers} onWheel={({ deltaY }) => changeZoom(-deltaY / WHEEL_DISTANCE_PER_ZOOM)}>
-      <StreetPlan camera={camera} size={size} />
+      <Background camera={camera} size={size} />
       {userPosition && (
         <View style={getAnchorStyle(userPosition)}>
           <View style={styles.userDot} />

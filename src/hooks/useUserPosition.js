@@ -39,7 +39,7 @@ export function useUserPosition(onLocated) {
       showToast('We can’t find your location. Check that location is on.', { isError: true });
     } else {
       const action = { label: 'Settings', onPress: location.openSettings };
-      showToast('Kilomark isn’t allowed to use your location.', { action });
+      showToast('Kilomark isn’t allowed to use your location.', { action, isError: true });
     }
   });
 

@@ -16,7 +16,7 @@ function getPalette(variant, tone) {
 }
 
 /** A marker's content. `variant` is 'plain', 'filled' or 'tinted'; the last two show `tone`. */
-export function MarkerPill({ icon: Icon, text, variant = 'plain', tone = 'neutral' }) {
+export function MarkerPill({ icon: Icon, text, suffix, variant = 'plain', tone = 'neutral' }) {
   const { color, ...surface } = getPalette(variant, tone);
   return (
     // Android draws a marker as a bitmap of this view, which must therefore contain the shadow.
@@ -27,6 +27,13 @@ export function MarkerPill({ icon: Icon, text, variant = 'plain', tone = 'neutra
           <AppText variant="label" color={color} maxFontSizeMultiplier={1.2} numberOfLines={1}>
             {text}
           </AppText>
+        ) : null}
+        {suffix ? (
+          <View style={[styles.suffix, { backgroundColor: tones[tone].tint }]}>
+            <AppText variant="captionStrong" color={tones[tone].text} maxFontSizeMultiplier={1.2}>
+              {suffix}
+            </AppText>
+          </View>
         ) : null}
       </View>
     </View>
@@ -46,5 +53,11 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radii.round,
     ...shadows.card,
+  },
+  suffix: {
+    marginRight: -2,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 2,
+    borderRadius: radii.round,
   },
 });

@@ -7,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { colors, spacing } from '../../constants/theme';
 import { useAdapters } from '../../context/RuntimeContext';
+import { NO_MAP_MESSAGE } from './getMapNotice';
 import { SEGMENTS } from './segments';
 
 const SORT_LABELS = { distance: 'Nearest', price: 'Cheapest' };
@@ -25,8 +26,8 @@ export function PlaceListHeader({ segment, search, location, notice, sortOrder, 
         </Banner>
       ) : null}
       {mapView.isAvailable ? null : (
-        <Banner icon={Info} action={{ label: 'Update', onPress: location.locate }}>
-          This version has no map view, so it lists the places around you.
+        <Banner icon={Info} action={{ label: 'Locate me', onPress: location.locate }}>
+          {NO_MAP_MESSAGE}
         </Banner>
       )}
       {search.query.data.isTruncated ? (

@@ -2,7 +2,8 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 
-import { isPriceCurrent } from '../../../domain/map/prices';
+import { getSearchCriteria } from '../../../domain/map/filters';
+import { isPriceCurrent, listCheapestStations } from '../../../domain/map/prices';
 import { formatCount } from '../../../domain/text';
 import {
   describeAvailability,
@@ -53,14 +54,23 @@ const DESCRIBERS_BY_SEGMENT = {
   chargePoints: describeChargePoint,
 };
 
+/** A cluster of stations shows its lowest price, so that clustering hides no bargain. */
+function describeCluster(places, { filters, formatter, nowMs }) {
+  const { segment, fuel } = getSearchCriteria(filters);
+  const { noun, tone } = SEGMENTS[segment];
+  const label = `Group of ${formatCount(places.length, noun)}`;
+  const [cheapestStation] = fuel ? listCheapestStations(places, fuel, nowMs) : [];
+  if (!cheapestStation) {
+    return { label, pill: { text: String(places.length), variant: 'tinted', tone } };
+  }
+  const text = formatFuelPrice(cheapestStation, fuel, formatter);
+  return { label: `${label}, from ${text}`, pill: { text, suffix: `+${places.length - 1}`, tone } };
+}
+
 /** Returns the accessible `label`, the `zIndex` and the `pill` props of the marker for `places`. */
 export function describeMarker(places, context) {
   const { segment } = context.filters;
-  if (places.length > 1) {
-    const { noun, tone } = SEGMENTS[segment];
-    const pill = { text: String(places.length), variant: 'tinted', tone };
-    return { label: `Group of ${formatCount(places.length, noun)}`, zIndex: 0, pill };
-  }
+  if (places.length > 1) return { ...describeCluster(places, context), zIndex: 0 };
   const { detail, zIndex = 1, ...pill } = DESCRIBERS_BY_SEGMENT[segment](places[0], context);
   const label = [getPlaceTitle(places[0], segment), detail].filter(Boolean).join(', ');
   return { label, zIndex, pill };

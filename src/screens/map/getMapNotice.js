@@ -12,6 +12,8 @@ import { describeError } from '../../feedback/errorMessages';
 import { PRICE_NOT_AVAILABLE } from '../../formatting/places';
 import { SEGMENTS } from './segments';
 
+export const NO_MAP_MESSAGE = 'This version has no map view, so it lists the places around you.';
+
 const WIDER_AREA_FACTOR = 3;
 
 const createRetryAction = (query) => ({ label: 'Try again', onPress: () => query.refetch() });
@@ -42,12 +44,12 @@ function getAreaNotice({ area, location, hasMap }) {
     ? { label: 'Open Settings', onPress: location.openSettings }
     : { label: 'Use my location', onPress: location.locate };
   if (!hasMap) {
-    const message = 'This version has no map view, so it lists the places around you.';
-    return { icon: LocateFixed, tone: 'info', title: 'Your location is needed', message, action };
+    const title = 'Your location is needed';
+    return { icon: LocateFixed, tone: 'info', title, message: NO_MAP_MESSAGE, action };
   }
   const message = location.isDenied
     ? 'Location is off for Kilomark. Choose an area on the map, or allow it.'
-    : 'Choose a smaller area on the map, or look around you.';
+    : 'Pick a smaller area, or look around you.';
   return { icon: ZoomIn, tone: 'info', title: 'Zoom in to search', message, action };
 }
 
