@@ -25,10 +25,17 @@ export function isPdf({ mime }) {
   return mime === PDF_MIME;
 }
 
-/** Returns the API's error code for a file that the server would refuse, or null. */
-export function findFileErrorCode({ mime, sizeBytes }) {
-  if (!DOCUMENT_MIMES.includes(mime)) return 'unsupported_file_type';
-  return sizeBytes > DOCUMENT_LIMITS.maxSizeBytes ? 'file_too_large' : null;
+const SIGNATURES_BY_MIME = {
+  'image/jpeg': [0xff, 0xd8, 0xff],
+  'image/png': [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a],
+  [PDF_MIME]: [0x25, 0x50, 0x44, 0x46],
+};
+
+/** Returns which of DOCUMENT_MIMES the file that starts with `bytes` is, or null. */
+export function detectDocumentMime(bytes) {
+  const hasSignature = (mime) =>
+    SIGNATURES_BY_MIME[mime].every((byte, index) => bytes[index] === byte);
+  return DOCUMENT_MIMES.find(hasSignature) ?? null;
 }
 
 /** Returns `text` as a name to store: composed accents, no control character, within the limit. */

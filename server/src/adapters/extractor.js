@@ -1,5 +1,5 @@
 import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { constants, tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { SCAN_LIMITS } from '../scanning/limits.js';
@@ -13,7 +13,8 @@ export function createExtractor({ timeoutMs = SCAN_LIMITS.timeoutMs } = {}) {
       const workDirectory = await mkdtemp(path.join(tmpdir(), 'kilomark-scan-'));
       try {
         const input = { filePath, mime, target, today, workDirectory };
-        return await runInWorker('extractFields', input, { timeoutMs, signal });
+        const priority = constants.priority.PRIORITY_LOW;
+        return await runInWorker('extractFields', input, { timeoutMs, priority, signal });
       } finally {
         await rm(workDirectory, { recursive: true, force: true });
       }

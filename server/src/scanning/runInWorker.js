@@ -1,17 +1,17 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, setPriority } from 'node:os';
+import { setPriority } from 'node:os';
 
 import { SCAN_LIMITS } from './limits.js';
 
 const WORKER_URL = new URL('./worker.js', import.meta.url);
 
 /**
- * Runs `taskName` of worker.js in a new process of the lowest priority. Decoders and OCR thus never
+ * Runs `taskName` of worker.js in a new process, with an optional `priority`. Decoders and OCR thus never
  * block the API's event loop, cannot crash the server, and return their memory when done.
  * Rejects after `timeoutMs`, or when `signal` aborts.
  */
-export async function runInWorker(taskName, input, { timeoutMs, signal }) {
+export async function runInWorker(taskName, input, { timeoutMs, priority, signal }) {
   const worker = fork(WORKER_URL, {
     execArgv: [`--max-old-space-size=${SCAN_LIMITS.maxHeapMegabytes}`],
     // The process parses untrusted files, and needs none of the server's secrets.
@@ -24,7 +24,7 @@ export async function runInWorker(taskName, input, { timeoutMs, signal }) {
   });
   let reply = null;
   worker.once('spawn', () => {
-    setPriority(worker.pid, constants.priority.PRIORITY_LOW);
+    if (priority !== undefined) setPriority(worker.pid, priority);
     worker.send({ taskName, input });
   });
   worker.once('message', (message) => {

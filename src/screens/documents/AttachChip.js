@@ -1,3 +1,21 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useState } from 'react';
+
+import { Chip } from '../../components/Chip';
+import { SourceSheet } from './SourceSheet';
+
 export function AttachChip({ onPick }) {
-  return null;
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip icon={Paperclip} label="Attach" onPress={() => setIsOpen(true)} />
+      <SourceSheet
+        isOpen={isOpen}
+        title="Attach"
+        kind="invoice"
+        onPick={onPick}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
 }

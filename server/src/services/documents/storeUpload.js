@@ -9,6 +9,7 @@ import { ApiError, createFieldError } from '../../errors.js';
 import { documentResource } from '../../resources/documents.js';
 import { purgeDeletedFiles } from '../fileDeletions.js';
 import { assertNotDeleted, buildEntity, insertEntity } from '../sync/entities.js';
+import { createFieldTimes } from '../sync/fieldMerge.js';
 import { getCurrentInstant } from '../time.js';
 import { authorizeVehicle } from '../vehicles/access.js';
 import { assertVehicleWritable } from '../vehicles/planLimits.js';
@@ -64,11 +65,12 @@ async function storeFiles({ fileProcessor, fileStore }, { path, mime, size }) {
 function insertDocument(context, user, values) {
   // The vehicle or the caller's role may have changed while the file was being processed.
   assertCanAddDocument(context, user, values);
-  const entity = buildEntity(context, documentResource, {
-    ...values,
-    authorId: user.id,
-    uploadedAt: getCurrentInstant(context),
-  });
+  const uploadedAt = getCurrentInstant(context);
+  const entity = {
+    ...buildEntity(context, documentResource, { ...values, authorId: user.id, uploadedAt }),
+    // Any edit is newer than the uploaded values, even one made while the file was in transit.
+    fieldTimes: createFieldTimes(0),
+  };
   if (entity.vehicleId !== null) return insertEntity(context, documentResource, entity);
   documentResource.insertRow(context.database, { ...entity, revision: 0 });
   return entity;

@@ -1,0 +1,119 @@
+import { generateFuelReceipt } from '../../dev/scans/generateFuelReceipt.mjs';
+import { generateGarageInvoice } from '../../dev/scans/generateGarageInvoice.mjs';
+import { generateRegistration } from '../../dev/scans/generateRegistration.mjs';
+import { createRandom } from '../../dev/scans/random.mjs';
+import { sharp } from '../../dev/scans/sharp.mjs';
+import { createFakeExtractor } from '../../dev/server/fakeExtractor.mjs';
+import { chooseFile, getPageImage } from '../support/documents.mjs';
+import { createVehicle, test } from '../support/fixtures.mjs';
+
+test.use({ serverOverrides: { extractor: createFakeExtractor() } });
+
+async function renderPhoto(generateDocument) {
+  const { svg } = generateDocument(createRandom(3));
+  return { name: 'photo.jpg', buffer: await sharp(Buffer.from(svg)).jpeg().toBuffer() };
+}
+
+test('documents: tab, viewer and editor', async ({ server, openPhone }) => {
+  const phone = await openPhone((await server.seedDemo()).api);
+  await phone.openVehicle('Renault Clio');
+  await phone.scroll();
+  await phone.capture('documents-overview');
+  await phone.press('Registration document');
+  await getPageImage(phone, 1).waitFor();
+  await phone.capture('documents-viewer');
+  await getPageImage(phone, 1).dblclick({ position: { x: 60, y: 160 } });
+  await phone.capture('documents-viewer-zoomed');
+  await phone.press('Back');
+
+  await phone.press('Documents', 'tab');
+  await phone.press(/Front brake pads/);
+  await getPageImage(phone, 1).waitFor();
+  await phone.press('Document menu');
+  await phone.capture('documents-viewer-menu');
+  await phone.press('Edit name and type');
+  await phone.capture('documents-editor');
+  await phone.press('Close');
+  await phone.press(/^Front brake pads/);
+  await phone.capture('documents-record');
+  await phone.press('Back');
+  await phone.press('Back');
+
+  await phone.setOnline(false);
+  await phone.press('Add a document');
+  await phone.capture('documents-sources');
+  await chooseFile(phone, 'Take a photo', await renderPhoto(generateFuelReceipt));
+  await phone.press('Save');
+  await phone.capture('documents-tab');
+  await phone.press(/Waiting to upload/);
+  await phone.capture('documents-viewer-pending');
+  await phone.press('Back');
+  await phone.press(/Insurance certificate/);
+  await phone.capture('documents-viewer-offline');
+  await phone.setOnline(true);
+  await getPageImage(phone, 1).waitFor();
+  await phone.capture('documents-viewer-pdf');
+});
+
+test('documents: scanning a registration', async ({ server, openPhone }) => {
+  const api = await server.signIn();
+  await createVehicle(api);
+  const phone = await openPhone(api);
+  await phone.openVehicle('Renault Clio', 'Documents');
+  await phone.capture('documents-empty');
+  await phone.press('Overview', 'tab');
+  await phone.press(/^Add the registration/);
+  await phone.capture('scan-start');
+
+  await phone.page.evaluate(() =>
+    globalThis.kilomark.adapters.imagePicker.store.setState({ isCameraAllowed: false }),
+  );
+  await phone.press('Take a photo');
+  await phone.capture('scan-camera-denied');
+  await phone.press('Not now');
+  await phone.setOnline(false);
+  await phone.capture('scan-offline');
+  await phone.setOnline(true);
+
+  const { extractor } = server.context;
+  const scanRequest = new Promise((resolveRequest) => {
+    server.context.extractor = {
+      extractFields: (request) =>
+        new Promise((resolve) => resolveRequest(() => resolve(extractor.extractFields(request)))),
+    };
+  });
+  await chooseFile(phone, 'Choose a photo', await renderPhoto(generateRegistration));
+  const finishScan = await scanRequest;
+  await phone.capture('scan-reading');
+  finishScan();
+  await phone.expectText('Review');
+  await phone.capture('scan-review-vehicle');
+
+  await phone.scroll();
+  await phone.press('Add photo');
+  await chooseFile(phone, 'Choose a photo', await renderPhoto(generateFuelReceipt));
+  await phone.scroll();
+  await phone.capture('documents-vehicle-photo');
+});
+
+test('documents: scanning an invoice', async ({ server, openPhone }) => {
+  const api = await server.signIn();
+  await createVehicle(api);
+  const phone = await openPhone(api);
+  const photo = await renderPhoto(generateGarageInvoice);
+  await phone.openVehicle('Renault Clio');
+  await phone.press('Add record');
+  await phone.press(/^Maintenance/);
+  await phone.press('Scan invoice');
+  await chooseFile(phone, 'Take a photo', photo);
+  await phone.expectText('Review');
+  await phone.capture('scan-review-record');
+
+  server.context.extractor = { extractFields: async () => ({}) };
+  await phone.press('Scan invoice');
+  await chooseFile(phone, 'Take a photo', photo);
+  await phone.expectText('We couldn’t read this one');
+  await phone.capture('scan-failed');
+  await phone.scroll();
+  await phone.capture('documents-attachments');
+});

@@ -1,0 +1,27 @@
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+
+import { createImagePickerAdapter } from './imagePicker';
+
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+const imagePicker = createImagePickerAdapter();
+
+test('pickPhoto asks iOS for JPEG instead of HEIC', async () => {
+  launchImageLibraryAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///a.jpg' }],
+  });
+  expect(await imagePicker.pickPhoto()).toEqual({ uri: 'file:///a.jpg' });
+  expect(launchImageLibraryAsync.mock.lastCall[0].preferredAssetRepresentationMode).toBe(
+    'compatible',
+  );
+});
+
+test('takePhoto returns null when the user cancels', async () => {
+  launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await imagePicker.takePhoto()).toBeNull();
+});

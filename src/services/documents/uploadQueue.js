@@ -1,0 +1,110 @@
+import { createStore } from 'zustand/vanilla';
+
+import { ApiError } from '../../api/client';
+import { documentEndpoints, isRefusal, uploadDocument } from '../../api/documents';
+import { findDocument } from '../../db/documents';
+import { deleteUpload, listUploads, setUploadErrorCode } from '../../db/documentUploads';
+import { hasQueuedCreate, listOutboxEntriesOf } from '../../db/outbox';
+import { listRejectedEdits } from '../../db/rejectedEdits';
+import { listTombstonedIds } from '../../db/tombstones';
+import { findVehicleRow } from '../../db/vehicles';
+import { applyServerDeletes, applyServerEntities, storeEntities } from '../../sync/localEntities';
+import { getChangedValues } from '../../sync/payloads';
+import { createFilePart, markFileSaved } from './localFiles';
+
+/** The upload in progress: its `documentId`, and its `progress` from 0 to 1. */
+export const activeUploadStore = createStore(() => ({ documentId: null, progress: 0 }));
+
+const pickEditableValues = ({ kind, recordId, fileName }) => ({ kind, recordId, fileName });
+const isTombstoned = async (db, id) => (await listTombstonedIds(db, [id])).length > 0;
+const hasQueuedEdit = async (db, id) => (await listOutboxEntriesOf(db, [id])).length > 0;
+
+/** Returns the document to send now, or null. Drops an upload that has lost its purpose. */
+async function prepareUpload(db, { id, document: addedDocument, errorCode }) {
+  const { vehicleId, recordId } = addedDocument;
+  if (await isTombstoned(db, id)) {
+    // While its delete is queued, Undo can bring the document back.
+    if (!(await hasQueuedEdit(db, id))) await deleteUpload(db, id);
+    return null;
+  }
+  if (!(await findVehicleRow(db, vehicleId))) {
+    // The user can still retry a vehicle or a record that is in the "Not saved" list.
+    const canReturn = (await listRejectedEdits(db)).some((edit) => edit.vehicleId === vehicleId);
+    if (!canReturn) await deleteUpload(db, id);
+    return null;
+  }
+  if (!(await findDocument(db, id))) await storeEntities(db, 'document', [addedDocument]);
+  const isWaiting = (await hasQueuedCreate(db, vehicleId)) || (await hasQueuedCreate(db, recordId));
+  return errorCode || isWaiting ? null : findDocument(db, id);
+}
+
+async function sendDocument(account, document, { isFileSent, signal }) {
+  const { id, vehicleId, createdAt } = document;
+  const values = { vehicleId, ...pickEditableValues(document) };
+  if (isFileSent) {
+    try {
+      return await documentEndpoints.update(account.http, id, values);
+    } catch (error) {
+      // The server discards a scanned file that is not attached within a day.
+      if (error.code !== 'not_found') throw error;
+    }
+  }
+  return uploadDocument(account.http, {
+    fields: { id, createdAt, ...values },
+    filePart: await createFilePart(account, document),
+    onProgress: (progress) => activeUploadStore.setState({ progress }),
+    signal,
+  });
+}
+
+/** Stores the server's document, then repeats on it what the user did during the upload. */
+async function settleUpload(editor, sentDocument, serverDocument) {
+  const { db } = editor;
+  const { id, vehicleId } = sentDocument;
+  await deleteUpload(db, id);
+  if (!(await findVehicleRow(db, vehicleId))) return;
+
+  const currentDocument = (await findDocument(db, id)) ?? sentDocument;
+  const changes = getChangedValues(sentDocument, pickEditableValues(currentDocument));
+  await applyServerEntities(db, 'document', [serverDocument]);
+  if (await isTombstoned(db, id)) await editor.remove('document', id);
+  else await editor.update('document', id, changes);
+}
+
+async function settleRefusal(db, { id, vehicleId }, { code }) {
+  if (code === 'deleted') await applyServerDeletes(db, 'document', [id], vehicleId);
+  else await setUploadErrorCode(db, id, code);
+}
+
+async function runUpload(account, upload, signal) {
+  markFileSaved(upload.id);
+  const document = await account.database.write((db) => prepareUpload(db, upload));
+  if (!document) return;
+
+  activeUploadStore.setState({ documentId: document.id, progress: 0 });
+  try {
+    const { isFileSent } = upload;
+    const serverDocument = await sendDocument(account, document, { isFileSent, signal });
+    await account.edit((editor) => settleUpload(editor, document, serverDocument));
+  } catch (error) {
+    if (!isRefusal(error.status) && error.code !== 'file_missing') throw error;
+    await account.database.write((db) => settleRefusal(db, document, error));
+  } finally {
+    activeUploadStore.setState({ documentId: null, progress: 0 });
+  }
+}
+
+/** Sends the queued documents one at a time. Rejects when one of them has to be tried again. */
+export async function uploadPendingDocuments(account, signal) {
+  let serverError = null;
+  for (const upload of await listUploads(account.db)) {
+    try {
+      await runUpload(account, upload, signal);
+    } catch (error) {
+      // A file on which the server fails must not hold back the others.
+      if (!(error instanceof ApiError && error.status >= 500)) throw error;
+      serverError = error;
+    }
+  }
+  if (serverError) throw serverError;
+}
