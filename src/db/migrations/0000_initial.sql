@@ -1,3 +1,26 @@
+CREATE TABLE `document_uploads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`document` text NOT NULL,
+	`is_file_sent` integer NOT NULL,
+	`error_code` text
+);
+--> statement-breakpoint
+CREATE TABLE `documents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`author_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`record_id` text,
+	`kind` text NOT NULL,
+	`file_name` text NOT NULL,
+	`mime` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`page_count` integer
+);
+--> statement-breakpoint
+CREATE INDEX `documents_by_vehicle` ON `documents` (`vehicle_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `documents_by_record` ON `documents` (`record_id`);--> statement-breakpoint
 CREATE TABLE `profile` (
 	`id` text PRIMARY KEY NOT NULL,
 	`email` text,
