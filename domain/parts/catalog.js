@@ -81,3 +81,8 @@ export function listCatalogParts({ type, fuelType }) {
     return [{ key, label, lifeKm, lifeMonths }];
   });
 }
+
+/** Lists the keys to offer for a vehicle: its parts, then those of `chosenKeys` that it lacks. */
+export function listPartChoices(vehicle, chosenKeys) {
+  return [...new Set([...listCatalogParts(vehicle).map(({ key }) => key), ...chosenKeys])];
+}

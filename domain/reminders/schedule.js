@@ -45,20 +45,19 @@ function advanceFixedDate({ dueDate, intervalMonths }, completions) {
   return addMonths(dueDate, stepCount * intervalMonths);
 }
 
-function getNextDueDate(reminder, completions) {
-  if (reminder.intervalMonths === null) return null;
-  if (reminder.hasFixedDate && reminder.dueDate !== null) {
-    return advanceFixedDate(reminder, completions);
-  }
-  return addMonths(completions.at(-1).date, reminder.intervalMonths);
+/** Returns the due values one interval after the `{ date, odometer }` of `start`. */
+export function getDueValuesAfter(start, { intervalMonths, intervalKm }) {
+  return {
+    dueDate: intervalMonths === null ? null : addMonths(start.date, intervalMonths),
+    dueOdometer: intervalKm === null ? null : roundTo(start.odometer + intervalKm, 3),
+  };
 }
 
 function getNextDueValues(reminder, completions) {
-  const { intervalKm } = reminder;
-  return {
-    dueDate: getNextDueDate(reminder, completions),
-    dueOdometer: intervalKm === null ? null : roundTo(completions.at(-1).odometer + intervalKm, 3),
-  };
+  const dueValues = getDueValuesAfter(completions.at(-1), reminder);
+  const keepsDate =
+    reminder.hasFixedDate && reminder.dueDate !== null && dueValues.dueDate !== null;
+  return keepsDate ? { ...dueValues, dueDate: advanceFixedDate(reminder, completions) } : dueValues;
 }
 
 export function isRepeating({ intervalMonths, intervalKm }) {

@@ -78,7 +78,10 @@ export function deriveReminder(reminder, { services, odometer, usage = null, tod
     expectedDays: firstLimit.expectedDays,
     remainingDays: dateLimit?.remaining ?? null,
     remainingKm: distanceLimit?.remaining ?? null,
-    estimatedDate: distanceLimit && estimateReachedDate(distanceLimit.remaining, usage, today),
+    estimatedDate:
+      distanceLimit && !scheduled.isDone
+        ? estimateReachedDate(distanceLimit.remaining, usage, today)
+        : null,
   };
 }
 

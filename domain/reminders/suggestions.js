@@ -1,6 +1,5 @@
-import { addMonths } from '../dates.js';
-import { roundTo } from '../numbers.js';
 import { foldText } from '../text.js';
+import { getDueValuesAfter } from './schedule.js';
 
 // In the order offered. A suggestion with a `partId` takes its intervals from that part's life.
 const SUGGESTIONS = [
@@ -18,17 +17,7 @@ const SUGGESTIONS = [
   { title: 'Road tax', intervalMonths: 12, hasFixedDate: true },
 ];
 
-function createDraft({ title, partId, intervalMonths, intervalKm, hasFixedDate }, start) {
-  return {
-    title,
-    partId,
-    intervalMonths,
-    intervalKm,
-    hasFixedDate,
-    dueDate: intervalMonths === null ? null : addMonths(start.date, intervalMonths),
-    dueOdometer: intervalKm === null ? null : roundTo(start.odometer + intervalKm, 3),
-  };
-}
+const createDraft = (fields, start) => ({ ...fields, ...getDueValuesAfter(start, fields) });
 
 /** Drafts a reminder for `part` (see `listPartConditions`), due one life after its last service. */
 export function createPartReminderDraft(part, { odometer, today }) {

@@ -2,6 +2,7 @@ import { tones } from './theme';
 
 // The paint is blue, so that green, amber and red only ever mean a part's condition.
 export const modelColors = {
+  backdrop: '#E9EEF5',
   paint: '#3570DC',
   glass: '#0E1726',
   trim: '#141922',

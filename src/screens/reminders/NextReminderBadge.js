@@ -1,3 +1,32 @@
-export function NextReminderBadge({ vehicle }) {
-  return null;
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { useFormatter } from '../../context/AccountContext';
+import { formatRemaining } from '../../formatting/reminders';
+import { useNextReminder } from '../../hooks/useReminders';
+import { URGENCY_APPEARANCES } from './reminderAppearance';
+
+// A longer title would push what is left out of the badge's single line.
+const MAX_TITLE_LENGTH = 20;
+
+function shortenTitle(title) {
+  const characters = [...title];
+  if (characters.length <= MAX_TITLE_LENGTH) return title;
+  return `${characters
+    .slice(0, MAX_TITLE_LENGTH - 1)
+    .join('')
+    .trimEnd()}…`;
 }
+
+export function NextReminderBadge({ vehicle }) {
+  const formatter = useFormatter();
+  const reminder = useNextReminder(vehicle);
+  if (!reminder) return null;
+  const { icon, tone } = URGENCY_APPEARANCES[reminder.urgency];
+  const label = `${shortenTitle(reminder.title)} ${formatRemaining(reminder, formatter)}`;
+  return <Badge icon={icon} tone={tone} label={label} style={styles.badge} />;
+}
+
+const styles = StyleSheet.create({
+  badge: { marginLeft: 'auto' },
+});

@@ -19,8 +19,9 @@ export function buildVehicleModel({ type, fuelType }) {
 export function paintConditions(group, parts, selectedKey = null) {
   for (const { userData, material } of group.children) {
     if (userData.finish !== 'condition') continue;
-    const { key, condition } = parts.find((part) => part.key === userData.partKey);
-    const isDimmed = selectedKey !== null && key !== selectedKey;
+    // After a change of fuel type, `parts` can be the previous list for one render.
+    const condition = parts.find(({ key }) => key === userData.partKey)?.condition ?? 'grey';
+    const isDimmed = selectedKey !== null && userData.partKey !== selectedKey;
     material.uniforms.color.value.set(isDimmed ? modelColors.casting : conditionColors[condition]);
   }
 }

@@ -1,0 +1,27 @@
+import { useFormatter } from '../../context/AccountContext';
+import { capitalizeText, formatDueValues, formatRemaining } from '../../formatting/reminders';
+import { MeterRow } from '../parts/MeterRow';
+import { getReminderIcon, URGENCY_APPEARANCES } from './reminderAppearance';
+
+function describeSchedule(reminder, formatter) {
+  const { isDone, lastCompletion, measure, estimatedDate } = reminder;
+  if (isDone) return `Done on ${formatter.formatDate(lastCompletion.date)}`;
+  const dueValues = formatDueValues(reminder, formatter);
+  if (measure !== 'distance' || estimatedDate === null) return dueValues;
+  return `${dueValues}\nAround ${formatter.formatDate(estimatedDate)}`;
+}
+
+export function ReminderRow({ reminder, ...rowProps }) {
+  const formatter = useFormatter();
+  return (
+    <MeterRow
+      {...rowProps}
+      icon={getReminderIcon(reminder)}
+      tone={URGENCY_APPEARANCES[reminder.urgency].tone}
+      title={reminder.title}
+      subtitle={describeSchedule(reminder, formatter)}
+      badgeLabel={capitalizeText(formatRemaining(reminder, formatter))}
+      progress={reminder.progress}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { getDueValuesAfter, REMINDER_LIMITS } from '../../../domain/reminders/schedule';
+import { formatOdometerInput, parseIntegerInput, requireValue } from '../../formatting/inputs';
+import { parseDistanceField, parseSpanField } from '../parts/distanceFields';
+
+export function createReminderFormValues(reminder, units) {
+  return {
+    title: reminder.title,
+    partId: reminder.partId,
+    dueDate: reminder.dueDate,
+    dueOdometer: formatOdometerInput(reminder.dueOdometer, units),
+    intervalMonths: String(reminder.intervalMonths ?? ''),
+    intervalKm: formatOdometerInput(reminder.intervalKm, units),
+    hasFixedDate: reminder.hasFixedDate,
+  };
+}
+
+/** `initial` is the reminder that the form opened with. */
+export function parseReminderFields(formValues, { initial, units }) {
+  const { maxIntervalMonths, maxIntervalKm } = REMINDER_LIMITS;
+  const dueOdometer = parseDistanceField(formValues.dueOdometer, initial.dueOdometer, units);
+  const intervalMonths = parseIntegerInput(formValues.intervalMonths, {
+    min: 1,
+    max: maxIntervalMonths,
+  });
+  const intervalKm = parseSpanField(
+    formValues.intervalKm,
+    initial.intervalKm,
+    units,
+    maxIntervalKm,
+  );
+  const isScheduled =
+    formValues.dueDate !== null || intervalMonths.value !== null || intervalKm.value !== null;
+  return {
+    title: requireValue({ value: formValues.title.trim() }, 'Say what to remind you of.'),
+    dueOdometer: isScheduled
+      ? dueOdometer
+      : requireValue(dueOdometer, 'Enter a date, an odometer reading or an interval.'),
+    intervalMonths,
+    intervalKm,
+  };
+}
+
+/** A reminder that has only intervals is first due one interval after `start`. */
+export function toReminderValues(parsedValues, start) {
+  const { dueDate, dueOdometer, intervalMonths, hasFixedDate } = parsedValues;
+  const hasDueValue = dueDate !== null || dueOdometer !== null;
+  return {
+    ...parsedValues,
+    ...(!hasDueValue && getDueValuesAfter(start, parsedValues)),
+    hasFixedDate: hasFixedDate && intervalMonths !== null,
+  };
+}
