@@ -34,6 +34,10 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
+    // Plain HTTP is allowed to the local network only, for the dev server.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,

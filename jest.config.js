@@ -9,7 +9,7 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
   'expo',
   '@expo',
-  'gifted-charts-core',
+  'uuid',
   'lucide-react-native',
   'supercluster',
   'kdbush',

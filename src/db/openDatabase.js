@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
 import { migrateDatabase } from './migrate';
@@ -56,7 +57,8 @@ export async function openDatabase(connection) {
     } catch (error) {
       // After a full disk SQLite has already rolled back, and ROLLBACK would hide that error.
       await connection.execute('ROLLBACK').catch(() => {});
-      throw error;
+      // Drizzle's error quotes the parameters, which can be coordinates and must reach no log.
+      throw error instanceof DrizzleQueryError ? error.cause : error;
     }
     if (hasWritten) listeners.forEach((listener) => listener(topic));
     return result;

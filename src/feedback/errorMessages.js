@@ -11,6 +11,7 @@ const MESSAGES_BY_CODE = {
   forbidden: 'You no longer have permission to do this.',
   not_found: 'This no longer exists, or you no longer have access to it.',
   deleted: 'This was deleted on another device.',
+  vehicle_deleted: 'Its vehicle was deleted on another device.',
   vehicle_limit_reached: 'The free plan holds one vehicle. Premium has no limit.',
   record_limit_reached: `The free plan holds ${FREE_RECORD_LIMIT} records a vehicle. Premium has no limit.`,
   read_only: 'This is beyond the free plan, so it is read-only.',
@@ -26,7 +27,7 @@ export function describeErrorCode(code, messagesByCode = {}) {
 
 /** Returns `error` in the user's words. `messagesByCode` adds a screen's own codes. */
 export function describeError(error, messagesByCode) {
-  // SQLite's text for SQLITE_FULL; Drizzle wraps the driver's error as `cause`.
-  const isDiskFull = /database or disk is full/.test((error.cause ?? error).message);
+  // SQLite's text for SQLITE_FULL.
+  const isDiskFull = /database or disk is full/.test(error.message);
   return describeErrorCode(isDiskFull ? 'device_storage_full' : error.code, messagesByCode);
 }

@@ -1,6 +1,7 @@
 import { startDocumentUploads } from './documents/lifecycle';
 import { startRecurringExpenses } from './recurringExpenses';
 import { cancelReminderNotifications, startReminderNotifications } from './reminders/lifecycle';
+import { startReceiptSync } from './subscription';
 import { startTripMonitoring, stopTripRecording } from './trips/lifecycle';
 
 /**
@@ -11,6 +12,7 @@ export function startAccountTasks(account, { navigate }) {
   const stopFunctions = [
     account.sync.start(),
     startRecurringExpenses(account),
+    startReceiptSync(account),
     startTripMonitoring(account, { navigate }),
     startReminderNotifications(account, { navigate }),
     startDocumentUploads(account),

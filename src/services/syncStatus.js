@@ -1,3 +1,4 @@
+import { countPendingUploads } from '../db/documentUploads';
 import { countOutboxEntries } from '../db/outbox';
 import { countRejectedEdits, deleteRejectedEdits, listRejectedEdits } from '../db/rejectedEdits';
 import { findRow } from '../db/rows';
@@ -6,7 +7,7 @@ import { RESOURCES } from '../sync/resources';
 
 export async function getSyncCounts({ db }) {
   return {
-    unsentCount: await countOutboxEntries(db),
+    unsentCount: (await countOutboxEntries(db)) + (await countPendingUploads(db)),
     rejectedCount: await countRejectedEdits(db),
     hasSynced: await hasPulled(db),
   };

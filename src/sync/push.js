@@ -13,7 +13,7 @@ const BATCH_ENDPOINT_NAMES = { create: 'createMany', delete: 'removeMany' };
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 /** Tells whether repeating the request cannot succeed. */
-function isRefusal(status) {
+export function isRefusal(status) {
   return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }
 
@@ -75,7 +75,7 @@ async function rejectEntry(db, entry, errorCode) {
 }
 
 async function settleRefusal(db, entry, { code }) {
-  const isGone = code === 'deleted' || code === 'not_found';
+  const isGone = ['deleted', 'vehicle_deleted', 'not_found'].includes(code);
   if (entry.operation === 'delete' && isGone) return;
   // A create that meets a tombstone is a replay, or a recurring occurrence deleted elsewhere.
   const isTombstoned =

@@ -81,6 +81,15 @@ describe('merging', () => {
     ]);
   });
 
+  test('a record added to a vehicle deleted elsewhere goes to the Not saved list', async () => {
+    await first.api.delete(`/vehicles/${vehicle.id}`);
+    await addRecord(second.account, vehicle);
+    await syncDevices(second);
+    expect(await getRejectedEdits(second.account)).toMatchObject([
+      { errorCode: 'vehicle_deleted' },
+    ]);
+  });
+
   test('a pull keeps a field whose edit is still queued', async () => {
     await first.api.patch(`/records/${record.id}`, { notes: 'Server', vendor: 'Server' });
     await editOffline(second, async (account) => {

@@ -48,7 +48,7 @@ export function SignInScreen({ navigation }) {
         isLoading={sendCode.isRunning}
         onPress={() => sendCode.run()}
       />
-      <AppleSignInButton onError={setError} />
+      <AppleSignInButton />
     </AuthLayout>
   );
 }

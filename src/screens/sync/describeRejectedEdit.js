@@ -19,7 +19,7 @@ const hasValue = (value) => value !== null && value !== undefined;
 function describeName(resource, entity, formatter) {
   if (resource === 'record' && entity.kind) return formatRecordTitle(entity, formatter);
   if (resource === 'vehicle' && entity.make && entity.model) return getVehicleName(entity);
-  return entity.title ?? entity.name;
+  return entity.title ?? entity.fileName;
 }
 
 /** Returns the `title` and the `values` under which an edit appears in the "Not saved" list. */
