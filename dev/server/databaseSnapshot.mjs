@@ -2,7 +2,7 @@ import { renewEpoch } from '../../server/src/db/epoch.js';
 
 // The snapshot is an attached in-memory database, so a restore keeps the open connection valid.
 
-function listTableNames(client) {
+export function listTableNames(client) {
   const tables = client.pragma('main.table_list');
   return tables
     .filter(({ type, name }) => type === 'table' && !name.startsWith('sqlite_'))

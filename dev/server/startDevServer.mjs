@@ -12,6 +12,7 @@ import { startJobs } from '../../server/src/jobs.js';
 import { createAssistantStandIns } from './assistantStandIns.mjs';
 import { createDevRequestListener } from './devRoutes.mjs';
 import { createDocumentStandIns } from './documentStandIns.mjs';
+import { fakeAppleClient } from './fakeAppleClient.mjs';
 import { fakeReceiptVerifier } from './fakeReceiptVerifier.mjs';
 import { createMapStandIns } from './mapStandIns.mjs';
 import { createRecordingMailer } from './recordingMailer.mjs';
@@ -59,6 +60,7 @@ export async function startDevServer({
     mailer,
     fileStore: createFileStore(fileDirectory),
     generateSignInCode: generateDevSignInCode,
+    appleClient: fakeAppleClient,
     receiptVerifier: fakeReceiptVerifier,
     rateLimitMultiplier: 1000,
     ...createDocumentStandIns({ clock, logger }),

@@ -150,6 +150,7 @@ CREATE TABLE `records` (
 --> statement-breakpoint
 CREATE INDEX `records_revision` ON `records` (`vehicle_id`,`revision`);--> statement-breakpoint
 CREATE INDEX `records_author` ON `records` (`author_id`);--> statement-breakpoint
+CREATE INDEX `records_kind_date` ON `records` (`vehicle_id`,`kind`,`date`);--> statement-breakpoint
 CREATE INDEX `records_odometer` ON `records` (`vehicle_id`,`odometer`,`recorded_at`);--> statement-breakpoint
 CREATE INDEX `records_reading_time` ON `records` (`vehicle_id`,`recorded_at`) WHERE odometer is not null;--> statement-breakpoint
 CREATE INDEX `records_services` ON `records` (`vehicle_id`) WHERE (reminder_id is not null or part_ids <> '[]');--> statement-breakpoint

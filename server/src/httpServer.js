@@ -1,6 +1,10 @@
 import { once } from 'node:events';
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 
+// Longer than a reverse proxy's usual 60 s, so that the proxy never reuses a closing connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
 /**
  * Returns the server options with which Node creates requests and responses that already have the
  * prototypes of the Express `app`. Otherwise Express replaces the prototypes on every request, which
@@ -20,12 +24,16 @@ function createMessageClasses(app) {
  */
 export async function startHttpServer(app, { host, port, gracePeriodMs, handleRequest = app }) {
   const server = createServer(createMessageClasses(app), handleRequest).listen(port, host);
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening');
 
   async function close() {
     const timer = setTimeout(() => server.closeAllConnections(), gracePeriodMs);
+    // `server.close` closes only the connections that are idle when it is called.
+    const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     await new Promise((resolve) => server.close(resolve));
     clearTimeout(timer);
+    clearInterval(idleTimer);
   }
 
   const urlHost = host.includes(':') ? `[${host}]` : host;

@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { systemClock } from '../adapters/clock.js';
 import { readSettings, storageSettingsSchema } from '../settings/settings.js';
 import { backupCommands } from './backup.js';
@@ -26,7 +27,10 @@ async function runCommand([name, ...commandArguments]) {
   const command = commands[name];
   if (command?.parameters?.length !== commandArguments.length) throw new Error(formatUsage());
   const { DATA_DIRECTORY } = readSettings(storageSettingsSchema, process.env);
-  return command.run({ dataDirectory: DATA_DIRECTORY, clock: systemClock }, ...commandArguments);
+  const dataDirectory = resolve(DATA_DIRECTORY);
+  // npm runs a script in server/. Paths in the arguments are relative to the caller's directory.
+  process.chdir(process.env.INIT_CWD ?? '.');
+  return command.run({ dataDirectory, clock: systemClock }, ...commandArguments);
 }
 
 try {

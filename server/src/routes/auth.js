@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY_MS } from '../../../domain/dates.js';
 import { SIGN_IN_CODE_LENGTH } from '../../../domain/preferences.js';
 import { getEmailKey, HOUR_MS } from '../middleware/limitRate.js';
 import { initialPreferencesSchema, sessionSchema } from '../schemas/users.js';
@@ -16,6 +17,7 @@ export const authRoutes = [
     rateLimits: [
       { limit: 100, windowMs: HOUR_MS },
       { limit: 8, windowMs: HOUR_MS, getKey: getEmailKey },
+      { limit: 20, windowMs: DAY_MS, getKey: getEmailKey },
     ],
     response: { status: 204 },
     handle: (context, { body }) => sendSignInCode(context, body.email),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { RECORD_LIMITS } from '../../../domain/records.js';
+import { TRIP_CATEGORY_LABELS } from '../../../domain/trips/trips.js';
 import {
   dateSchema,
   editedAtSchema,
@@ -16,7 +17,7 @@ const tripFields = {
   startAt: instantSchema,
   endAt: instantSchema,
   distanceKm: z.number().min(0).max(RECORD_LIMITS.maxOdometerKm),
-  category: z.enum(['personal', 'business']),
+  category: z.enum(Object.keys(TRIP_CATEGORY_LABELS)),
 };
 
 /** Strict, so that a client cannot store a route or a location by mistake. */

@@ -85,7 +85,7 @@ describe('sign-in', () => {
   });
 
   test('a server without Apple settings gives 503', async () => {
-    const server = await startTestServer();
+    const server = await startTestServer({ appleClient: undefined });
     expect(await server.anonymous.post('/auth/apple/nonce')).toMatchObject(UNAVAILABLE);
   });
 });

@@ -1,6 +1,7 @@
 import { closeSync, existsSync, openSync } from 'node:fs';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createLogger } from '../../src/adapters/logger.js';
+import { createFastOverrides, uploadFile } from '../documents/documentFixtures.js';
 import {
   addRecord,
   buildRecord,
@@ -47,6 +48,14 @@ test('the retry succeeds once space is free, without a restart', async () => {
   await owner.post('/records', body).expect(507);
   freeSpace();
   expect((await owner.post('/records', body)).status).toBe(201);
+});
+
+test('an upload gives 507 and stores no document', async () => {
+  const { server, owner, vehicle } = await startServerWithVehicle(createFastOverrides());
+  const error = Object.assign(new Error('No space left'), { code: 'ENOSPC', syscall: 'write' });
+  vi.spyOn(server.context.fileStore, 'write').mockRejectedValue(error);
+  expect(await uploadFile(owner, { vehicleId: vehicle.id })).toMatchObject(STORAGE_FULL);
+  expect((await getChanges(owner, vehicle)).items).toEqual([]);
 });
 
 test.runIf(existsSync('/dev/full'))('a log on a full disk does not stop the server', async () => {

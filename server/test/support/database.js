@@ -1,11 +1,9 @@
+import { listTableNames } from '../../../dev/server/databaseSnapshot.mjs';
+
 /** Returns every row of every table, by table name. */
-export function readAllRows({ $client: client }) {
-  const tables = client
-    .pragma('main.table_list')
-    .filter(({ type, name }) => type === 'table' && !name.startsWith('sqlite_'));
-  return Object.fromEntries(
-    tables.map(({ name }) => [name, client.prepare(`SELECT * FROM "${name}"`).all()]),
-  );
+export function readAllRows(database) {
+  const readRows = (name) => database.$client.prepare(`SELECT * FROM "${name}"`).all();
+  return Object.fromEntries(listTableNames(database.$client).map((name) => [name, readRows(name)]));
 }
 
 export function dumpRowsAsText(database) {

@@ -33,6 +33,7 @@ export const records = sqliteTable(
   },
   (table) => [
     ...createSyncedIndexes('records', table),
+    index('records_kind_date').on(table.vehicleId, table.kind, table.date),
     index('records_odometer').on(table.vehicleId, table.odometer, table.recordedAt),
     index('records_reading_time')
       .on(table.vehicleId, table.recordedAt)

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, desc, eq, isNull, or, sql } from 'drizzle-orm';
 import { DAY_MS, toIsoTime } from '../../../../domain/dates.js';
+import { TRANSFER_LIFETIME_DAYS } from '../../../../domain/sharing.js';
 import { runTransaction } from '../../db/queries.js';
 import { transfers } from '../../db/schema/sharing.js';
 import {
@@ -15,8 +16,6 @@ import { authorizeVehicle, getVehicle, listOwnedVehicles } from '../vehicles/acc
 import { changeOwner } from './changeOwner.js';
 import { generateInvitationCode, hashInvitationCode } from './invitationCodes.js';
 import { createTransferMail } from './invitationMail.js';
-
-const TRANSFER_LIFETIME_DAYS = 14;
 
 const isAddressedTo = (user) =>
   or(

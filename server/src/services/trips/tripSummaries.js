@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { toIsoTime } from '../../../../domain/dates.js';
 import { getRecordedAt } from '../../../../domain/records.js';
-import { getVehicleName } from '../../../../domain/vehicles.js';
+import { copyVehicleFields } from '../../../../domain/trips/trips.js';
 import { runTransaction } from '../../db/queries.js';
 import { tripSummaries } from '../../db/schema/trips.js';
 import { createFieldError, createForbiddenError } from '../../errors.js';
@@ -14,16 +14,6 @@ const ODOMETER_FIELDS = ['vehicleId', 'date', 'startAt', 'endAt', 'distanceKm'];
 
 function changesFields(previous, input, names) {
   return !previous || names.some((name) => name in input && input[name] !== previous[name]);
-}
-
-function copyVehicleFields(vehicle) {
-  return {
-    vehicleName: getVehicleName(vehicle),
-    vehiclePlate: vehicle.plate,
-    vehicleType: vehicle.type,
-    vehicleFuelType: vehicle.fuelType,
-    fiscalPower: vehicle.fiscalPower,
-  };
 }
 
 /** A trip without times keeps its stored ones, or has no duration and is timed like a reading. */
