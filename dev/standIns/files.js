@@ -58,6 +58,11 @@ export function createFilesStandIn() {
       return { uri: URL.createObjectURL(file), name, mime: type || null, sizeBytes: size };
     },
 
+    async shareChunks({ chunks, fileName, mime }) {
+      const content = new Uint8Array(await new Blob(chunks).arrayBuffer());
+      await shareBytes({ content, fileName, mime });
+    },
+
     async shareFile({ uri, fileName, mime }) {
       await shareBytes({ content: await readBytes(uri), fileName, mime });
     },

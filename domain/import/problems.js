@@ -57,6 +57,7 @@ const ROW_PROBLEM_TEXTS = {
   income: () => 'It is income, not spending.',
   reminderOnly: () => 'It is only a reminder, with no cost.',
   unsupportedSection: ({ value }) => `Kilomark doesn’t import the section ${quote(value)}.`,
+  missingFile: ({ value }) => `The file ${quote(value)} isn’t in the ZIP.`,
   duplicateInFile: ({ value }) => `It repeats row ${value}.`,
   duplicateInLogbook: () => 'It is already in your logbook.',
 };

@@ -39,6 +39,19 @@ export function createFilesAdapter() {
       await shareAsync(file.uri, { mimeType: mime, dialogTitle: fileName });
     },
 
+    /** Shares the concatenation of the Uint8Array `chunks` without building it in memory. */
+    async shareChunks({ chunks, fileName, mime }) {
+      const file = prepareSharedFile(fileName);
+      file.create();
+      const handle = file.open();
+      try {
+        chunks.forEach((chunk) => handle.writeBytes(chunk));
+      } finally {
+        handle.close();
+      }
+      await shareAsync(file.uri, { mimeType: mime, dialogTitle: fileName });
+    },
+
     async shareFile({ uri, fileName, mime }) {
       const file = prepareSharedFile(fileName);
       await new File(uri).copy(file);

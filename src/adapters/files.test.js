@@ -45,6 +45,12 @@ test('shareBytes shares the content under the file name', async () => {
   expect(await getSharedFile().text()).toBe('a,b');
 });
 
+test('shareChunks shares the chunks as one file', async () => {
+  const chunks = [Uint8Array.of(1), Uint8Array.of(9, 2, 3).subarray(1)];
+  await files.shareChunks({ chunks, fileName: 'export.zip', mime: 'application/zip' });
+  expect([...(await getSharedFile().bytes())]).toEqual([1, 2, 3]);
+});
+
 test('shareFile shares a copy and keeps the original', async () => {
   const original = writeCacheFile('print.pdf', 'PDF');
   await files.shareFile({ uri: original.uri, fileName: 'report.pdf', mime: 'application/pdf' });
