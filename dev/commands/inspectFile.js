@@ -1,6 +1,5 @@
-import { listEconomyIntervals, summarizeEconomy } from '../../domain/economy.js';
+import { summarizeEconomy } from '../../domain/economy.js';
 import { convertSource } from '../../domain/import/convertSource.js';
-import { groupBy } from '../../domain/import/duplicates.js';
 import { describeRowProblem, ImportError } from '../../domain/import/problems.js';
 import { listQuestions } from '../../domain/import/questions.js';
 import {
@@ -8,17 +7,9 @@ import {
   readAppExport,
   readMappedSpreadsheet,
 } from '../../domain/import/readSource.js';
+import { compareRowsByDate, listRowIntervals } from '../../domain/import/summarizeRows.js';
 import { DEFAULT_PREFERENCES } from '../../domain/preferences.js';
 import { openImportFile } from '../../src/services/import/openImportFile';
-
-const compareRecords = (a, b) => a.date.localeCompare(b.date) || a.odometer - b.odometer;
-
-function listIntervals(rows) {
-  const numberedRows = rows.map((row, id) => ({ ...row, record: { ...row.record, id } }));
-  return [...groupBy(numberedRows, ({ entry }) => entry.vehicleKey).values()].flatMap(
-    (vehicleRows) => listEconomyIntervals(vehicleRows.map(({ record }) => record)),
-  );
-}
 
 /** Runs the app's importer on a file, accepting each suggested mapping and answer. */
 export async function inspectFile({ name, bytes }, nowMs) {
@@ -28,10 +19,8 @@ export async function inspectFile({ name, bytes }, nowMs) {
   const { answers, questions } = listQuestions(source, DEFAULT_PREFERENCES);
   const rows = convertSource(source, { ...answers, getEnergyType: () => 'petrol' }, nowMs);
 
-  const acceptedRows = rows
-    .filter(({ problem }) => !problem)
-    .sort((a, b) => compareRecords(a.record, b.record));
-  const intervals = listIntervals(acceptedRows);
+  const acceptedRows = rows.filter(({ problem }) => !problem).sort(compareRowsByDate);
+  const intervals = listRowIntervals(acceptedRows);
   const economyByIndex = new Map(intervals.map(({ recordId, economy }) => [recordId, economy]));
   const vehicleNames = new Map(source.vehicles.map((vehicle) => [vehicle.key, vehicle.name]));
 

@@ -2,6 +2,7 @@ import { toKm } from '../units.js';
 import { parseDateCell } from './dateCells.js';
 import { getDistanceUnit } from './entryUnits.js';
 import { parseNumberCell } from './numberCells.js';
+import { compareRowsByDate } from './summarizeRows.js';
 
 // A fill that is absent from the logbook makes the next interval look far too economical, so the
 // fill after each gap is marked as missed. `rows` are one vehicle's `{ entry, record }` in file
@@ -10,10 +11,6 @@ import { parseNumberCell } from './numberCells.js';
 /** A trip counter is reset by hand, so it may fall this far short of the odometer's advance. */
 const TRIP_SHORTFALL_SHARE = 0.2;
 const TRIP_SHORTFALL_KM = 30;
-
-function compareFills({ record: a }, { record: b }) {
-  return Date.parse(a.date) - Date.parse(b.date) || (a.odometer ?? 0) - (b.odometer ?? 0);
-}
 
 /** Tells a fill with one bad cell from a subtotal or a comment. */
 function isRejectedFill({ entry, record }, { dateOrder }) {
@@ -28,7 +25,7 @@ function listFillsAfterRejectedRows(rows, answers) {
     hasGap ||= isRejectedFill(row, answers);
     if (row.record?.kind !== 'fuel') continue;
     if (hasGap && previousFill)
-      fills.push(compareFills(previousFill, row) > 0 ? previousFill : row);
+      fills.push(compareRowsByDate(previousFill, row) > 0 ? previousFill : row);
     previousFill = row;
     hasGap = false;
   }
@@ -45,7 +42,7 @@ function listFillsAfterUnloggedDistance(rows, answers) {
   const fills = [];
   let previousOdometer = null;
   let loggedKm = 0;
-  for (const row of rows.filter(({ record }) => record?.kind === 'fuel').sort(compareFills)) {
+  for (const row of rows.filter(({ record }) => record?.kind === 'fuel').sort(compareRowsByDate)) {
     const { odometer } = row.record;
     loggedKm += readTripKm(row.entry, answers) ?? Infinity;
     if (previousOdometer !== null) {

@@ -1,6 +1,7 @@
 import { LIMITED_RECORD_KINDS } from '../plans.js';
 import { findExistingRecords, groupBy } from './duplicates.js';
 import { NEW_VEHICLE, SKIP_VEHICLE } from './sourceVehicles.js';
+import { compareRowsByDate } from './summarizeRows.js';
 
 /** The fields that make two items of a list the same one. */
 const IDENTITY_FIELDS = {
@@ -30,7 +31,7 @@ function listRowsOverLimit(rows, remainingRecordCount) {
   if (rows.length <= remainingRecordCount) return [];
   return rows
     .filter(({ record }) => LIMITED_RECORD_KINDS.includes(record.kind))
-    .sort(({ record: a }, { record: b }) => Date.parse(b.date) - Date.parse(a.date) || b.odometer - a.odometer)
+    .sort((a, b) => compareRowsByDate(b, a))
     .slice(remainingRecordCount);
 }
 
@@ -53,7 +54,7 @@ function planRecords(rows, logbook, includesDuplicates) {
 }
 
 /** A trip's purpose and destination do not sync, so a trip that exists may still lack them. */
-function listTripTextChanges(trips, ownTrips) {
+function listTripsRegainingTexts(trips, ownTrips) {
   const ownTripsByStart = new Map(ownTrips.map((trip) => [trip.startAt, trip]));
   return trips.flatMap((trip) => {
     const original = ownTripsByStart.get(trip.startAt);
@@ -61,7 +62,7 @@ function listTripTextChanges(trips, ownTrips) {
     const purpose = original.purpose || trip.purpose;
     const destination = original.destination || trip.destination;
     const isChanged = purpose !== original.purpose || destination !== original.destination;
-    return isChanged ? [{ original, purpose, destination }] : [];
+    return isChanged ? [{ id: original.id, purpose, destination }] : [];
   });
 }
 
@@ -69,7 +70,9 @@ function listTripTextChanges(trips, ownTrips) {
 function groupByTarget(sourceVehicles, targets) {
   const targetedVehicles = sourceVehicles.filter(({ key }) => targets.get(key) !== SKIP_VEHICLE);
   const getTarget = ({ key }) => targets.get(key) ?? NEW_VEHICLE;
-  const groups = groupBy(targetedVehicles, (v) => (getTarget(v) === NEW_VEHICLE ? v : getTarget(v)));
+  const groups = groupBy(targetedVehicles, (v) =>
+    getTarget(v) === NEW_VEHICLE ? v : getTarget(v),
+  );
   return [...groups.values()].map((group) => ({
     vehicleId: getTarget(group[0]) === NEW_VEHICLE ? null : getTarget(group[0]),
     sourceVehicle: group[0],
@@ -87,7 +90,11 @@ function countItems(vehiclePlan) {
  * `existing` holds `logbooks` by vehicle id, `newLogbook` for a new vehicle, and `ownTrips`.
  * Each of the returned `vehiclePlans` has a `vehicleId`, null for a vehicle to create.
  */
-export function planImport({ rows, lists, sourceVehicles }, { targets, includesDuplicates }, existing) {
+export function planImport(
+  { rows, lists, sourceVehicles },
+  { targets, includesDuplicates },
+  existing,
+) {
   const readableRows = rows.filter(({ record }) => record);
   const rowsByKey = groupBy(readableRows, ({ entry }) => entry.vehicleKey);
   const newTrips = listNewItems(lists.trips, existing.ownTrips, ['startAt']);
@@ -111,20 +118,21 @@ export function planImport({ rows, lists, sourceVehicles }, { targets, includesD
   const isNewExportedVehicle = (plan) => plan.vehicleId === null && plan.sourceVehicle.isExported;
   return {
     vehiclePlans: vehiclePlans.filter((plan) => countItems(plan) > 0 || isNewExportedVehicle(plan)),
-    tripTextChanges: listTripTextChanges(lists.trips, existing.ownTrips),
+    updatedTrips: listTripsRegainingTexts(lists.trips, existing.ownTrips),
     duplicateRows: vehiclePlans.flatMap(({ duplicateRows }) => duplicateRows),
     overLimitCount: vehiclePlans.reduce((count, plan) => count + plan.overLimitCount, 0),
   };
 }
 
 /** Counts what `plan` adds, by record kind and by list name. */
-export function countPlannedItems({ vehiclePlans, tripTextChanges }) {
-  const counts = { vehicles: 0, tripTexts: tripTextChanges.length };
+export function countPlannedItems({ vehiclePlans, updatedTrips }) {
+  const counts = { vehicles: 0, updatedTrips: updatedTrips.length };
   const addCount = (name, count) => (counts[name] = (counts[name] ?? 0) + count);
   for (const plan of vehiclePlans) {
     if (plan.vehicleId === null) addCount('vehicles', 1);
     for (const { record } of plan.rows) addCount(record.kind, 1);
-    for (const name of ['trips', ...Object.keys(IDENTITY_FIELDS)]) addCount(name, plan[name].length);
+    for (const name of ['trips', ...Object.keys(IDENTITY_FIELDS)])
+      addCount(name, plan[name].length);
   }
   return counts;
 }

@@ -1,6 +1,13 @@
 import { toIsoTime } from '../dates.js';
-import { getEnergyTypes, getVehicleName, isValidVin, normalizeVin, VEHICLE_LIMITS } from '../vehicles.js';
+import {
+  getEnergyTypes,
+  getVehicleName,
+  isValidVin,
+  normalizeVin,
+  VEHICLE_LIMITS,
+} from '../vehicles.js';
 import { getStatedFuel } from './entryUnits.js';
+import { compareRowsByDate } from './summarizeRows.js';
 import { toHeaderKey } from './tables.js';
 
 // A source vehicle is `{ key, name, values, isExported, hasUnstatedFuel }`, `values` being the
@@ -112,11 +119,10 @@ function inferFuelType(records) {
   return INFERABLE_FUEL_TYPES[counts.indexOf(Math.max(...counts))];
 }
 
-/** Adds to a new vehicle's `values` the fuel type and first reading that its `records` show. */
-export function completeVehicleValues(values, records, nowMs) {
-  const [firstReading] = records
-    .filter(({ odometer }) => odometer !== null)
-    .sort((a, b) => Date.parse(a.date) - Date.parse(b.date) || a.odometer - b.odometer);
+/** Adds to a new vehicle's `values` the fuel type and first reading that its `rows` show. */
+export function completeVehicleValues(values, rows, nowMs) {
+  const records = [...rows].sort(compareRowsByDate).map(({ record }) => record);
+  const firstReading = records.find(({ odometer }) => odometer !== null);
   return {
     fuelType: inferFuelType(records),
     initialOdometer: firstReading?.odometer ?? 0,

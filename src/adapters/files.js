@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { toSafeFileName } from '../../domain/fileNames.js';
@@ -43,7 +43,7 @@ export function createFilesAdapter() {
     async shareChunks({ chunks, fileName, mime }) {
       const file = prepareSharedFile(fileName);
       file.create();
-      const handle = file.open();
+      const handle = file.open(FileMode.WriteOnly);
       try {
         chunks.forEach((chunk) => handle.writeBytes(chunk));
       } finally {

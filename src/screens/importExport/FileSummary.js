@@ -1,0 +1,33 @@
+import { getFormatLabel } from '../../../domain/import/readSource';
+import { StatRow, StatTile } from '../../components/StatTile';
+import { useFormatter } from '../../context/AccountContext';
+import { formatGroupedCount } from './ItemCounts';
+
+const MONTH_FORMAT = { month: 'short', year: 'numeric' };
+
+/** Shows the size of a file and its economy, which reveals a wrong unit at a glance. */
+export function FileSummary({ format, records, economy }) {
+  const formatter = useFormatter();
+  const months = [records[0], records.at(-1)]
+    .filter(Boolean)
+    .map(({ date }) => formatter.formatCalendarDate(date, MONTH_FORMAT));
+  return (
+    <StatRow>
+      <StatTile
+        variant="dark"
+        label={`Found in ${format === 'spreadsheet' ? 'your file' : getFormatLabel(format)}`}
+        value={formatter.formatNumber(records.length)}
+        unit={records.length === 1 ? 'record' : 'records'}
+        caption={[...new Set(months)].join(' – ')}
+      />
+      {economy ? (
+        <StatTile
+          label="Average economy"
+          value={formatter.formatEconomyValue(economy.average, economy.energyType)}
+          unit={formatter.getEconomySymbol(economy.energyType)}
+          caption={`Over ${formatGroupedCount(economy.intervals.length, 'tank', formatter)}`}
+        />
+      ) : null}
+    </StatRow>
+  );
+}

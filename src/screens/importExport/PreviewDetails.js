@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Crown from 'lucide-react-native/icons/crown';
+import FileX from 'lucide-react-native/icons/file-x';
+
+import { FREE_RECORD_LIMIT } from '../../../domain/plans';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { RecordRow } from '../../components/record/RecordRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useFormatter } from '../../context/AccountContext';
+import { countItems, formatGroupedCount, ItemCounts } from './ItemCounts';
+import { RowProblems } from './RowProblems';
+
+const SAMPLE_RECORD_COUNT = 3;
+
+/** Says, above the questions, why the import would add less than the file holds. */
+export function PreviewNotices({ draft, plan, counts }) {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const isKnown =
+    countItems(counts) === 0 && plan.overLimitCount === 0 && plan.duplicateRows.length > 0;
+  return (
+    <>
+      {plan.overLimitCount > 0 ? (
+        <Banner
+          icon={Crown}
+          tone="warning"
+          title={`${formatGroupedCount(plan.overLimitCount, 'record', formatter)} won’t fit`}
+          action={{
+            label: 'See Premium',
+            onPress: () => navigation.navigate('Paywall', { reason: 'recordLimit' }),
+          }}
+        >
+          {`The free plan holds ${FREE_RECORD_LIMIT} a vehicle, so the newest go first. With Premium, the same file adds the rest.`}
+        </Banner>
+      ) : null}
+      {isKnown ? (
+        <Banner icon={CircleCheck} tone="success" title="Nothing new">
+          These records are already in your logbook.
+        </Banner>
+      ) : null}
+      {draft.unreadFileNames.length > 0 ? (
+        <Banner icon={FileX} tone="warning" title="Not read from this ZIP">
+          {draft.unreadFileNames.join(', ')}
+        </Banner>
+      ) : null}
+    </>
+  );
+}
+
+/** Lists what the import adds, a sample of it, and each row that it leaves out. */
+export function PreviewDetails({ draft, preview, counts, records }) {
+  const rejectedRows = [
+    ...preview.rows.filter(({ record }) => !record),
+    ...draft.rejectedArchiveRows,
+  ];
+  const latestRecords = records.slice(-SAMPLE_RECORD_COUNT).reverse();
+  return (
+    <>
+      {countItems(counts) > 0 ? (
+        <>
+          <SectionHeader title="Will be added" />
+          <ItemCounts counts={counts} />
+        </>
+      ) : null}
+      <RowProblems
+        title="Can’t be imported"
+        rows={rejectedRows}
+        showsFileNames={draft.hasSeveralSheets}
+      />
+      <RowProblems
+        title="Duplicates"
+        rows={preview.plan.duplicateRows}
+        showsFileNames={draft.hasSeveralSheets}
+      >
+        <SwitchRow
+          title="Import duplicates too"
+          value={preview.includesDuplicates}
+          hasDivider
+          onChange={preview.setIncludesDuplicates}
+        />
+      </RowProblems>
+      {latestRecords.length > 0 ? (
+        <>
+          <SectionHeader title="Latest in the file" />
+          <Card isList>
+            {latestRecords.map((record, index) => (
+              <RecordRow key={index} record={record} showsYear hasDivider={index > 0} />
+            ))}
+          </Card>
+        </>
+      ) : null}
+    </>
+  );
+}
