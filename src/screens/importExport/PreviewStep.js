@@ -64,6 +64,7 @@ export function PreviewStep({
     try {
       const options = { newVehicleValues, onProgress: setProgress };
       onImported(await commitImport(account, draft, plan, options));
+      account.adapters.haptics.signalSuccess();
     } finally {
       setProgress(null);
     }

@@ -1,0 +1,59 @@
+import { createVehicle, test } from '../support/fixtures.mjs';
+import {
+  chooseFile,
+  createFuellyExport,
+  FRENCH_SPREADSHEET,
+  openVehicleMenuItem,
+} from '../support/importFiles.mjs';
+
+const BAD_LINES = ['abc', '-3', 'ten', 'x'].map(
+  (gallons) => `"Wagon","Subaru Outback",0,1,0,${gallons},3.4,50,2022-12-01,,"","",0,0,,,""`,
+);
+
+test('Import of another app’s export', async ({ server, openPhone }) => {
+  const phone = await openPhone(await server.signIn({ premium: false }));
+  await phone.press(/^Import/);
+  await phone.capture('import-start');
+  await chooseFile(phone, 'workbook.csv', Uint8Array.of(0xff, 0xfe, 0x44, 0));
+  await phone.capture('import-refused');
+
+  const content = createFuellyExport(64, BAD_LINES);
+  await chooseFile(phone, 'fuelups.csv', content, 'Choose another file');
+  await phone.capture('import-preview');
+  await phone.scroll(600);
+  await phone.capture('import-preview-middle');
+  await phone.press('Show all 4');
+  await phone.capture('import-rejected-rows');
+  await phone.press('Back');
+  await phone.press('Import 20 records');
+  await phone.capture('import-result');
+  await chooseFile(phone, 'fuelups.csv', createFuellyExport(64), 'Import another file');
+  await phone.scroll(600);
+  await phone.capture('import-duplicates');
+  await phone.press('Back');
+  await openVehicleMenuItem(phone, 'Subaru Outback', 'Import');
+  await phone.capture('import-last');
+});
+
+test('Import of a spreadsheet', async ({ server, openPhone }) => {
+  const api = await server.signIn({ premium: true });
+  await createVehicle(api);
+  const phone = await openPhone(api);
+  await openVehicleMenuItem(phone, 'Renault Clio', 'Import');
+  await chooseFile(phone, 'Suivi de la voiture 2025.csv', FRENCH_SPREADSHEET);
+  await phone.capture('import-mapping');
+  await phone.press(/^Essence mise/);
+  await phone.capture('import-mapping-sheet');
+  await phone.press('Fuel quantity', 'radio');
+  await phone.press('Continue');
+  await phone.capture('import-preview-spreadsheet');
+});
+
+test('Export', async ({ server, openPhone }) => {
+  const phone = await openPhone((await server.seedDemo()).api);
+  await openVehicleMenuItem(phone, 'Renault Clio', 'Export');
+  await phone.capture('export');
+  await phone.press('Export');
+  await phone.expectText('Your ZIP is ready');
+  await phone.capture('export-result');
+});
