@@ -104,8 +104,8 @@ export function convertEntry(entry, answers, nowMs) {
   const odometer = readOdometer(entry, answers);
   const { total, quantity } = readPurchase(entry, answers);
 
-  const isDescribedService = kind === 'maintenance' && (entry.title !== '' || entry.isExact);
-  if ([odometer, total, quantity].every((value) => value === null) && !isDescribedService) {
+  const isKeptWithoutValues = entry.isExact || (kind === 'maintenance' && entry.title !== '');
+  if ([odometer, total, quantity].every((value) => value === null) && !isKeptWithoutValues) {
     throw new RowError({ code: 'noValues' });
   }
   if (kind === 'odometer' && odometer === null) {

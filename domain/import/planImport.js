@@ -75,6 +75,7 @@ function groupByTarget(sourceVehicles, targets) {
   );
   return [...groups.values()].map((group) => ({
     vehicleId: getTarget(group[0]) === NEW_VEHICLE ? null : getTarget(group[0]),
+    isNew: targets.get(group[0].key) === NEW_VEHICLE,
     sourceVehicle: group[0],
     keys: group.map(({ key }) => key),
   }));
@@ -88,7 +89,8 @@ function countItems(vehiclePlan) {
 /**
  * Decides what an import adds. `rows` come from convertSource and `lists` from readArchive.
  * `existing` holds `logbooks` by vehicle id, `newLogbook` for a new vehicle, and `ownTrips`.
- * Each of the returned `vehiclePlans` has a `vehicleId`, null for a vehicle to create.
+ * Each of the returned `vehiclePlans` has a `vehicleId`, which is null when it `isNew` and while
+ * its target is still to be chosen.
  */
 export function planImport(
   { rows, lists, sourceVehicles },
@@ -115,7 +117,7 @@ export function planImport(
     };
   });
 
-  const isNewExportedVehicle = (plan) => plan.vehicleId === null && plan.sourceVehicle.isExported;
+  const isNewExportedVehicle = (plan) => plan.isNew && plan.sourceVehicle.isExported;
   return {
     vehiclePlans: vehiclePlans.filter((plan) => countItems(plan) > 0 || isNewExportedVehicle(plan)),
     updatedTrips: listTripsRegainingTexts(lists.trips, existing.ownTrips),
@@ -129,7 +131,7 @@ export function countPlannedItems({ vehiclePlans, updatedTrips }) {
   const counts = { vehicles: 0, updatedTrips: updatedTrips.length };
   const addCount = (name, count) => (counts[name] = (counts[name] ?? 0) + count);
   for (const plan of vehiclePlans) {
-    if (plan.vehicleId === null) addCount('vehicles', 1);
+    if (plan.isNew) addCount('vehicles', 1);
     for (const { record } of plan.rows) addCount(record.kind, 1);
     for (const name of ['trips', ...Object.keys(IDENTITY_FIELDS)])
       addCount(name, plan[name].length);

@@ -3,12 +3,13 @@ import { MAX_DOCUMENT_MEGABYTES } from '../documents/documents.js';
 export const IMPORT_LIMITS = {
   maxCsvBytes: 10 * 1024 * 1024,
   maxRowCount: 50_000,
+  maxVehicleCount: 100,
   // An archive also holds document files, and is unpacked in memory.
   maxArchiveBytes: 250 * 1024 * 1024,
 };
 
 const toMegabytes = (byteCount) => byteCount / 1024 / 1024;
-const SAVE_AS_ADVICE = 'Open it in your spreadsheet app and save it as “CSV UTF-8”.';
+const SAVE_AS_ADVICE = 'Save it as “CSV UTF-8” in your spreadsheet app, then try again.';
 
 const FILE_PROBLEM_TEXTS = {
   csvTooLarge: () =>
@@ -17,6 +18,8 @@ const FILE_PROBLEM_TEXTS = {
     `This ZIP is over the ${toMegabytes(IMPORT_LIMITS.maxArchiveBytes)} MB limit. Export one vehicle at a time.`,
   tooManyRows: () =>
     `This file is over the limit of ${IMPORT_LIMITS.maxRowCount.toLocaleString('en')} rows. Split it and import each part.`,
+  tooManyVehicles: () =>
+    `This file names over ${IMPORT_LIMITS.maxVehicleCount} vehicles, which is the limit. Check its vehicle column.`,
   notUtf8: () => `This file isn’t UTF-8 text, so its letters could be garbled. ${SAVE_AS_ADVICE}`,
   damagedArchive: () => 'This ZIP is damaged or needs a password. Export it again.',
   noCsvInArchive: () => `This file holds no CSV. Is it a workbook? ${SAVE_AS_ADVICE}`,

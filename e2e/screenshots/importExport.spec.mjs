@@ -28,7 +28,7 @@ test('Import of another app’s export', async ({ server, openPhone }) => {
   await phone.press('Import 20 records');
   await phone.capture('import-result');
   await chooseFile(phone, 'fuelups.csv', createFuellyExport(64), 'Import another file');
-  await phone.scroll(600);
+  await phone.getByText('Import duplicates too').scrollIntoViewIfNeeded();
   await phone.capture('import-duplicates');
   await phone.press('Back');
   await openVehicleMenuItem(phone, 'Subaru Outback', 'Import');

@@ -41,12 +41,11 @@ function useExport(getContent) {
   const start = useAction(async () => {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    // Whole percents only: the ZIP reports after every 16 kB.
-    const onProgress = (share) => setProgress(Math.floor(100 * share) / 100);
     setProgress(0);
-    const newArchive = await createArchive(account, getContent(), { signal, onProgress }).finally(
-      () => setProgress(null),
-    );
+    const newArchive = await createArchive(account, getContent(), {
+      signal,
+      onProgress: setProgress,
+    }).finally(() => setProgress(null));
     setArchive(newArchive);
     if (newArchive?.missingDocuments.length === 0) await shareArchive(account, newArchive);
   });

@@ -7,10 +7,10 @@ import { Card } from '../../components/Card';
 import { CurrencySheet } from '../../components/form/CurrencySheet';
 import { Field } from '../../components/form/Field';
 import { PressableField } from '../../components/form/PressableField';
-import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
+import { Section } from './Section';
 
 const DISTANCE_LABELS = { km: 'Kilometres', mi: 'Miles' };
 const VOLUME_LABELS = { l: 'Litres', usGal: 'US gal', ukGal: 'UK gal' };
@@ -76,8 +76,7 @@ function CurrencyQuestion({ answer, onAnswer }) {
 export function ImportQuestions({ questions, answers, onAnswer }) {
   if (questions.length === 0) return null;
   return (
-    <>
-      <SectionHeader title="The file doesn’t say" />
+    <Section title="The file doesn’t say">
       <Card style={styles.card}>
         {questions.map((question) => {
           const Question = question.name === 'currency' ? CurrencyQuestion : ChoiceQuestion;
@@ -91,7 +90,7 @@ export function ImportQuestions({ questions, answers, onAnswer }) {
           );
         })}
       </Card>
-    </>
+    </Section>
   );
 }
 

@@ -1,15 +1,15 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState } from 'react';
 
-import { describeImportError, ImportError } from '../../../domain/import/problems';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useAccount, useUser } from '../../context/AccountContext';
-import { describeError } from '../../feedback/errorMessages';
+import { showToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
 import { createDraft, pickImportFile, readImportFile } from '../../services/import/importDraft';
 import { ChooseFileStep } from './ChooseFileStep';
+import { describeFailure } from './describeFailure';
 import { MappingStep } from './MappingStep';
 import { PreviewStep } from './PreviewStep';
 import { ProgressStep } from './ProgressStep';
@@ -23,7 +23,7 @@ function RefusedFileStep({ fileName, error, onChooseFile }) {
           icon={FileX}
           tone="danger"
           title="This file can’t be imported"
-          message={error instanceof ImportError ? describeImportError(error) : describeError(error)}
+          message={describeFailure(error)}
           action={{ label: 'Choose another file', onPress: onChooseFile }}
         />
       </ScrollBody>
@@ -54,6 +54,9 @@ export function ImportScreen({ route }) {
     },
     { onError: (error) => setStep(({ fileName }) => ({ name: 'refused', fileName, error })) },
   );
+  const confirmMapping = useAction((mapping) => showPreview(step.file, mapping), {
+    onError: (error) => showToast(describeFailure(error), { isError: true }),
+  });
   const onChooseFile = () => chooseFile.run();
 
   switch (step.name) {
@@ -67,7 +70,7 @@ export function ImportScreen({ route }) {
           file={step.file}
           initialMapping={step.mapping}
           onChooseFile={onChooseFile}
-          onConfirm={(mapping) => showPreview(step.file, mapping)}
+          onConfirm={confirmMapping.run}
         />
       );
     case 'preview':

@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
@@ -18,7 +19,7 @@ import { colors } from '../../constants/theme';
 import { joinDetails } from '../../formatting/records';
 
 const UNMAPPED_LABEL = 'Don’t import';
-const FIELD_OPTIONS = [...toOptions(MAPPING_FIELD_LABELS), { value: null, label: UNMAPPED_LABEL }];
+const FIELD_OPTIONS = [{ value: null, label: UNMAPPED_LABEL }, ...toOptions(MAPPING_FIELD_LABELS)];
 
 const SAMPLE_ROW_COUNT = 200;
 const EXAMPLE_COUNT = 2;
@@ -64,7 +65,7 @@ export function MappingStep({ file, initialMapping, onChooseFile, onConfirm }) {
       <ScrollBody>
         {isComplete ? (
           <AppText variant="secondary" color={colors.textSecondaryOnGrey}>
-            Here is how your columns will be read. Tap one to change it.
+            Tap a column to change how it is read.
           </AppText>
         ) : (
           <Banner icon={TriangleAlert} tone="warning" title="Tap a column to say what it holds">
@@ -80,10 +81,13 @@ export function MappingStep({ file, initialMapping, onChooseFile, onConfirm }) {
                 title={column.label}
                 subtitle={joinDetails(...column.examples)}
                 trailing={
-                  <Badge
-                    label={fieldLabel ?? UNMAPPED_LABEL}
-                    tone={fieldLabel ? 'info' : 'neutral'}
-                  />
+                  <>
+                    <Badge
+                      label={fieldLabel ?? UNMAPPED_LABEL}
+                      tone={fieldLabel ? 'info' : 'neutral'}
+                    />
+                    <ChevronDown color={colors.textSecondary} size={18} />
+                  </>
                 }
                 hasDivider={position > 0}
                 onPress={() => setOpenColumn(column)}

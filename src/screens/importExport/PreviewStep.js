@@ -3,32 +3,29 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useMemo, useState } from 'react';
 
 import { countPlannedItems } from '../../../domain/import/planImport';
-import { describeImportError, ImportError } from '../../../domain/import/problems';
 import { summarizeRows } from '../../../domain/import/summarizeRows';
 import { getQuantityUnit } from '../../../domain/units';
 import { FormScreen } from '../../components/form/FormScreen';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
 import { colors } from '../../constants/theme';
 import { useAccount, useFormatter } from '../../context/AccountContext';
-import { describeError } from '../../feedback/errorMessages';
 import { showToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
 import { commitImport } from '../../services/import/commitImport';
+import { describeFailure } from './describeFailure';
 import { FileSummary } from './FileSummary';
 import { ImportQuestions } from './ImportQuestions';
 import { countItems, describeCounts } from './ItemCounts';
 import { PreviewDetails, PreviewNotices } from './PreviewDetails';
 import { ProgressStep } from './ProgressStep';
 import { useExistingData, useImportPreview } from './useImportPreview';
-import { findTargetErrors, VehicleTargetCard } from './VehicleTargetCard';
+import { findTargetErrors, VehicleTargets } from './VehicleTargets';
 
 const isLiquidFill = ({ energyType }) => energyType && getQuantityUnit(energyType, 'l') === 'l';
 
 function showImportFailure(error) {
-  const cause = error instanceof ImportError ? describeImportError(error) : describeError(error);
-  showToast(`Nothing was imported. ${cause}`, { isError: true });
+  showToast(`Nothing was imported. ${describeFailure(error)}`, { isError: true });
 }
 
 export function PreviewStep({
@@ -101,27 +98,19 @@ export function PreviewStep({
       }
     >
       <FileSummary format={draft.source.format} {...summary} />
-      <PreviewNotices draft={draft} plan={plan} counts={counts} />
+      <PreviewNotices draft={draft} preview={preview} counts={counts} />
       <ImportQuestions
         questions={questions}
         answers={preview.answers}
         onAnswer={preview.setAnswer}
       />
-      {draft.sourceVehicles.length > 0 ? (
-        <SectionHeader title={draft.sourceVehicles.length === 1 ? 'Vehicle' : 'Vehicles'} />
-      ) : null}
-      {draft.sourceVehicles.map((sourceVehicle) => (
-        <VehicleTargetCard
-          key={sourceVehicle.key}
-          sourceVehicle={sourceVehicle}
-          preview={preview}
-          values={newVehicleValues.get(sourceVehicle.key)}
-          showsErrors={showsErrors}
-          onChangeValues={(values) =>
-            setNewVehicleValues(new Map(newVehicleValues).set(sourceVehicle.key, values))
-          }
-        />
-      ))}
+      <VehicleTargets
+        sourceVehicles={draft.sourceVehicles}
+        preview={preview}
+        valuesByKey={newVehicleValues}
+        showsErrors={showsErrors}
+        onChangeValues={setNewVehicleValues}
+      />
       <PreviewDetails draft={draft} preview={preview} counts={counts} records={summary.records} />
     </FormScreen>
   );

@@ -3,31 +3,37 @@ import { useNavigation } from '@react-navigation/native';
 import { describeRowProblem } from '../../../domain/import/problems';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { SectionHeader } from '../../components/SectionHeader';
 import { colors } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
 import { formatRecordTitle, joinDetails } from '../../formatting/records';
+import { Section } from './Section';
 
 const VISIBLE_ROW_COUNT = 3;
 
-/** Lists the first of the `rows` that have a problem, then `children`, with a link to them all. */
-export function RowProblems({ title, rows, showsFileNames, children }) {
+/** Returns how to describe the rows of `draft` that have a problem, and to open a list of them. */
+export function useRowDescriptions(draft) {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  if (rows.length === 0) return null;
-
   const describeRow = ({ entry, record, problem }) => ({
     title: joinDetails(
-      showsFileNames && entry.fileName,
+      draft.hasSeveralSheets && entry.fileName,
       `Row ${entry.rowNumber}`,
       record && formatRecordTitle(record, formatter),
     ),
     subtitle: joinDetails(record && formatter.formatDate(record.date), describeRowProblem(problem)),
   });
+  const openRows = (title, rows) =>
+    navigation.navigate('ImportRows', { title, rows: rows.map(describeRow) });
+  return { describeRow, openRows };
+}
 
+/** Lists the first of the `rows` that have a problem, then `children`, with a link to them all. */
+export function RowProblems({ draft, title, rows, children }) {
+  const formatter = useFormatter();
+  const { describeRow, openRows } = useRowDescriptions(draft);
+  if (rows.length === 0) return null;
   return (
-    <>
-      <SectionHeader title={title} value={formatter.formatNumber(rows.length)} />
+    <Section title={title} value={formatter.formatNumber(rows.length)}>
       <Card isList>
         {rows.slice(0, VISIBLE_ROW_COUNT).map((row, index) => (
           <ListRow key={index} {...describeRow(row)} hasDivider={index > 0} />
@@ -37,13 +43,11 @@ export function RowProblems({ title, rows, showsFileNames, children }) {
             title={`Show all ${formatter.formatNumber(rows.length)}`}
             titleColor={colors.primaryDark}
             hasDivider
-            onPress={() =>
-              navigation.navigate('ImportRows', { title, rows: rows.map(describeRow) })
-            }
+            onPress={() => openRows(title, rows)}
           />
         ) : null}
         {children}
       </Card>
-    </>
+    </Section>
   );
 }

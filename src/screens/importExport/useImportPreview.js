@@ -61,6 +61,7 @@ export function useImportPreview(draft, existingData, preferredVehicleId) {
     includesDuplicates,
     maxNewCount,
     rows,
+    rejectedRows: [...rows.filter(({ record }) => !record), ...draft.rejectedArchiveRows],
     plan,
     setIncludesDuplicates,
     setAnswer: (name, answer) => setAnswers({ ...answers, [name]: answer }),

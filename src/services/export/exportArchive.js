@@ -20,7 +20,8 @@ const ZIP_MIME = 'application/zip';
 const MAX_DOCUMENT_TOTAL_BYTES = IMPORT_LIMITS.maxArchiveBytes - IMPORT_LIMITS.maxCsvBytes;
 
 /** The share of the progress bar that collecting the documents takes; packing takes the rest. */
-const COLLECTION_SHARE = 0.8;
+const COLLECTION_SHARE = 0.6;
+const PROGRESS_STEP_PERCENT = 2;
 
 /**
  * Reads what the export of one vehicle holds, as lists by name. A null `vehicleId` selects every
@@ -94,15 +95,20 @@ function addTables(zip, content) {
 function packZip(zip, onProgress) {
   return new Promise((resolve, reject) => {
     const chunks = [];
-    zip
-      .generateInternalStream({ type: 'uint8array', compression: 'DEFLATE' })
-      .on('data', (chunk, { percent }) => {
-        chunks.push(chunk);
-        onProgress(percent / 100);
-      })
-      .on('error', reject)
-      .on('end', () => resolve(chunks))
-      .resume();
+    let reportedPercent = 0;
+    const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'DEFLATE' });
+    stream.on('data', (chunk, { percent }) => {
+      chunks.push(chunk);
+      if (percent < reportedPercent + PROGRESS_STEP_PERCENT) return;
+      reportedPercent = percent;
+      onProgress(percent / 100);
+      // JSZip continues through setImmediate, which React Native runs before it renders.
+      stream.pause();
+      setTimeout(() => stream.resume());
+    });
+    stream.on('error', reject);
+    stream.on('end', () => resolve(chunks));
+    stream.resume();
   });
 }
 

@@ -70,8 +70,7 @@ async function createDocuments(editor, vehicleId, documents, context) {
 }
 
 async function importVehicle(editor, vehiclePlan, context) {
-  const { sourceVehicle, rows, existingRecordIds } = vehiclePlan;
-  const isNew = vehiclePlan.vehicleId === null;
+  const { isNew, sourceVehicle, rows, existingRecordIds } = vehiclePlan;
   const vehicleId = isNew
     ? (await createVehicle(editor, vehiclePlan, context.newVehicleValues?.get(sourceVehicle.key)))
         .id

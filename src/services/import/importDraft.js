@@ -1,6 +1,6 @@
 import { readArchive } from '../../../domain/archive/readArchive.js';
 import { EMPTY_LOGBOOK } from '../../../domain/import/planImport.js';
-import { ImportError } from '../../../domain/import/problems.js';
+import { IMPORT_LIMITS, ImportError } from '../../../domain/import/problems.js';
 import { listQuestions } from '../../../domain/import/questions.js';
 import {
   inspectSpreadsheet,
@@ -47,6 +47,8 @@ export function createDraft(file, { mapping, preferences, nowMs }) {
   const archive = readArchive(source.format === 'kilomark' ? sheets : [], zipEntries);
   const sourceVehicles = listSourceVehicles(source, archive.lists);
   if (source.entries.length === 0 && sourceVehicles.length === 0) throw new ImportError('noRows');
+  if (sourceVehicles.length > IMPORT_LIMITS.maxVehicleCount)
+    throw new ImportError('tooManyVehicles');
   return {
     fileName: name,
     hasSeveralSheets: sheets.length > 1,

@@ -14,6 +14,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { toVehicleOptions } from '../../components/vehicle/vehicleOptions';
 import { spacing } from '../../constants/theme';
 import { useVehicles } from '../../context/AccountContext';
+import { Section } from './Section';
 
 const NEW_OPTION = { value: NEW_VEHICLE, label: 'A new vehicle', icon: Plus };
 const SKIP_OPTION = { value: SKIP_VEHICLE, label: 'Don’t import', icon: Ban };
@@ -58,7 +59,7 @@ function NewVehicleFields({ values, errors, onChange }) {
 }
 
 /** Chooses where one vehicle of the file goes. `values` describe it, should it be a new one. */
-export function VehicleTargetCard({ sourceVehicle, preview, values, showsErrors, onChangeValues }) {
+function VehicleTargetCard({ sourceVehicle, preview, values, showsErrors, onChangeValues }) {
   const { key, name, isExported, hasUnstatedFuel } = sourceVehicle;
   const writableVehicles = useVehicles().filter(({ access }) => access.canWrite);
   const target = preview.targets.get(key);
@@ -98,6 +99,25 @@ export function VehicleTargetCard({ sourceVehicle, preview, values, showsErrors,
         />
       ) : null}
     </Card>
+  );
+}
+
+export function VehicleTargets({ sourceVehicles, valuesByKey, onChangeValues, ...cardProps }) {
+  if (sourceVehicles.length === 0) return null;
+  return (
+    <Section title={sourceVehicles.length === 1 ? 'Vehicle' : 'Vehicles'}>
+      {sourceVehicles.map((sourceVehicle) => (
+        <VehicleTargetCard
+          key={sourceVehicle.key}
+          {...cardProps}
+          sourceVehicle={sourceVehicle}
+          values={valuesByKey.get(sourceVehicle.key)}
+          onChangeValues={(values) =>
+            onChangeValues(new Map(valuesByKey).set(sourceVehicle.key, values))
+          }
+        />
+      ))}
+    </Section>
   );
 }
 
