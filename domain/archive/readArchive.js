@@ -6,23 +6,24 @@ import { ARCHIVE_TABLES } from './tables.js';
 const getBaseName = (path) => path.slice(path.lastIndexOf('/') + 1);
 const toKeyPattern = (header) => new RegExp(`^${toHeaderKey(header)}$`);
 
-function readItem(columns, cells) {
+function readItem({ columns, findProblem }, cells) {
   if (cells.problem) throw new RowError(cells.problem);
   const item = {};
   for (const [header, field, type] of columns) item[field] = type.read(cells[field], header, item);
-  if (item.endAt < item.startAt) {
-    throw new RowError({ code: 'outOfRange', field: 'end_at', value: cells.endAt });
-  }
+  const problem = findProblem?.(item);
+  if (problem) throw new RowError(problem);
   return { ...item, vehicleKey: toVehicleKey(item.vehicleId || item.vehicleName) };
 }
 
 /** Returns one `{ entry, item, problem }` a row, or null when `sheet` lacks the table's header. */
-function readSheet({ columns }, sheet) {
-  const patterns = columns.map(([header, field]) => [field, toKeyPattern(header)]);
-  const table = findTable(sheet.rows, Object.values(Object.fromEntries(patterns)));
+function readSheet(definition, sheet) {
+  const patterns = Object.fromEntries(
+    definition.columns.map(([header, field]) => [field, toKeyPattern(header)]),
+  );
+  const table = findTable(sheet.rows, Object.values(patterns));
   if (!table) return null;
-  return readRows(table, findColumns(table, Object.fromEntries(patterns))).map((cells) => {
-    const { value, problem } = captureRowProblem(() => readItem(columns, cells));
+  return readRows(table, findColumns(table, patterns)).map((cells) => {
+    const { value, problem } = captureRowProblem(() => readItem(definition, cells));
     return { entry: { fileName: sheet.name, rowNumber: cells.rowNumber }, item: value, problem };
   });
 }

@@ -47,7 +47,7 @@ export const RECORDS_TABLE = {
   ],
 };
 
-/** The other files, by the name of the list that each holds. */
+/** The other files, by the name of the list that each holds. `findProblem` checks a whole row. */
 export const ARCHIVE_TABLES = {
   vehicles: {
     fileName: 'vehicles.csv',
@@ -94,6 +94,8 @@ export const ARCHIVE_TABLES = {
   },
   trips: {
     fileName: 'trips.csv',
+    findProblem: ({ startAt, endAt }) =>
+      endAt < startAt && { code: 'outOfRange', field: 'end_at', value: endAt },
     columns: [
       ...VEHICLE_REFERENCE,
       ['date', 'date', types.date],
@@ -107,6 +109,8 @@ export const ARCHIVE_TABLES = {
   },
   reminders: {
     fileName: 'reminders.csv',
+    findProblem: ({ dueDate, dueOdometer }) =>
+      dueDate === null && dueOdometer === null && { code: 'missingValue', field: 'due_date' },
     columns: [
       ...VEHICLE_REFERENCE,
       ['title', 'title', required(text(REMINDER_LIMITS.maxTitleLength))],
@@ -121,6 +125,8 @@ export const ARCHIVE_TABLES = {
   },
   partLives: {
     fileName: 'parts.csv',
+    findProblem: ({ lifeKm, lifeMonths }) =>
+      lifeKm === null && lifeMonths === null && { code: 'missingValue', field: 'life_km' },
     columns: [
       ...VEHICLE_REFERENCE,
       ['part', 'key', partKey],

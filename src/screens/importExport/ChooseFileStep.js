@@ -16,7 +16,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatter, useToday } from '../../context/AccountContext';
-import { joinDetails } from '../../formatting/records';
+import { joinDetails } from '../../../domain/formatting/records';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { getLastImport } from '../../services/import/lastImport';
 import { describeCounts } from './ItemCounts';

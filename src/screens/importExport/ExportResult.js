@@ -10,7 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useAccount, useFormatter } from '../../context/AccountContext';
-import { joinDetails } from '../../formatting/records';
+import { joinDetails } from '../../../domain/formatting/records';
 import { useAction } from '../../hooks/useAction';
 import { shareArchive } from '../../services/export/exportArchive';
 import { formatGroupedCount, ItemCounts } from './ItemCounts';

@@ -16,7 +16,7 @@ import { OptionSheet, toOptions } from '../../components/OptionSheet';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { colors } from '../../constants/theme';
-import { joinDetails } from '../../formatting/records';
+import { joinDetails } from '../../../domain/formatting/records';
 
 const UNMAPPED_LABEL = 'Don’t import';
 const FIELD_OPTIONS = [{ value: null, label: UNMAPPED_LABEL }, ...toOptions(MAPPING_FIELD_LABELS)];

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { colors } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
-import { formatRecordTitle, joinDetails } from '../../formatting/records';
+import { formatRecordTitle, joinDetails } from '../../../domain/formatting/records';
 import { Section } from './Section';
 
 const VISIBLE_ROW_COUNT = 3;
