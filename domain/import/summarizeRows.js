@@ -8,7 +8,8 @@ export function listRowIntervals(rows) {
 }
 
 export function compareRowsByDate({ record: a }, { record: b }) {
-  return Date.parse(a.date) - Date.parse(b.date) || a.odometer - b.odometer;
+  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
+  return a.odometer - b.odometer;
 }
 
 /** Returns the usable `records` of `rows`, oldest first, and the `economy` with the most intervals. */

@@ -10,7 +10,7 @@ export async function listLogbook(account, vehicle) {
   return {
     records: (await listRecords(account.db, vehicle.id)).reverse(),
     recurringExpenses: await listSeries(account, vehicle.id, today),
-    reminders: await listRemindersForExport(account, vehicle),
+    reminders: await listRemindersForExport(account, vehicle.id),
     partLives: await listPartLivesForExport(account, vehicle.id),
     documents: await listVehicleDocuments(account, vehicle.id),
   };

@@ -97,8 +97,8 @@ async function importVehicle(editor, vehiclePlan, context) {
     seriesIds,
     recordIds,
     documentIds: documentIdPairs.map(([, id]) => id),
-    reminderIds: listIds(await restoreReminders(editor, vehicleId, vehiclePlan.reminders)),
-    partIds: listIds(await restorePartLives(editor, vehicleId, vehiclePlan.partLives)),
+    reminderIds: await restoreReminders(editor, vehicleId, vehiclePlan.reminders),
+    partIds: await restorePartLives(editor, vehicleId, vehiclePlan.partLives),
     tripIds: await restoreTrips(editor, trips),
   };
 }
