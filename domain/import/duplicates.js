@@ -31,12 +31,19 @@ export function findDoubleSubmissions(rows) {
 
 /**
  * Maps each of one vehicle's `rows` that is already among its `existingRecords` to that record.
- * A record accounts for one row only, and exact matches are paired before probable ones.
+ * A record accounts for one row only. Rows are paired by exported id, which survives an edit, then
+ * by exact values, then by probable ones.
  */
 export function findExistingRecords(rows, existingRecords) {
   const matches = new Map();
-  const recordsByExactKey = groupBy(existingRecords, getExactKey);
+  const recordsById = new Map(existingRecords.map((record) => [record.id, record]));
   for (const row of rows) {
+    const record = recordsById.get(row.entry.sourceId);
+    if (recordsById.delete(row.entry.sourceId)) matches.set(row, record);
+  }
+
+  const recordsByExactKey = groupBy(recordsById.values(), getExactKey);
+  for (const row of rows.filter((candidate) => !matches.has(candidate))) {
     const record = recordsByExactKey.get(getExactKey(row.record))?.pop();
     if (record) matches.set(row, record);
   }

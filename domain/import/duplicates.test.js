@@ -3,6 +3,7 @@ import { findDoubleSubmissions, findExistingRecords } from './duplicates.js';
 
 const createToll = (fields) => ({
   ...RECORD_DEFAULTS,
+  id: 'toll',
   kind: 'expense',
   category: 'tolls',
   date: '2025-01-01',
@@ -10,7 +11,7 @@ const createToll = (fields) => ({
   currency: 'EUR',
   ...fields,
 });
-const toRows = (...records) => records.map((record) => ({ record }));
+const toRows = (...records) => records.map((record) => ({ entry: {}, record }));
 
 test('two equal tolls in one file are not a double submission', () => {
   expect(findDoubleSubmissions(toRows(createToll(), createToll())).size).toBe(0);
@@ -29,4 +30,9 @@ test('an exact match is paired before a probable one', () => {
 
 test('a record typed without its odometer matches the row that has one', () => {
   expect(findExistingRecords(toRows(createToll({ odometer: 500 })), [createToll()]).size).toBe(1);
+});
+
+test('a record edited since the export matches its row by id', () => {
+  const rows = [{ entry: { sourceId: 'toll' }, record: createToll() }];
+  expect(findExistingRecords(rows, [createToll({ amountMinor: 900 })]).size).toBe(1);
 });

@@ -19,11 +19,21 @@ export const EMPTY_LOGBOOK = {
   documents: [],
 };
 
-/** Each existing item accounts for one of `items` only. */
+/**
+ * Each existing item accounts for one of `items` only. Of several with the same `fields`, those
+ * that kept their id, as in the account that exported them, are paired first.
+ */
 function listNewItems(items, existingItems, fields) {
   const getKey = (item) => JSON.stringify(fields.map((field) => item[field]));
-  const existingItemsByKey = groupBy(existingItems, getKey);
-  return items.filter((item) => !existingItemsByKey.get(getKey(item))?.pop());
+  const listIds = (list) => new Set(list.map(({ id }) => id).filter(Boolean));
+  const [ids, existingIds] = [listIds(items), listIds(existingItems)];
+  const unpairedItemsByKey = groupBy(
+    existingItems.filter(({ id }) => !ids.has(id)),
+    getKey,
+  );
+  return items.filter(
+    (item) => !existingIds.has(item.id) && !unpairedItemsByKey.get(getKey(item))?.pop(),
+  );
 }
 
 /** Returns the oldest of `rows` for which the plan leaves no room. */

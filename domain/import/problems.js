@@ -25,8 +25,8 @@ const FILE_PROBLEM_TEXTS = {
   noCsvInArchive: () => `This file holds no CSV. Is it a workbook? ${SAVE_AS_ADVICE}`,
   unclosedQuote: ({ rowNumber }) =>
     `Row ${rowNumber} opens a quotation mark (") and doesn’t close it. Correct that row and try again.`,
-  documentTooLarge: ({ fileName }) =>
-    `“${fileName}” in this ZIP is over the ${MAX_DOCUMENT_MEGABYTES} MB limit for a document.`,
+  unusableDocument: ({ fileName }) =>
+    `“${fileName}” in this ZIP isn’t a JPEG, PNG or PDF of up to ${MAX_DOCUMENT_MEGABYTES} MB.`,
   noRows: () => 'This file has no rows to import.',
   missingColumns: () =>
     'A date column is needed, and one with an odometer, a quantity or an amount.',

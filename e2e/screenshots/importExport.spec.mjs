@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { createVehicle, test } from '../support/fixtures.mjs';
 import {
   chooseFile,
@@ -49,11 +51,38 @@ test('Import of a spreadsheet', async ({ server, openPhone }) => {
   await phone.capture('import-preview-spreadsheet');
 });
 
+test('Import of a long history', async ({ server, openPhone }) => {
+  const phone = await openPhone(await server.signIn({ premium: true }));
+  await phone.press(/^Import/);
+  await chooseFile(phone, 'fuelups.csv', createFuellyExport(3000));
+  await phone.press(/^Import 3,000/);
+  await phone.capture('import-progress');
+});
+
 test('Export', async ({ server, openPhone }) => {
   const phone = await openPhone((await server.seedDemo()).api);
   await openVehicleMenuItem(phone, 'Renault Clio', 'Export');
   await phone.capture('export');
+  await phone.setOnline(false);
   await phone.press('Export');
+  await phone.expectText('left out');
+  await phone.capture('export-missing-files');
+
+  await phone.setOnline(true);
+  const download = phone.page.waitForEvent('download');
+  await phone.press('Try again');
   await phone.expectText('Your ZIP is ready');
   await phone.capture('export-result');
+
+  const zip = await readFile(await (await download).path());
+  const otherPhone = await openPhone(
+    await server.signIn({ email: 'buyer@example.com', premium: true }),
+  );
+  await otherPhone.press(/^Import/);
+  await chooseFile(otherPhone, 'Kilomark.zip', zip);
+  await otherPhone.expectText('Will be added');
+  await otherPhone.capture('import-preview-archive');
+  await otherPhone.press(/^Import \d+ items/);
+  await otherPhone.expectText('items imported');
+  await otherPhone.capture('import-result-archive');
 });

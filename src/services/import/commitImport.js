@@ -54,17 +54,25 @@ async function createRecords(editor, vehicleId, rows, { linksByRow, reportCreate
   return recordIds;
 }
 
-/** Returns the new id of each document by its exported id. */
+const UNUSABLE_FILE_CODES = ['unsupported_file_type', 'file_too_large'];
+
+async function createDocument(editor, { path, ...values }, { account, zipEntries }) {
+  const unusableFileError = new ImportError('unusableDocument', { fileName: values.fileName });
+  const bytes = await readZipEntry(zipEntries.get(path), DOCUMENT_LIMITS.maxSizeBytes);
+  if (bytes === null) throw unusableFileError;
+  return addDocumentFromBytes(account, editor, { ...values, bytes }).catch((error) => {
+    throw UNUSABLE_FILE_CODES.includes(error.code) ? unusableFileError : error;
+  });
+}
+
+/** Returns an `[exported id, new id]` pair for each document. */
 async function createDocuments(editor, vehicleId, documents, context) {
-  const { account, zipEntries, recordIdsBySourceId, reportCreated } = context;
   const idPairs = [];
-  for (const { id, recordId: sourceRecordId, kind, fileName, mime, path } of documents) {
-    const bytes = await readZipEntry(zipEntries.get(path), DOCUMENT_LIMITS.maxSizeBytes);
-    if (bytes === null) throw new ImportError('documentTooLarge', { fileName });
-    const recordId = recordIdsBySourceId.get(sourceRecordId) ?? null;
-    const values = { vehicleId, recordId, kind, fileName, mime, bytes };
-    idPairs.push([id, (await addDocumentFromBytes(account, editor, values)).id]);
-    reportCreated(1);
+  for (const { id, recordId: sourceRecordId, kind, fileName, path } of documents) {
+    const recordId = context.recordIdsBySourceId.get(sourceRecordId) ?? null;
+    const values = { vehicleId, recordId, kind, fileName, path };
+    idPairs.push([id, (await createDocument(editor, values, context)).id]);
+    context.reportCreated(1);
   }
   return idPairs;
 }
