@@ -117,6 +117,6 @@ describe('delete', () => {
   ])('wins over %s', async (_name, sendWrite) => {
     const { owner, vehicle } = await startServerWithVehicle();
     await owner.delete(`/vehicles/${vehicle.id}`);
-    expect(await sendWrite(owner, vehicle)).toMatchObject(describeError(410, 'deleted'));
+    expect(await sendWrite(owner, vehicle)).toMatchObject(describeError(410, 'vehicle_deleted'));
   });
 });

@@ -4,7 +4,7 @@ import { defineQuery, matchPlaceholder } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { memberships } from '../../db/schema/sharing.js';
 import { vehicles, vehicleTombstones } from '../../db/schema/vehicles.js';
-import { createDeletedError, createForbiddenError, createNotFoundError } from '../../errors.js';
+import { ApiError, createForbiddenError, createNotFoundError } from '../../errors.js';
 
 const vehicleQuery = defineQuery((database) =>
   database
@@ -43,7 +43,7 @@ export function assertVehicleNotDeleted({ database }, id) {
     .from(vehicleTombstones)
     .where(eq(vehicleTombstones.id, id))
     .get();
-  if (tombstone) throw createDeletedError('vehicle', id);
+  if (tombstone) throw new ApiError(410, 'vehicle_deleted', `vehicle ${id} was deleted`);
 }
 
 export function getVehicle(context, id) {
