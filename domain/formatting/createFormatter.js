@@ -50,6 +50,15 @@ export function createFormatter(locale, preferences) {
       getCurrencyDecimalCount(currency),
     );
 
+  /** Formats the result of `sumByCurrency`, the user's currency first; no totals read as zero. */
+  function formatTotals(totals, separator = ' + ') {
+    const isOwn = ({ currency }) => currency === preferences.currency;
+    const texts = [...totals]
+      .sort((a, b) => isOwn(b) - isOwn(a))
+      .map(({ amountMinor, currency }) => formatMoney(amountMinor, currency));
+    return texts.join(separator) || formatMoney(0, preferences.currency);
+  }
+
   const toDisplayQuantity = (quantity, energyType) =>
     fromStoredQuantity(quantity, getQuantityUnit(energyType, volumeUnit));
 
@@ -72,10 +81,7 @@ export function createFormatter(locale, preferences) {
     formatNumber,
     formatCurrency,
     formatMoney,
-    /** Formats the result of `sumByCurrency`; no totals read as zero in the user's currency. */
-    formatTotals: (totals) =>
-      totals.map(({ amountMinor, currency }) => formatMoney(amountMinor, currency)).join(' + ') ||
-      formatMoney(0, preferences.currency),
+    formatTotals,
     // Hermes has no NumberFormat.formatToParts on iOS.
     getCurrencySymbol: (currency) => formatCurrency(0, currency, 0).replace(/[\d\s]/g, ''),
 

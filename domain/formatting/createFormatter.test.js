@@ -27,12 +27,12 @@ test('yen have no decimals', () => {
   expect(british.formatMoney(1250, 'JPY')).toBe('JP¥1,250');
 });
 
-test('totals in two currencies stay apart', () => {
+test('totals in two currencies stay apart, that of the user first', () => {
   const totals = [
     { currency: 'EUR', amountMinor: 100 },
     { currency: 'GBP', amountMinor: 200 },
   ];
-  expect(british.formatTotals(totals)).toBe('€1.00 + £2.00');
+  expect(british.formatTotals(totals)).toBe('£2.00 + €1.00');
 });
 
 test('a calendar date is the same day in the local time zone', () => {

@@ -57,9 +57,11 @@ test('Record editor', async ({ server, openPhone }) => {
   await phone.press('Save');
   await phone.capture('editor-fuel-invalid');
   await phone.fill({ Odometer: '59712', Total: '66.60', Quantity: '37' });
+  await phone.expectText('on this tank');
   await phone.capture('editor-fuel');
   await phone.fill({ Odometer: '60400' });
   await phone.press('Save');
+  await phone.expectText('Did you miss a fill-up?');
   await phone.capture('editor-missed-fill');
   await phone.press('Go back');
   await phone.press('Maintenance', 'radio');

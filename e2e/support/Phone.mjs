@@ -81,8 +81,11 @@ export class Phone {
     await this.page.reload();
   }
 
-  /** Writes output/screenshots/<width>/<name>.png, once animations have ended. */
-  async capture(name) {
+  /** Writes output/screenshots/<width>/<name>.png, once queries and animations have ended. */
+  async capture(name, { isLoading = false } = {}) {
+    await this.page.waitForTimeout(SETTLE_DURATION_MS / 2);
+    if (!isLoading)
+      await expect(this.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     await this.page.waitForTimeout(SETTLE_DURATION_MS);
     const { width } = this.page.viewportSize();
     await this.page.screenshot({ path: `output/screenshots/${width}/${name}.png` });

@@ -17,10 +17,10 @@ test('the session is stored readable on a locked phone, and on this device only'
   });
 });
 
-test('a statement that fails is still finalized', async () => {
+test('a statement that fails is finalized and reports its own error', async () => {
   const statement = {
     executeForRawResultAsync: jest.fn().mockRejectedValue(new Error('database or disk is full')),
-    finalizeAsync: jest.fn(),
+    finalizeAsync: jest.fn().mockRejectedValue(new Error('finalize failed')),
   };
   openDatabaseAsync.mockResolvedValue({ prepareAsync: async () => statement });
   const connection = await createSqliteAdapter().open('test.db');

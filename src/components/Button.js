@@ -22,7 +22,11 @@ export function Button({ label, variant = 'primary', icon: Icon, isCompact, isLo
       maxFontSizeMultiplier={1.4}
       style={[styles.button, props.style]}
       contentStyle={[styles.content, isCompact && styles.compactContent]}
-      labelStyle={[styles.label, isCompact && typography.label, Icon && styles.labelAfterIcon]}
+      labelStyle={[
+        styles.label,
+        isCompact && typography.label,
+        (Icon || isLoading) && styles.labelAfterIcon,
+      ]}
     >
       {label}
     </PaperButton>

@@ -11,7 +11,12 @@ const MAX_HEIGHT_RATIO = 0.88;
 
 function renderBackdrop(props) {
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} aria-label="Close" />
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Close"
+    />
   );
 }
 

@@ -18,11 +18,13 @@ const VARIANTS = {
 const SCREEN_WIDTH_PER_CHARACTER = 38;
 const UNIT_WIDTH_RATIO = 0.55;
 
-/** `variant` is 'light', 'dark' or 'primary'. Tiles go in a StatRow. */
+/** `variant` is 'light', 'dark' or 'primary'. `value` may have several lines. Tiles go in a StatRow. */
 export function StatTile({ label, value, unit, caption, variant = 'light' }) {
   const { backgroundColor, color, mutedColor } = VARIANTS[variant];
   const { width } = useWindowDimensions();
-  const characterCount = String(value).length + UNIT_WIDTH_RATIO * (unit?.length ?? 0);
+  const lines = String(value).split('\n');
+  const characterCount =
+    Math.max(...lines.map((line) => line.length)) + UNIT_WIDTH_RATIO * (unit?.length ?? 0);
   const isLong = characterCount * SCREEN_WIDTH_PER_CHARACTER > width;
   return (
     <View accessible style={[styles.tile, { backgroundColor }]}>
@@ -32,6 +34,7 @@ export function StatTile({ label, value, unit, caption, variant = 'light' }) {
       <Figure
         value={value}
         unit={unit}
+        numberOfLines={lines.length}
         color={color}
         unitColor={mutedColor}
         style={isLong && styles.longFigure}
@@ -52,5 +55,5 @@ export function StatRow({ children }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   tile: { flex: 1, gap: 2, padding: spacing.lg, borderRadius: radii.card, ...shadows.card },
-  longFigure: { fontSize: fontSizes.lg },
+  longFigure: { fontSize: fontSizes.lg, lineHeight: 26 },
 });

@@ -8,6 +8,7 @@ import { LOGBOOK_TOPIC } from '../db/openDatabase';
 import { getUser } from '../services/profile';
 import { listVehicles } from '../services/vehicles';
 import { AccountContext } from './AccountContext';
+import { createQueryRefresher } from './createQueryRefresher';
 
 function createQueryClient() {
   // A local query works offline, and a server query reports its failure instead of pausing.
@@ -40,11 +41,7 @@ export function AccountProvider({ account, fallback, children }) {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
-    async function refreshQueries(topic) {
-      // invalidateQueries alone lets a first load finish with data from before the write.
-      await queryClient.cancelQueries({ queryKey: [topic] });
-      await queryClient.invalidateQueries({ queryKey: [topic] });
-    }
+    const refreshQueries = createQueryRefresher(queryClient);
     const stopWatchingWrites = account.database.subscribe(refreshQueries);
     const stopWatchingAppState = account.adapters.appState.subscribeToForeground(() =>
       refreshQueries(LOGBOOK_TOPIC),

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { createOverwriteClause } from './rows';
 import { localValues } from './schema/sync';
 
 export async function getLocalValue(db, key) {
@@ -11,5 +12,5 @@ export async function setLocalValue(db, key, value) {
   await db
     .insert(localValues)
     .values({ key, value })
-    .onConflictDoUpdate({ target: localValues.key, set: { value } });
+    .onConflictDoUpdate(createOverwriteClause(localValues, localValues.key));
 }

@@ -27,7 +27,8 @@ function createTaskQueue() {
 /**
  * Migrates `connection` and returns:
  * - `reader`, a read-only Drizzle instance that sees committed data only;
- * - `write(task, { topic })`, which runs `task(db)` in a transaction and then notifies subscribers.
+ * - `write(task, { topic })`, which runs `task(db)` in a transaction and, if that changed a row,
+ *   notifies subscribers.
  * Both share one queue, so inside `task` use its `db`: awaiting `reader` there would deadlock.
  */
 export async function openDatabase(connection) {
@@ -36,19 +37,16 @@ export async function openDatabase(connection) {
 
   const enqueueTask = createTaskQueue();
   const listeners = new Set();
-  let hasWritten = false;
 
   const reader = createDrizzle((sql, params, method) => {
     if (method === 'run') throw new Error(`Use database.write for this statement: ${sql}`);
     return enqueueTask(() => connection.query(sql, params));
   });
-  const writer = createDrizzle((sql, params) => {
-    hasWritten ||= !sql.startsWith('select');
-    return connection.query(sql, params);
-  });
+  const writer = createDrizzle((sql, params) => connection.query(sql, params));
+  const countChanges = async () => (await connection.query('select total_changes()', []))[0][0];
+  let changeCount = await countChanges();
 
   async function runTransaction(task, topic) {
-    hasWritten = false;
     await connection.execute('BEGIN IMMEDIATE');
     let result;
     try {
@@ -60,7 +58,9 @@ export async function openDatabase(connection) {
       // Drizzle's error quotes the parameters, which can be coordinates and must reach no log.
       throw error instanceof DrizzleQueryError ? error.cause : error;
     }
-    if (hasWritten) listeners.forEach((listener) => listener(topic));
+    const previousChangeCount = changeCount;
+    changeCount = await countChanges();
+    if (changeCount !== previousChangeCount) listeners.forEach((listener) => listener(topic));
     return result;
   }
 

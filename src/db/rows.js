@@ -35,15 +35,19 @@ export async function insertRows(db, table, rows) {
   for (const chunk of splitIntoChunks(rows)) await db.insert(table).values(chunk);
 }
 
+/** Returns the conflict clause that overwrites a row, unless that would leave it as it is. */
+export function createOverwriteClause(table, target) {
+  const columns = getTableColumns(table);
+  const set = Object.fromEntries(
+    Object.keys(columns).map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
+  );
+  const toRowValue = (values) => sql`(${sql.join(Object.values(values), sql`, `)})`;
+  return { target, set, setWhere: sql`${toRowValue(columns)} is not ${toRowValue(set)}` };
+}
+
 /** Inserts whole `rows`, replacing those with the same `id`. Keys without a column are ignored. */
 export async function upsertRows(db, table, rows) {
-  const set = Object.fromEntries(
-    Object.keys(getTableColumns(table)).map((key) => [
-      key,
-      sql`excluded.${sql.identifier(toSnakeCase(key))}`,
-    ]),
-  );
   for (const chunk of splitIntoChunks(rows)) {
-    await db.insert(table).values(chunk).onConflictDoUpdate({ target: table.id, set });
+    await db.insert(table).values(chunk).onConflictDoUpdate(createOverwriteClause(table, table.id));
   }
 }

@@ -3,6 +3,7 @@ import { createDevice, restartDevice, syncDevices } from '../../dev/testing/devi
 import { addRecord, addVehicle, editRecord } from '../../dev/testing/logbookFixtures';
 import { loseNextResponse, refuseNextWrite } from '../../dev/testing/networkFaults';
 import { DAY_MS } from '../../domain/dates';
+import { LOGBOOK_TOPIC } from '../db/openDatabase';
 import { findRecord, listRecords } from '../db/records';
 import { getUser, updateUser } from '../services/profile';
 import { deleteRecord, undoDeleteRecord } from '../services/records';
@@ -107,6 +108,13 @@ describe('merging', () => {
     await deleteVehicle(first.account, vehicle.id);
     await syncDevices(first, second);
     expect([await listVehicles(second.account), await countRecordsOn(second)]).toEqual([[], 0]);
+  });
+
+  test('a sync that brings nothing new refreshes no screen', async () => {
+    const listener = jest.fn();
+    second.account.database.subscribe(listener);
+    await syncDevices(second);
+    expect(listener).not.toHaveBeenCalledWith(LOGBOOK_TOPIC);
   });
 
   test('settings reach the other device', async () => {

@@ -28,7 +28,10 @@ export function CodeScreen({ navigation, route }) {
   function showError(failure) {
     setError(failure);
     // After any other failure the code may still be right, and stays for the retry.
-    if (failure.code === 'invalid_code') inputRef.current.clear();
+    if (failure.code === 'invalid_code') {
+      inputRef.current.clear();
+      setCode('');
+    }
   }
 
   const verify = useAction(

@@ -33,7 +33,7 @@ function OverviewTiles({ vehicle, overview }) {
       />
       <StatTile
         label="Spent this month"
-        value={formatter.formatTotals(overview.monthTotals)}
+        value={formatter.formatTotals(overview.monthTotals, '\n')}
         caption={formatCount(overview.monthRecordCount, 'record')}
       />
     </StatRow>
