@@ -1,0 +1,67 @@
+import { setPurchaseOutcome } from '../support/accountFixtures.mjs';
+import { createVehicle, test } from '../support/fixtures.mjs';
+
+test('Paywall', async ({ server, openPhone }) => {
+  const api = await server.signIn({ premium: false });
+  await createVehicle(api);
+  const phone = await openPhone(api);
+
+  await phone.setOnline(false);
+  await phone.press('Add vehicle');
+  await phone.capture('paywall-offline');
+  await setPurchaseOutcome(phone, 'unavailable');
+  await phone.setOnline(true);
+  await phone.expectText('Purchases are unavailable');
+  await phone.capture('paywall-unavailable');
+  await phone.press('Close');
+
+  await setPurchaseOutcome(phone, 'decline');
+  await phone.press('Add vehicle');
+  await phone.expectText('Annual');
+  await phone.capture('paywall');
+  await phone.press(/^Monthly/, 'radio');
+  await phone.press(/^Subscribe/);
+  await phone.capture('paywall-declined');
+  await setPurchaseOutcome(phone, 'succeed');
+  await phone.press(/^Subscribe/);
+  await phone.openMenuItem('Settings');
+  await phone.press(/^Kilomark Premium/);
+  await phone.capture('paywall-active');
+});
+
+test('Settings', async ({ server, openPhone }) => {
+  const api = await server.signIn({ premium: false });
+  await createVehicle(api);
+  const phone = await openPhone(api);
+  await phone.openMenuItem('Settings');
+  await phone.capture('settings');
+  await phone.press(/^Fuel economy/);
+  await phone.capture('settings-economy');
+  await phone.press('mpg (UK)', 'radio');
+
+  await phone.press(/^Enter an invitation code/);
+  await phone.fill({ Code: 'ABCD-EFGH-JKMN' });
+  await phone.press('Continue');
+  await phone.capture('settings-invitation-code');
+  await phone.press('Close');
+
+  await phone.setOnline(false);
+  await phone.press(/^Add your name/);
+  await phone.fill({ Name: 'Vehicle Owner' });
+  await phone.capture('settings-name');
+  await phone.press('Save');
+  await phone.scroll();
+  await phone.capture('settings-end');
+  await phone.press('Sign out');
+  await phone.capture('settings-sign-out');
+  await phone.press('Cancel');
+  await phone.press('Delete my account');
+  await phone.capture('settings-delete');
+});
+
+test('Sign in with Apple', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.setOnline(false);
+  await phone.press('Sign in with Apple');
+  await phone.capture('sign-in-apple-offline');
+});
