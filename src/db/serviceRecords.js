@@ -5,13 +5,24 @@ import { IS_SERVICE_RECORD, records } from './schema/logbook';
 
 const { id, date, recordedAt, odometer, reminderId, partIds } = records;
 
-/** Lists the records that completed a reminder and, with `includesParts`, those that name parts. */
-export function listServiceRecords(db, vehicleId, { includesParts }) {
-  const isRelevant = includesParts ? undefined : isNotNull(reminderId);
+function selectServiceRecords(db, vehicleId, condition) {
   return db
     .select({ id, date, recordedAt, odometer, reminderId, partIds })
     .from(records)
-    .where(and(eq(records.vehicleId, vehicleId), IS_SERVICE_RECORD, isRelevant));
+    .where(and(eq(records.vehicleId, vehicleId), IS_SERVICE_RECORD, condition));
+}
+
+export function listCompletionRecords(db, vehicleId) {
+  return selectServiceRecords(db, vehicleId, isNotNull(reminderId));
+}
+
+/** Lists the service records of each date on which a part was last serviced. */
+export function listLatestPartRecords(db, vehicleId) {
+  const latestDates = sql`
+    select max(${date}) from ${records}, json_each(${partIds}) as part
+    where ${records.vehicleId} = ${vehicleId} and ${IS_SERVICE_RECORD}
+    group by part.value`;
+  return selectServiceRecords(db, vehicleId, sql`${date} in (${latestDates})`);
 }
 
 /** Lists the last reading up to the date of `instant`, and the first one after that date. */

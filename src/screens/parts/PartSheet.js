@@ -3,6 +3,12 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../../domain/formatting/records';
+import {
+  formatRemaining,
+  formatServiceOdometer,
+  formatSpan,
+} from '../../../domain/formatting/reminders';
 import { createPartReminderDraft } from '../../../domain/reminders/suggestions';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -13,8 +19,6 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatter, useToday } from '../../context/AccountContext';
-import { joinDetails } from '../../../domain/formatting/records';
-import { formatRemaining, formatServiceOdometer, formatSpan } from '../../formatting/reminders';
 import { useReminders } from '../../hooks/useReminders';
 import { CONDITION_APPEARANCES, formatWear } from './partAppearance';
 

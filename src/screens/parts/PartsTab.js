@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { useState } from 'react';
 
+import { joinDetails } from '../../../domain/formatting/records';
+import { formatSpan } from '../../../domain/formatting/reminders';
 import { Card } from '../../components/Card';
 import { PremiumLock } from '../../components/PremiumLock';
 import { QueryState } from '../../components/QueryState';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatter, useIsPremium } from '../../context/AccountContext';
-import { joinDetails } from '../../../domain/formatting/records';
-import { formatSpan } from '../../formatting/reminders';
 import { useAddRecord } from '../../hooks/useAddRecord';
 import { useParts } from '../../hooks/useReminders';
 import { createCompletionDraft } from '../../services/reminders/reminders';

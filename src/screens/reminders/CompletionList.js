@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
+import { joinDetails } from '../../../domain/formatting/records';
+import { capitalizeText, formatServiceOdometer } from '../../../domain/formatting/reminders';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatter } from '../../context/AccountContext';
-import { joinDetails } from '../../../domain/formatting/records';
-import { capitalizeText, formatServiceOdometer } from '../../formatting/reminders';
 
 // Older services remain in History.
 const MAX_ROW_COUNT = 10;

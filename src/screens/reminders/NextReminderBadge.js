@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { formatRemaining } from '../../../domain/formatting/reminders';
 import { Badge } from '../../components/Badge';
 import { useFormatter } from '../../context/AccountContext';
-import { formatRemaining } from '../../formatting/reminders';
 import { useNextReminder } from '../../hooks/useReminders';
 import { URGENCY_APPEARANCES } from './reminderAppearance';
 

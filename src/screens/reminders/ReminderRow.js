@@ -1,5 +1,9 @@
+import {
+  capitalizeText,
+  formatDueValues,
+  formatRemaining,
+} from '../../../domain/formatting/reminders';
 import { useFormatter } from '../../context/AccountContext';
-import { capitalizeText, formatDueValues, formatRemaining } from '../../formatting/reminders';
 import { MeterRow } from '../parts/MeterRow';
 import { getReminderIcon, URGENCY_APPEARANCES } from './reminderAppearance';
 

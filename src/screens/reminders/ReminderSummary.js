@@ -1,5 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../../domain/formatting/records';
+import {
+  capitalizeText,
+  formatRemaining,
+  formatRemainingDays,
+  formatRemainingDistance,
+  formatSpan,
+} from '../../../domain/formatting/reminders';
 import { getPartLabel } from '../../../domain/parts/catalog';
 import { isRepeating } from '../../../domain/reminders/schedule';
 import { AppText } from '../../components/AppText';
@@ -10,14 +18,6 @@ import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
 import { spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
-import { joinDetails } from '../../../domain/formatting/records';
-import {
-  capitalizeText,
-  formatRemaining,
-  formatRemainingDays,
-  formatRemainingDistance,
-  formatSpan,
-} from '../../formatting/reminders';
 import { getReminderIcon, URGENCY_APPEARANCES } from './reminderAppearance';
 
 function listDetails(reminder, formatter) {

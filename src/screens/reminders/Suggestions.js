@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
+import { formatSpan } from '../../../domain/formatting/reminders';
 import { listSuggestions } from '../../../domain/reminders/suggestions';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -9,7 +10,6 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { colors } from '../../constants/theme';
 import { useFormatter, useToday } from '../../context/AccountContext';
-import { formatSpan } from '../../formatting/reminders';
 import { useParts } from '../../hooks/useReminders';
 import { getReminderIcon } from './reminderAppearance';
 

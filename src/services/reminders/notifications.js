@@ -1,12 +1,16 @@
 import { toLocalDate } from '../../../domain/dates';
+import { createFormatter } from '../../../domain/formatting/createFormatter';
+import { joinDetails } from '../../../domain/formatting/records';
+import {
+  formatDueValues,
+  formatRemaining,
+  formatRemainingDays,
+} from '../../../domain/formatting/reminders';
 import { planNotifications } from '../../../domain/reminders/notificationPlan';
 import { DUE_WITHIN_DAYS } from '../../../domain/reminders/status';
 import { getVehicleName } from '../../../domain/vehicles';
 import { getLocalValue, setLocalValue } from '../../db/localValues';
 import { listVehicleRows } from '../../db/vehicles';
-import { createFormatter } from '../../../domain/formatting/createFormatter';
-import { joinDetails } from '../../../domain/formatting/records';
-import { formatDueValues, formatRemaining, formatRemainingDays } from '../../formatting/reminders';
 import { getUser } from '../profile';
 import { listReminders } from './reminders';
 

@@ -1,10 +1,10 @@
 import { findStoredPart, listPartConditions } from '../../../domain/parts/wear';
 import { listPartRows } from '../../db/reminders';
-import { loadServiceHistory } from './serviceHistory';
+import { loadPartHistory } from './serviceHistory';
 
 /** Lists the vehicle's parts as `listPartConditions` returns them, worst first. */
 export async function listParts({ db }, vehicle, today) {
-  const { services, odometer } = await loadServiceHistory(db, vehicle, { includesParts: true });
+  const { services, odometer } = await loadPartHistory(db, vehicle);
   const storedParts = await listPartRows(db, vehicle.id);
   return listPartConditions({ vehicle: { ...vehicle, odometer }, storedParts, services, today });
 }

@@ -4,13 +4,13 @@ import { deriveReminders } from '../../../domain/reminders/status';
 import { findReminderRow, listReminderRows } from '../../db/reminders';
 import { EntityMissingError } from '../../sync/editor';
 import { getChangedValues } from '../../sync/payloads';
-import { loadServiceHistory } from './serviceHistory';
+import { loadReminderHistory } from './serviceHistory';
 
 /** Lists the vehicle's reminders as `deriveReminders` returns them, most urgent first. */
 export async function listReminders({ db }, vehicle, today) {
   const rows = await listReminderRows(db, vehicle.id);
   if (rows.length === 0) return [];
-  return deriveReminders(rows, { ...(await loadServiceHistory(db, vehicle)), today });
+  return deriveReminders(rows, { ...(await loadReminderHistory(db, vehicle)), today });
 }
 
 async function getReminderRow(db, reminderId) {
@@ -24,7 +24,7 @@ export function saveReminder(account, vehicle, { original, values }) {
   return account.edit(async (editor) => {
     if (!original) return editor.create('reminder', { ...values, vehicleId: vehicle.id });
     const row = await getReminderRow(editor.db, original.id);
-    const { services } = await loadServiceHistory(editor.db, vehicle);
+    const { services } = await loadReminderHistory(editor.db, vehicle);
     const changes = getReminderChanges(row, services, getChangedValues(original, values));
     return editor.update('reminder', row.id, changes);
   });

@@ -1,11 +1,14 @@
 import { findHighestReading, getInitialReading } from '../../../domain/odometer';
 import { createServiceHistory, listSampleInstants } from '../../../domain/reminders/history';
 import { listHighestReading } from '../../db/readings';
-import { listReadingsAround, listServiceRecords } from '../../db/serviceRecords';
+import {
+  listCompletionRecords,
+  listLatestPartRecords,
+  listReadingsAround,
+} from '../../db/serviceRecords';
 import { listTripDistancesSince } from '../../db/tripSummaries';
 
-/** Loads the vehicle's `{ services, odometer, usage }`; part wear needs `includesParts`. */
-export async function loadServiceHistory(db, vehicle, { includesParts = false } = {}) {
+async function loadServiceHistory(db, vehicle, listServiceRecords) {
   const initialReading = getInitialReading(vehicle);
   const reading = findHighestReading([
     initialReading,
@@ -14,11 +17,21 @@ export async function loadServiceHistory(db, vehicle, { includesParts = false } 
   const sources = {
     reading,
     trips: await listTripDistancesSince(db, vehicle.id, reading.recordedAt),
-    serviceRecords: await listServiceRecords(db, vehicle.id, { includesParts }),
+    serviceRecords: await listServiceRecords(db, vehicle.id),
   };
   const sampledReadings = [initialReading];
   for (const instant of listSampleInstants(sources)) {
     sampledReadings.push(...(await listReadingsAround(db, vehicle.id, instant)));
   }
   return createServiceHistory(sources, sampledReadings);
+}
+
+/** Loads the `{ services, odometer, usage }` from which the vehicle's reminders are derived. */
+export function loadReminderHistory(db, vehicle) {
+  return loadServiceHistory(db, vehicle, listCompletionRecords);
+}
+
+/** As `loadReminderHistory`, with the services that determine the wear of the parts. */
+export function loadPartHistory(db, vehicle) {
+  return loadServiceHistory(db, vehicle, listLatestPartRecords);
 }

@@ -1,6 +1,6 @@
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../text.js';
 
-const DAYS_PER_MONTH = 365.25 / 12;
+export const DAYS_PER_MONTH = 365.25 / 12;
 
 export function formatMonthCount(monthCount) {
   return monthCount % 12 === 0 && monthCount >= 24
@@ -9,7 +9,7 @@ export function formatMonthCount(monthCount) {
 }
 
 /** Rounds to the unit that reads best: "12 days", "8 months", "3 years". */
-function formatDuration(dayCount) {
+export function formatDuration(dayCount) {
   if (dayCount < 60) return formatCount(dayCount, 'day');
   const monthCount = Math.round(dayCount / DAYS_PER_MONTH);
   return formatMonthCount(monthCount < 24 ? monthCount : 12 * Math.round(monthCount / 12));
