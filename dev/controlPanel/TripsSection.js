@@ -8,7 +8,7 @@ import { PanelSection } from './PanelSection';
 import { PermissionSwitches } from './PermissionSwitches';
 
 /** The drive then takes about 10 seconds, long enough to watch the live card. */
-const WATCHED_BATCH_DELAY_MS = 200;
+const WATCHED_BATCH_DELAY_MS = 400;
 
 export function TripsSection({ runtime, onClose }) {
   const { adapters } = runtime;

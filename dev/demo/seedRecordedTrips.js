@@ -43,7 +43,7 @@ const DRIVES = [
     values: { ...BUSINESS, purpose: 'Site visit', destination: 'Vienne' },
   },
   { daysAgo: 2, hour: 9.1, legs: MARKET_ROAD, values: { category: 'personal', vehicleIndex: 1 } },
-  { daysAgo: 1, hour: 8.3, legs: createRoad(2.3, 45, [250, 280, 330, 300, 240, 270]) },
+  { daysAgo: 1, hour: 11.3, legs: createRoad(2.3, 45, [250, 280, 330, 300, 240, 270]) },
   { daysAgo: 1, hour: 13.6, legs: TOWN_DRIVE },
 ];
 

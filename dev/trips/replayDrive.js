@@ -2,7 +2,7 @@ import { enableAutoTrips } from '../../src/services/trips/autoTrips';
 import { handleLocations } from '../../src/services/trips/backgroundTasks';
 import { generateLocations, PARKING, TOWN_DRIVE, UNOBSERVED_RETURN_MS } from './syntheticDrive';
 
-const BATCH_SIZE = 15;
+const BATCH_SIZE = 30;
 
 /**
  * Turns automatic trips on, and feeds a town drive of 12 km to the background task's handler.

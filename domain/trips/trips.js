@@ -46,12 +46,11 @@ export function distortsOdometer(earlier, later, readingAt) {
 
 const joinDistinct = (texts) => [...new Set(texts.filter(Boolean))].join('; ');
 
-/** Returns one trip with the id of `earlier`. It is confirmed if either of the two is. */
+/** Returns one trip that spans both. It is confirmed if either of the two is. */
 export function mergeTrips(earlier, later) {
   const base = earlier.status === 'pending' && later.status === 'confirmed' ? later : earlier;
   return {
     ...base,
-    id: earlier.id,
     date: earlier.date,
     startAt: earlier.startAt,
     endAt: later.endAt,

@@ -11,15 +11,19 @@ export function formatTripTimes({ startAt, endAt }, formatter) {
 }
 
 export function formatTripDuration({ startAt, endAt }) {
-  const minutes = Math.round((Date.parse(endAt) - Date.parse(startAt)) / 60_000);
+  // Whole minutes, so that the duration agrees with the two times shown beside it.
+  const toMinutes = (time) => Math.floor(Date.parse(time) / 60_000);
+  const minutes = toMinutes(endAt) - toMinutes(startAt);
   if (minutes < 60) return `${minutes} min`;
   return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')}`;
 }
 
-export function formatTripDay(date, today, formatter) {
+function formatTripDay(date, today, formatter, isShort) {
   const ageInDays = countDaysBetween(date, today);
   if (ageInDays <= 1) return formatter.formatRelativeDate(date, today);
-  if (ageInDays < 7) return formatter.formatCalendarDate(date, { weekday: 'long' });
+  if (ageInDays < 7)
+    return formatter.formatCalendarDate(date, { weekday: isShort ? 'short' : 'long' });
+  if (isShort) return formatter.formatShortDate(date);
   return formatter.formatCalendarDate(date, { weekday: 'short', day: 'numeric', month: 'short' });
 }
 
@@ -41,8 +45,8 @@ export function formatTripPeriod({ type, startDate }, formatter) {
 
 /** Returns a trip's `title`, its ends if known or else its day, and its `subtitle`. */
 export function describeTrip(trip, today, formatter) {
-  const day = formatTripDay(trip.date, today, formatter);
-  const times = formatTripTimes(trip, formatter);
   const ends = formatTripEnds(trip);
+  const day = formatTripDay(trip.date, today, formatter, ends !== null);
+  const times = formatTripTimes(trip, formatter);
   return ends ? { title: ends, subtitle: `${day} · ${times}` } : { title: day, subtitle: times };
 }

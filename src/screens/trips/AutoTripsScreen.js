@@ -1,6 +1,5 @@
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { Platform } from 'react-native';
@@ -54,7 +53,7 @@ function PermissionFooter({ status: { accessProblem, canAsk }, isBlocked, onDone
   const account = useAccount();
   const enable = useAction(async () => {
     if ((await enableAutoTrips(account)) !== null) return;
-    showToast('Automatic trips are on');
+    showToast('Automatic trips are on.');
     onDone();
   });
   const openSettings = useAction(async () => {
@@ -70,7 +69,7 @@ function PermissionFooter({ status: { accessProblem, canAsk }, isBlocked, onDone
     <Footer>
       {canAsk ? (
         <AppText variant="detail" color={colors.textSecondaryOnGrey} align="center">
-          {`Your phone will ask twice. Allow precise location, then choose “${ALWAYS_OPTION}”.`}
+          {`When your phone asks, allow precise location,\nthen choose “${ALWAYS_OPTION}”.`}
         </AppText>
       ) : (
         <Banner icon={MapPinOff} tone="warning">
@@ -94,7 +93,7 @@ function PermissionFooter({ status: { accessProblem, canAsk }, isBlocked, onDone
   );
 }
 
-/** Explains automatic trips before the system asks for the location, and holds their settings. */
+/** Explains automatic trips before the system asks for the location, and holds their switch. */
 export function AutoTripsScreen({ navigation }) {
   const { status, isBlocked } = useAutoTrips();
   return (
@@ -103,12 +102,6 @@ export function AutoTripsScreen({ navigation }) {
         {status?.accessProblem === null ? (
           <Card isList>
             <AutoTripsSetting />
-            <ListRow
-              icon={MapPin}
-              title="Your places"
-              hasDivider
-              onPress={() => navigation.navigate('NamedLocations')}
-            />
           </Card>
         ) : null}
         <Card>

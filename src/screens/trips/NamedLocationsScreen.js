@@ -49,7 +49,7 @@ export function NamedLocationsScreen() {
   const restore = useAction((location) => saveNamedLocation(account, location));
   const remove = useAction(async (location) => {
     await deleteNamedLocation(account, location.id);
-    showToast('Place forgotten', {
+    showToast('Place forgotten.', {
       action: { label: 'Undo', onPress: () => restore.run(location) },
     });
   });

@@ -23,6 +23,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { saveTrip } from '../../services/trips/tripEdits';
 import { isTripLocked } from '../../services/trips/tripQueries';
 import { CATEGORY_OPTIONS } from './CategoryControl';
+import { PurposeField } from './PurposeField';
 import { TimeField } from './TimeField';
 import { createTripFormValues, parseTripFields, resolveTripTimes, toTripChanges } from './tripForm';
 import { TRIP_ERROR_MESSAGES } from './tripMessages';
@@ -101,7 +102,6 @@ export function TripEditor({ trip, writableVehicles }) {
   });
   const isLocked = trip !== null && isTripLocked(trip, vehicles);
   const willConfirm = trip?.status === 'pending' && formValues.vehicleId !== null;
-  const textProps = { form, maxLength: TRIP_LIMITS.maxTextLength };
 
   return (
     <FormScreen
@@ -136,15 +136,10 @@ export function TripEditor({ trip, writableVehicles }) {
           )}
         </>
       )}
+      <PurposeField form={form} purpose={formValues.purpose} />
       <FormTextField
-        {...textProps}
-        name="purpose"
-        nextName="destination"
-        label="Purpose"
-        placeholder="Optional"
-      />
-      <FormTextField
-        {...textProps}
+        form={form}
+        maxLength={TRIP_LIMITS.maxTextLength}
         name="destination"
         label="Destination"
         placeholder={trip?.endLocation?.name ?? 'Optional'}

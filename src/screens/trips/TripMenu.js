@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 
@@ -15,11 +14,11 @@ import { TRIP_ERROR_MESSAGES } from './tripMessages';
 /** The other props are Sheet's. */
 export function TripMenu({ trip, mergeCandidates: { previous, next }, onDelete, ...sheetProps }) {
   const account = useAccount();
-  const navigation = useNavigation();
   const formatter = useFormatter();
   const vehicles = useVehicles();
 
-  async function mergeTrips(earlier, later) {
+  async function mergeWithTrip(other) {
+    const [earlier, later] = other === previous ? [other, trip] : [trip, other];
     const times = formatTripTimes({ startAt: earlier.startAt, endAt: later.endAt }, formatter);
     const distance = formatTripDistance(earlier.distanceKm + later.distanceKm, formatter);
     const isConfirmed = await askConfirmation({
@@ -28,25 +27,24 @@ export function TripMenu({ trip, mergeCandidates: { previous, next }, onDelete, 
       confirmLabel: 'Merge',
     });
     if (!isConfirmed) return;
-    navigation.setParams({ tripId: earlier.id });
-    await mergeConsecutiveTrips(account, earlier.id, later.id);
-    showToast('Trips merged');
+    await mergeConsecutiveTrips(account, trip.id, other.id);
+    showToast('Trips merged.');
   }
-  const merge = useAction(mergeTrips, { errorMessages: TRIP_ERROR_MESSAGES });
+  const merge = useAction(mergeWithTrip, { errorMessages: TRIP_ERROR_MESSAGES });
 
-  function createMergeAction(label, other, pair) {
-    if (!other || pair.some((member) => isTripLocked(member, vehicles))) return false;
+  function createMergeAction(label, other) {
+    if (!other || [trip, other].some((member) => isTripLocked(member, vehicles))) return false;
     return {
       label,
       subtitle: `${formatTripTimes(other, formatter)} · ${formatTripDistance(other.distanceKm, formatter)}`,
       icon: Merge,
-      onPress: () => merge.run(...pair),
+      onPress: () => merge.run(other),
     };
   }
 
   const actions = [
-    createMergeAction('Merge with the previous trip', previous, [previous, trip]),
-    createMergeAction('Merge with the next trip', next, [trip, next]),
+    createMergeAction('Merge with the previous trip', previous),
+    createMergeAction('Merge with the next trip', next),
     { label: 'Delete trip', icon: Trash, isDestructive: true, onPress: onDelete },
   ];
   return <ActionSheet {...sheetProps} actions={actions} />;

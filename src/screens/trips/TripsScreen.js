@@ -1,4 +1,5 @@
 import CirclePlay from 'lucide-react-native/icons/circle-play';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
@@ -73,7 +74,14 @@ export function TripsScreen({ navigation }) {
     <Screen
       title="Trips"
       leading="menu"
-      actions={[{ icon: Plus, label: 'Add a trip', onPress: openMenu }]}
+      actions={[
+        {
+          icon: MapPin,
+          label: 'Your places',
+          onPress: () => navigation.navigate('NamedLocations'),
+        },
+        { icon: Plus, label: 'Add a trip', onPress: openMenu },
+      ]}
     >
       <TripList
         header={

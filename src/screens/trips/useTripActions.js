@@ -18,7 +18,7 @@ export function useConfirmTrips(onConfirmed) {
       trips.length === 1
         ? formatTripDistance(trips[0].distanceKm, formatter)
         : formatCount(trips.length, 'trip');
-    showToast(`${subject} logged for ${getVehicleName(vehicle)}`);
+    showToast(`${subject} logged for ${getVehicleName(vehicle)}.`);
     onConfirmed?.();
   });
 }
@@ -31,6 +31,6 @@ export function useDeleteTrip() {
   });
   return useAction(async (tripId) => {
     const trip = await deleteTrip(account, tripId);
-    showToast('Trip deleted', { action: { label: 'Undo', onPress: () => undo.run(trip) } });
+    showToast('Trip deleted.', { action: { label: 'Undo', onPress: () => undo.run(trip) } });
   });
 }

@@ -128,17 +128,18 @@ async function assertOdometerUndistorted(db, earlier, later) {
   }
 }
 
-/** Appends trip `laterId` to trip `earlierId`, whose id the result keeps. */
-export async function mergeConsecutiveTrips(account, earlierId, laterId) {
+/** Merges trip `otherId` into the adjacent trip `tripId`, which keeps its id. */
+export async function mergeConsecutiveTrips(account, tripId, otherId) {
   await account.edit(async (editor) => {
-    const earlier = await requireTrip(editor, earlierId);
-    const later = await requireTrip(editor, laterId);
+    const trip = await requireTrip(editor, tripId);
+    const other = await requireTrip(editor, otherId);
+    const [earlier, later] = trip.startAt < other.startAt ? [trip, other] : [other, trip];
     if (!canMergeTrips(earlier, later)) {
-      throw new TripError('not_mergeable', `Trips ${earlierId} and ${laterId} cannot be merged`);
+      throw new TripError('not_mergeable', `Trips ${tripId} and ${otherId} cannot be merged`);
     }
     await assertOdometerUndistorted(editor.db, earlier, later);
-    await replaceTrip(editor, earlier, mergeTrips(earlier, later));
-    await removeTrips(editor, [laterId]);
+    await replaceTrip(editor, trip, { ...mergeTrips(earlier, later), id: tripId });
+    await removeTrips(editor, [otherId]);
   });
-  await dismissTripNotifications(account, [earlierId, laterId]);
+  await dismissTripNotifications(account, [tripId, otherId]);
 }

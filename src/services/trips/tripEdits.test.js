@@ -97,11 +97,11 @@ describe('deleting', () => {
 });
 
 describe('merging', () => {
-  test('a pending trip into a confirmed one adds its distance once', async () => {
+  test('a pending trip with a confirmed one adds its distance once', async () => {
     const earlier = await recordConfirmedTrip(device, vehicle);
     const later = await recordTrip(device);
 
-    await mergeConsecutiveTrips(account, earlier.id, later.id);
+    await mergeConsecutiveTrips(account, later.id, earlier.id);
 
     expect(await listPendingTrips(account)).toEqual([]);
     expect(await getOdometer()).toBe(50_024);

@@ -74,11 +74,19 @@ export async function findMergeCandidates({ db, userId }, trip) {
   };
 }
 
-/** Lists the vehicles of the latest confirmed trips, newest first, with repeats. */
-export async function listUsedVehicleIds({ db, userId }) {
+function listRecentTrips({ db, userId }) {
   const options = { limit: USAGE_TRIP_COUNT, includesRoutes: false };
-  const trips = await listTripRows(db, 'confirmed', { userId }, options);
-  return trips.map(({ vehicleId }) => vehicleId);
+  return listTripRows(db, 'confirmed', { userId }, options);
+}
+
+/** Lists the vehicles of the latest confirmed trips, newest first, with repeats. */
+export async function listUsedVehicleIds(account) {
+  return (await listRecentTrips(account)).map(({ vehicleId }) => vehicleId);
+}
+
+export async function listRecentPurposes(account) {
+  const purposes = (await listRecentTrips(account)).map(({ purpose }) => purpose);
+  return [...new Set(purposes.filter(Boolean))];
 }
 
 /** Returns those of `vehicles` that can take a trip, the most used first. */
