@@ -11,6 +11,7 @@ import {
   createMove,
   DEFAULT_ORIGIN,
   generateLocations,
+  offsetPosition,
   PARKING,
   TOWN_DRIVE,
 } from '../trips/syntheticDrive';
@@ -25,6 +26,12 @@ const createRoad = (legKm, speedKmh, headings) =>
 const SITE_ROAD = createRoad(4.1, 75, [150, 170, 200, 120, 95, 140, 175]);
 const MARKET_ROAD = createRoad(1.36, 35, [350, 20, 80, 100, 30]);
 const LAKE_ROAD = createRoad(9.64, 90, [100, 80, 60, 110, 130, 70, 20, 45, 10, 60]);
+const HOMEWARD_HEADINGS = [90, 60, 120, 150, 100, 70];
+const HOMEWARD_ROAD = createRoad(2.3, 45, HOMEWARD_HEADINGS);
+const HOMEWARD_ORIGIN = HOMEWARD_HEADINGS.reduce(
+  (position, heading) => offsetPosition(position, -2.3, heading),
+  DEFAULT_ORIGIN,
+);
 const BUSINESS = { category: 'business', vehicleIndex: 0 };
 
 // A drive without `values` stays pending.
@@ -43,13 +50,13 @@ const DRIVES = [
     values: { ...BUSINESS, purpose: 'Site visit', destination: 'Vienne' },
   },
   { daysAgo: 2, hour: 9.1, legs: MARKET_ROAD, values: { category: 'personal', vehicleIndex: 1 } },
-  { daysAgo: 1, hour: 11.3, legs: createRoad(2.3, 45, [250, 280, 330, 300, 240, 270]) },
+  { daysAgo: 1, hour: 13.1, legs: HOMEWARD_ROAD, origin: HOMEWARD_ORIGIN },
   { daysAgo: 1, hour: 13.6, legs: TOWN_DRIVE },
 ];
 
-async function recordDrive(account, { daysAgo, hour, legs }, today) {
+async function recordDrive(account, { daysAgo, hour, legs, origin }, today) {
   const startMs = getLocalDayStartMs(addDays(today, -daysAgo)) + Math.round(hour * HOUR_MS);
-  const locations = generateLocations([...legs, PARKING], { startMs, intervalSeconds: 5 });
+  const locations = generateLocations([...legs, PARKING], { startMs, origin, intervalSeconds: 5 });
   await runDetector(account, () => ({
     ...addLocations(INITIAL_DETECTOR_STATE, locations),
     state: { ...INITIAL_DETECTOR_STATE, lastTimeMs: locations.at(-1).timestamp },

@@ -38,7 +38,7 @@ test('Trips of the demo account', async ({ server, openPhone }) => {
   await phone.getButton('Save and confirm').waitFor();
   await phone.capture('trip-editor');
   await phone.press('Save and confirm');
-  await phone.expectText('Trip saved.');
+  await phone.expectNoText('Trip to confirm');
   await phone.capture('trip-confirmed');
   await phone.press('Back');
 
@@ -68,7 +68,7 @@ test('Trips of a new account', async ({ server, openPhone }) => {
   await setLocationAccess(phone, { backgroundAnswer: 'denied' });
   await phone.press(/^Automatic trips/, 'switch');
   await phone.press('Continue');
-  await phone.getButton('Open Settings').waitFor();
+  await phone.getButton('Leave automatic trips off').waitFor();
   await phone.capture('trips-permission-denied');
   await phone.press('Back');
   await phone.capture('trips-blocked');

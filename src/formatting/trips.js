@@ -14,8 +14,8 @@ export function formatTripDuration({ startAt, endAt }) {
   // Whole minutes, so that the duration agrees with the two times shown beside it.
   const toMinutes = (time) => Math.floor(Date.parse(time) / 60_000);
   const minutes = toMinutes(endAt) - toMinutes(startAt);
-  if (minutes < 60) return `${minutes} min`;
-  return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')}`;
+  if (minutes < 60) return `${minutes}\u00a0min`;
+  return `${Math.floor(minutes / 60)}\u00a0h\u00a0${String(minutes % 60).padStart(2, '0')}`;
 }
 
 function formatTripDay(date, today, formatter, isShort) {

@@ -43,7 +43,7 @@ function PendingHeader({ tripCount }) {
 
 function CategoryFilter({ category, hasResults, onChange }) {
   return (
-    <View>
+    <View style={styles.filter}>
       <ChipGroup>
         {FILTER_OPTIONS.map(({ value, label }) => (
           <Chip
@@ -141,5 +141,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
   },
   pendingCard: { paddingBottom: spacing.md },
+  filter: { paddingTop: spacing.xs },
   noResults: { paddingVertical: spacing.xxl },
 });

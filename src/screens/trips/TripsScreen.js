@@ -23,7 +23,9 @@ import { TripList } from './TripList';
 import { ACCESS_PROBLEM_MESSAGES } from './tripMessages';
 
 function NoTrips({ onAddTrip }) {
-  const { isOn } = useAutoTrips();
+  const { isOn, setIsOn } = useAutoTrips();
+  const addAction = { label: 'Add a trip by hand', onPress: onAddTrip };
+  const enableAction = { label: 'Turn on automatic trips', onPress: () => setIsOn(true) };
   return (
     <EmptyState
       icon={Route}
@@ -31,9 +33,10 @@ function NoTrips({ onAddTrip }) {
       message={
         isOn
           ? 'Just drive. A few minutes after you park, the trip is here to confirm.'
-          : 'Turn on automatic trips, and every drive keeps your mileage up to date.'
+          : 'With automatic trips, every drive keeps your mileage up to date.'
       }
-      action={{ label: 'Add a trip by hand', variant: 'secondary', onPress: onAddTrip }}
+      action={isOn ? { ...addAction, variant: 'secondary' } : enableAction}
+      secondaryAction={isOn ? null : addAction}
     />
   );
 }

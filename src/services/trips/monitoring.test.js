@@ -77,6 +77,15 @@ describe('recording', () => {
     expect(await device.account.db.select().from(routePoints)).toEqual([]);
   });
 
+  test('the error of a failed write, which the task manager logs, holds no coordinate', async () => {
+    const device = await createRecordingDevice();
+    const trigger = `create trigger reject_points before insert on route_points
+      begin select raise(fail, 'disk I/O error'); end`;
+    await device.account.database.write((db) => db.run(trigger));
+
+    await expect(deliverDrive(device, [FIVE_KM])).rejects.toThrow(/^disk I\/O error$/);
+  });
+
   test('turning the switch off mid-drive keeps the trip so far', async () => {
     const device = await createRecordingDevice();
     await deliverDrive(device, [FIVE_KM]);
