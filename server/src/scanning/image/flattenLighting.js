@@ -10,6 +10,7 @@ const TILE_SIZE_PX = 80;
 const NOISE_PERCENTILE = 0.4;
 const NOISE_FLOOR_GAIN = 2.2;
 const INK_PERCENTILE = 0.999;
+const MARGIN_SHARE = 0.06;
 const MIN_INK_DARKNESS = 50;
 
 /** Applies `select` (Math.max or Math.min) along each row, and returns the result transposed. */
@@ -76,11 +77,20 @@ function estimateNoiseFloor({ pixels, width, height }) {
   return toGrayImage(pipeline.resize(width, height, { fit: 'fill', kernel: 'linear' }));
 }
 
+/** Leaves out the margins, where a scanner's black border would pass for ink on faded paper. */
+async function measureInkDarkness(ink) {
+  const left = Math.floor(ink.width * MARGIN_SHARE);
+  const top = Math.floor(ink.height * MARGIN_SHARE);
+  const region = { left, top, width: ink.width - 2 * left, height: ink.height - 2 * top };
+  const { pixels } = await toGrayImage(toPipeline(ink).extract(region));
+  return Math.max(getPercentile(pixels, INK_PERCENTILE), MIN_INK_DARKNESS);
+}
+
 /** Removes shadows, tints and patterns from `image`, and stretches it to black ink on white paper. */
 export async function flattenLighting(image) {
   const darkness = await measureDarkness(image);
   const noiseFloor = await estimateNoiseFloor(darkness);
   const ink = darkness.pixels.map((value, index) => value - noiseFloor.pixels[index]);
-  const gain = WHITE / Math.max(getPercentile(ink, INK_PERCENTILE), MIN_INK_DARKNESS);
+  const gain = WHITE / (await measureInkDarkness({ ...image, pixels: ink }));
   return { ...image, pixels: ink.map((value) => WHITE - value * gain) };
 }
