@@ -80,7 +80,7 @@ function MapCanvas({ size, targetBounds, markers, userPosition, onBoundsChange, 
     <View {...panHandlers} onWheel={({ deltaY }) => changeZoom(-deltaY / WHEEL_DISTANCE_PER_ZOOM)}>
       <Background camera={camera} size={size} />
       {userPosition && (
-        <View style={getAnchorStyle(userPosition)}>
+        <View style={[getAnchorStyle(userPosition), styles.userAnchor]}>
           <View style={styles.userDot} />
         </View>
       )}
@@ -139,6 +139,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
+  userAnchor: { zIndex: 50, pointerEvents: 'none' },
   userDot: {
     width: 18,
     height: 18,

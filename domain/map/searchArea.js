@@ -6,6 +6,7 @@ const NEARBY_WIDTH_KM = 7;
 const COUNTRY_CENTER = { lat: 46.4, lng: 2.4 };
 const COUNTRY_WIDTH_KM = 1150;
 const MAX_SEARCH_WIDTH_KM = 200;
+const GRID_STEPS_PER_DEGREE = 1000;
 // The map fits requested bounds to its own shape, so a small difference is not a move.
 const MOVE_TOLERANCE = 0.15;
 
@@ -29,6 +30,17 @@ export function createCountryArea(aspectRatio) {
 export function scaleArea(bounds, factor, center = getBoundsCenter(bounds)) {
   const { south, west, north, east } = bounds;
   return createBounds(center, (north - south) * factor, (east - west) * factor);
+}
+
+/** Widens `bounds` to a grid of about 100 m, so that its centre is not the user's exact position. */
+export function snapAreaToGrid({ south, west, north, east }) {
+  const snap = (degrees, round) => round(degrees * GRID_STEPS_PER_DEGREE) / GRID_STEPS_PER_DEGREE;
+  return {
+    south: snap(south, Math.floor),
+    west: snap(west, Math.floor),
+    north: snap(north, Math.ceil),
+    east: snap(east, Math.ceil),
+  };
 }
 
 export function isAreaTooLarge(bounds) {

@@ -7,6 +7,7 @@ import {
   hasAreaChanged,
   isAreaTooLarge,
   scaleArea,
+  snapAreaToGrid,
 } from './searchArea.js';
 
 const LYON = { lat: 45.764, lng: 4.8357 };
@@ -27,6 +28,11 @@ test('a nearby area contains its position and stays on the globe', () => {
       expect(Math.max(-area.west, area.east, -2 * area.south, 2 * area.north)).toBeLessThan(180.1);
     }),
   );
+});
+
+test('snapping only widens an area', () => {
+  const area = { south: 45.71767, west: -1.79058, north: 45.81032, east: -1.70081 };
+  expect(snapAreaToGrid(area)).toEqual({ south: 45.717, west: -1.791, north: 45.811, east: -1.7 });
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { importProfessionals } from '../../server/src/services/map/importProfessionals.js';
 import { createVehicle } from '../support/fixtures.mjs';
 import {
   closeSheet,
@@ -72,10 +73,19 @@ test('Map states', async ({ mapServer, openPhone }) => {
   await phone.capture('map-offline');
 });
 
-test('Map without feeds', async ({ server, openPhone }) => {
+test('Map without feeds, and places that share a position', async ({ server, openPhone }) => {
+  const csv = `name,professions,address,lat,lng
+Carrosserie et Peinture de la Zone Artisanale des Peupliers,body_shop|towing,Bâtiment C,45.77,4.84
+Pneus des Peupliers,tyres,,45.77,4.84`;
+  importProfessionals(server.context, Buffer.from(csv));
   const phone = await openPhone(await signInWithVehicles(server));
   await openMapWithLocation(phone);
   await phone.capture('map-not-configured');
+  await phone.press('Professionals', 'radio');
+  await phone.press('Group of 2 professionals');
+  await phone.capture('map-shared-position');
+  await phone.press(/^Carrosserie/);
+  await phone.capture('map-professional-without-contacts');
 });
 
 test('Map in a build without a Google key', async ({ mapServer, openPhone }) => {

@@ -1,5 +1,5 @@
 import { loadDemoMapData } from '../../dev/mapData/loadDemoMapData.mjs';
-import { test as base } from './fixtures.mjs';
+import { expect, test as base } from './fixtures.mjs';
 
 export const test = base.extend({
   /** The server, with the synthetic professionals, stations and charge points. */
@@ -30,10 +30,10 @@ export async function dragMap({ page }, distance) {
   await page.mouse.up();
 }
 
-/** Closes the top sheet by pressing its backdrop. */
+/** Presses the backdrop until the detail sheet has closed; a closing chooser can take a press. */
 export async function closeSheet({ page }) {
-  await page
-    .getByLabel('Close', { exact: true })
-    .last()
-    .click({ position: { x: 10, y: 10 } });
+  await expect(async () => {
+    await page.mouse.click(page.viewportSize().width / 2, 10);
+    await expect(page.getByRole('button', { name: /^Navigate/ })).toHaveCount(0, { timeout: 1000 });
+  }).toPass();
 }

@@ -31,14 +31,23 @@ export const SEGMENTS = {
     dataName: 'directory',
     icon: Wrench,
     tone: 'maintenance',
+    clusterRadius: 30,
   },
-  stations: { label: 'Fuel', noun: 'station', dataName: 'fuel prices', icon: Fuel, tone: 'fuel' },
+  stations: {
+    label: 'Fuel',
+    noun: 'station',
+    dataName: 'fuel prices',
+    icon: Fuel,
+    tone: 'fuel',
+    clusterRadius: 54,
+  },
   chargePoints: {
     label: 'EV',
     noun: 'charging station',
     dataName: 'charging data',
     icon: Zap,
     tone: 'success',
+    clusterRadius: 46,
   },
 };
 

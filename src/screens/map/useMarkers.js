@@ -10,18 +10,24 @@ import {
 } from '../../services/map/clusterPlaces';
 import { describeMarker } from './describeMarker';
 import { MarkerPill } from './MarkerPill';
+import { SEGMENTS } from './segments';
 
 /** Returns the map adapter's markers, each with its `places` and `expansionBounds`. */
 export function useMarkers({ visibleArea, filters, search: { places, cheapestStations } }) {
   const { clock } = useAdapters();
   const formatter = useFormatter();
   const { width } = useWindowDimensions();
+  const { clusterRadius } = SEGMENTS[filters.segment];
 
   // The nearest of the cheapest stations is never hidden in a cluster.
   const [cheapestStation] = cheapestStations;
   const index = useMemo(
-    () => createClusterIndex(places.filter((place) => place !== cheapestStation)),
-    [places, cheapestStation],
+    () =>
+      createClusterIndex(
+        places.filter((place) => place !== cheapestStation),
+        clusterRadius,
+      ),
+    [places, cheapestStation, clusterRadius],
   );
   const groups = listPlaceGroups(index, visibleArea, width);
   if (cheapestStation) groups.push(createSingleGroup(cheapestStation));

@@ -2,7 +2,6 @@ import Supercluster from 'supercluster';
 import { scaleArea } from '../../../domain/map/searchArea.js';
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 52;
 // Places that are still clustered at this zoom level share a car park, and are listed instead.
 const MAX_EXPANSION_ZOOM = 17;
 const MAX_ZOOM = 22;
@@ -14,13 +13,14 @@ function getZoom({ west, east }, viewWidth) {
   return Math.log2((360 * viewWidth) / (TILE_SIZE * (east - west)));
 }
 
-export function createClusterIndex(places) {
+/** `radius` is the distance, in points, within which markers merge. */
+export function createClusterIndex(places, radius) {
   const features = places.map((place) => ({
     type: 'Feature',
     geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
     properties: { place },
   }));
-  const options = { extent: TILE_SIZE, radius: CLUSTER_RADIUS, maxZoom: MAX_ZOOM };
+  const options = { extent: TILE_SIZE, radius, maxZoom: MAX_ZOOM };
   return new Supercluster(options).load(features);
 }
 

@@ -2,11 +2,15 @@ import { createNearbyArea } from '../../../domain/map/searchArea.js';
 import { createClusterIndex, listPlaceGroups } from './clusterPlaces';
 
 const VIEW_WIDTH = 390;
+const RADIUS = 50;
 const CENTER = { id: 'center', lat: 45.76, lng: 4.85 };
 const AREA = createNearbyArea(CENTER, 0.6);
 
 const listGroups = (lngOffset, bounds = AREA) => {
-  const index = createClusterIndex([CENTER, { ...CENTER, id: 'other', lng: 4.85 + lngOffset }]);
+  const index = createClusterIndex(
+    [CENTER, { ...CENTER, id: 'other', lng: 4.85 + lngOffset }],
+    RADIUS,
+  );
   return listPlaceGroups(index, bounds, VIEW_WIDTH);
 };
 
@@ -28,5 +32,5 @@ test('places at one position have no expansion bounds', () => {
 });
 
 test('an empty index has no group', () => {
-  expect(listPlaceGroups(createClusterIndex([]), AREA, VIEW_WIDTH)).toEqual([]);
+  expect(listPlaceGroups(createClusterIndex([], RADIUS), AREA, VIEW_WIDTH)).toEqual([]);
 });

@@ -1,9 +1,10 @@
 import { getDistanceKm } from '../../../domain/geo';
+import { snapAreaToGrid } from '../../../domain/map/searchArea';
 import { fetchPlaces } from '../../api/places';
 
 /** `criteria` is the result of `getSearchCriteria`. */
 export async function searchPlaces(account, { area, criteria: { segment, ...filters }, signal }) {
-  const params = { ...area, ...filters };
+  const params = { ...snapAreaToGrid(area), ...filters };
   return { segment, ...(await fetchPlaces(account.http, segment, { params, signal })) };
 }
 
