@@ -1,6 +1,7 @@
+import { ENERGY_TYPES } from '../records.js';
 import { toKm } from '../units.js';
 import { parseDateCell } from './dateCells.js';
-import { getDistanceUnit } from './entryUnits.js';
+import { getDistanceUnit, getStatedFuel } from './entryUnits.js';
 import { parseNumberCell } from './numberCells.js';
 import { compareRowsByDate } from './summarizeRows.js';
 
@@ -23,7 +24,7 @@ function listFillsAfterRejectedRows(rows, answers) {
   let hasGap = false;
   for (const row of rows) {
     hasGap ||= isRejectedFill(row, answers);
-    if (row.record?.kind !== 'fuel') continue;
+    if (!row.record) continue;
     if (hasGap && previousFill)
       fills.push(compareRowsByDate(previousFill, row) > 0 ? previousFill : row);
     previousFill = row;
@@ -55,11 +56,20 @@ function listFillsAfterUnloggedDistance(rows, answers) {
   return fills;
 }
 
+/** A rejected row that names no fuel may belong to any energy type. */
+function selectRows(rows, energyType) {
+  return rows.filter(({ entry, record }) =>
+    record ? record.energyType === energyType : (getStatedFuel(entry) ?? energyType) === energyType,
+  );
+}
+
 /** Returns the rows whose fill follows a gap in the log. */
 export function listFillsAfterGaps(rows, answers) {
   const fuelRows = rows.filter(({ entry }) => entry.kind === 'fuel');
   return [
-    ...listFillsAfterRejectedRows(fuelRows, answers),
+    ...ENERGY_TYPES.flatMap((type) =>
+      listFillsAfterRejectedRows(selectRows(fuelRows, type), answers),
+    ),
     ...listFillsAfterUnloggedDistance(fuelRows, answers),
   ];
 }

@@ -72,9 +72,25 @@ export function findColumns({ keys }, patterns) {
   );
 }
 
+/** Returns the median number of cells, or the header's if that is greater. */
+function getUsualCellCount({ labels, rows }) {
+  const cellCounts = [labels.length, ...rows.map(({ cells }) => cells.length)].sort(
+    (a, b) => a - b,
+  );
+  return Math.max(labels.length, cellCounts[Math.floor((cellCounts.length - 1) / 2)]);
+}
+
+const hasSplitNumber = (cells) =>
+  cells.some((cell, index) => /^\d+$/.test(cell) && /^\d{1,3}(\.\d+)?$/.test(cells[index + 1]));
+
 /** An unquoted separator or a stray quote shifts a row's values into the wrong columns. */
-function isMisaligned({ labels, width }, { cells, hasQuoteError }) {
-  return countUsedCells(cells) > labels.length || (hasQuoteError && cells.length < width);
+function isMisaligned({ labels, width }, { cells, hasQuoteError }, usualCellCount) {
+  return (
+    countUsedCells(cells) > labels.length ||
+    // Where the last columns are blank, an unquoted "12,5" shows only as one cell too many.
+    (cells.length > usualCellCount && hasSplitNumber(cells)) ||
+    (hasQuoteError && cells.length < width)
+  );
 }
 
 /**
@@ -82,10 +98,11 @@ function isMisaligned({ labels, width }, { cells, hasQuoteError }) {
  * `rowNumber`, and a `problem` when the row's cells are misaligned.
  */
 export function readRows(table, columns) {
+  const usualCellCount = getUsualCellCount(table);
   const columnEntries = Object.entries(columns);
   return table.rows.map((row) => {
     const values = { rowNumber: row.number };
-    if (isMisaligned(table, row)) values.problem = { code: 'misalignedCells' };
+    if (isMisaligned(table, row, usualCellCount)) values.problem = { code: 'misalignedCells' };
     for (const [field, index] of columnEntries) values[field] = row.cells[index] ?? '';
     return values;
   });

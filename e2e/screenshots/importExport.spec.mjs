@@ -62,6 +62,7 @@ test('Import of a long history', async ({ server, openPhone }) => {
 test('Export', async ({ server, openPhone }) => {
   const phone = await openPhone((await server.seedDemo()).api);
   await openVehicleMenuItem(phone, 'Renault Clio', 'Export');
+  await phone.expectText('In the ZIP');
   await phone.capture('export');
   await phone.setOnline(false);
   await phone.press('Export');

@@ -33,6 +33,8 @@ export function readSpreadsheet(table, mapping) {
   const entries = rows.map((row) => ({
     ...row,
     ...inferKind(row, mapping.quantity !== -1),
+    // The Fuelly phone app writes "Reset" for a full tank that follows unlogged fills.
+    ...(/^reset$/i.test(row.fullTank) && { fullTank: 'yes', missedFill: 'yes' }),
     fuel: findFuel(row.fuelName),
     currency: row.currency || labelCurrency,
     distanceUnit,

@@ -92,6 +92,18 @@ describe('columns', () => {
     expect(kinds).toEqual(['fuel', 'maintenance', 'tolls', 'odometer']);
   });
 
+  test('reads the layout of the Fuelly phone app', async () => {
+    const { records } = await inspectRows(
+      'Type,MPG,Date,Time,Vehicle,Odometer,Filled Up,Cost/Gallon,Gallons,Total Cost,Notes,Services',
+      'Gas,0,2025-01-01,9:05 AM,Wagon,"12,000",Reset,$3.459,10.000,$34.59,,',
+      'Service,,2025-01-02,9:05 AM,Wagon,"12,010",,,,$64.00,,Engine Oil',
+    );
+    expect(records).toMatchObject([
+      { odometer: 12_000, quantity: 37.854118, amountMinor: 3459, missedFill: true },
+      { kind: 'maintenance', title: 'Engine Oil', amountMinor: 6400 },
+    ]);
+  });
+
   test('a sheet without a date column is refused', async () => {
     await expect(inspectRows('Name,Cost', 'Wash,8')).rejects.toMatchObject({
       code: 'missingColumns',
@@ -112,9 +124,28 @@ describe('rejected rows', () => {
     expect((await inspectRows(HEADER, line)).rejectedRows).toMatchObject([{ rowNumber: 2, code }]);
   });
 
+  test('an unquoted decimal comma is noticed when the last column is blank', async () => {
+    const { rejectedRows } = await inspectRows(`${HEADER},Notes`, '2025-01-01,100,12,5,20,');
+    expect(rejectedRows).toMatchObject([{ code: 'misalignedCells' }]);
+  });
+
   test('the fill after a rejected one is marked as missed', async () => {
     const lines = ['2025-01-21,1100,30,50', '2025-01-11,600,abc,50', '2025-01-01,100,30,50'];
     expect(await listValues('missedFill', HEADER, ...lines)).toEqual([false, true]);
+  });
+
+  test('a rejected fill marks the next fill of its own fuel', async () => {
+    const lines = [
+      '2025-01-01,100,30,50,LPG',
+      '2025-01-11,600,abc,50,LPG',
+      '2025-01-12,650,10,20,Petrol',
+      '2025-01-21,1100,30,50,LPG',
+    ];
+    expect(await listValues('missedFill', `${HEADER},Fuel`, ...lines)).toEqual([
+      false,
+      false,
+      true,
+    ]);
   });
 
   test('a subtotal between fills marks none as missed', async () => {

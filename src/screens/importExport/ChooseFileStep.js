@@ -84,6 +84,7 @@ export function ChooseFileStep({ onChooseFile }) {
             can undo it afterwards.
           </AppText>
         </Card>
+        {lastImport ? <LastImport receipt={lastImport} /> : null}
         <SectionHeader title="Import from" />
         <Card isList>
           {SOURCES.map(({ icon, tone, ...texts }, index) => (
@@ -95,7 +96,6 @@ export function ChooseFileStep({ onChooseFile }) {
             />
           ))}
         </Card>
-        {lastImport ? <LastImport receipt={lastImport} /> : null}
       </ScrollBody>
       <Footer>
         <Button label="Choose a file" icon={FileUp} onPress={onChooseFile} />

@@ -29,7 +29,7 @@ function MissingDocuments({ documents, onRetry }) {
         icon={FileX}
         tone="warning"
         title={`${formatGroupedCount(documents.length, 'file', formatter)} left out`}
-        message="Everything else is in the ZIP. Check your connection and try again, or share it as it is."
+        message="Everything else is in the ZIP. You can share it now or try again."
       />
       <Button variant="secondary" label="Try again" onPress={onRetry} />
       <Card isList>

@@ -3,6 +3,7 @@ import { StatRow, StatTile } from '../../components/StatTile';
 import { useFormatter } from '../../context/AccountContext';
 import { formatGroupedCount } from './ItemCounts';
 
+const NO_BREAK_SPACE = '\u00a0';
 const MONTH_FORMAT = { month: 'short', year: 'numeric' };
 
 /** Shows the size of a file and its economy, which reveals a wrong unit at a glance. */
@@ -10,7 +11,9 @@ export function FileSummary({ format, records, economy }) {
   const formatter = useFormatter();
   const months = [records[0], records.at(-1)]
     .filter(Boolean)
-    .map(({ date }) => formatter.formatCalendarDate(date, MONTH_FORMAT));
+    .map(({ date }) =>
+      formatter.formatCalendarDate(date, MONTH_FORMAT).replaceAll(' ', NO_BREAK_SPACE),
+    );
   return (
     <StatRow>
       <StatTile
