@@ -1,5 +1,5 @@
-import { closeSync, existsSync, openSync } from 'node:fs';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { existsSync, openSync } from 'node:fs';
+import { expect, test, vi } from 'vitest';
 import { createLogger } from '../../src/adapters/logger.js';
 import { createFastOverrides, uploadFile } from '../documents/documentFixtures.js';
 import {
@@ -59,8 +59,8 @@ test('an upload gives 507 and stores no document', async () => {
 });
 
 test.runIf(existsSync('/dev/full'))('a log on a full disk does not stop the server', async () => {
-  const fileDescriptor = openSync('/dev/full', 'w');
-  onTestFinished(() => closeSync(fileDescriptor));
-  const { server } = await startServerWithVehicle({ logger: createLogger('info', fileDescriptor) });
+  const logger = createLogger('info', openSync('/dev/full', 'w'));
+  const { server } = await startServerWithVehicle({ logger });
+  logger.info('A line longer than the buffer is written at once'.padEnd(5000));
   expect((await server.anonymous.get('/health')).status).toBe(200);
 });
