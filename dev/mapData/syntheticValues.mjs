@@ -46,7 +46,7 @@ export function createRandom(seed) {
 export function listLocations(random, cities, countPerCity) {
   return cities.flatMap((city) =>
     Array.from({ length: countPerCity }, () => {
-      const radius = CITY_RADIUS_DEGREES * random.getNumber(0.005, 1) ** 0.8;
+      const radius = CITY_RADIUS_DEGREES * random.getNumber(0.08, 1) ** 0.8;
       const angle = random.getNumber(0, 2 * Math.PI);
       const district = random.pickItem(DISTRICTS);
       return {

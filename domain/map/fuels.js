@@ -1,9 +1,9 @@
 /** The fuels that stations publish a price for, in display order. */
 export const STATION_FUELS = {
   e10: { label: 'E10', energyType: 'petrol' },
+  diesel: { label: 'Diesel', energyType: 'diesel' },
   sp95: { label: 'SP95', energyType: 'petrol' },
   sp98: { label: 'SP98', energyType: 'petrol' },
-  diesel: { label: 'Diesel', energyType: 'diesel' },
   e85: { label: 'E85', energyType: 'petrol' },
   lpg: { label: 'LPG', energyType: 'lpg' },
 };

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { importProfessionals } from '../services/map/importProfessionals.js';
 import { useDatabase } from './useDatabase.js';
 
@@ -19,8 +18,7 @@ export const mapCommands = {
     parameters: ['FILE'],
     description: "Replace the OpenStreetMap (Overpass JSON) or the operator's (CSV) professionals",
     async run({ dataDirectory, clock }, path) {
-      // npm runs a script in the package's directory, and keeps the caller's in INIT_CWD.
-      const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', path));
+      const bytes = await readFile(path);
       const { source, importedCount, rejectedRows } = await useDatabase(dataDirectory, (database) =>
         importProfessionals({ database, clock }, bytes),
       );

@@ -11,28 +11,31 @@ export function NoticeCard({ icon, tone, title, message, action, secondaryAction
   const actions = [action, secondaryAction].filter(Boolean);
   return (
     <Card role="alert" style={styles.card}>
-      <IconTile icon={icon} tone={tone} />
-      <View style={styles.texts}>
-        <AppText variant="rowTitle">{title}</AppText>
-        <AppText variant="detail" color={colors.textSecondary}>
-          {message}
-        </AppText>
-        {actions.length > 0 ? (
-          <View style={styles.actions}>
-            <ChipGroup>
-              {actions.map(({ label, onPress }) => (
-                <Chip key={label} label={label} onPress={onPress} />
-              ))}
-            </ChipGroup>
-          </View>
-        ) : null}
+      <View style={styles.row}>
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.texts}>
+          <AppText variant="rowTitle">{title}</AppText>
+          <AppText variant="detail" color={colors.textSecondary}>
+            {message}
+          </AppText>
+        </View>
       </View>
+      {actions.length > 0 ? (
+        <View style={styles.actions}>
+          <ChipGroup>
+            {actions.map(({ label, onPress }) => (
+              <Chip key={label} label={label} onPress={onPress} />
+            ))}
+          </ChipGroup>
+        </View>
+      ) : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: spacing.md, ...shadows.floating },
+  card: { gap: spacing.xs, padding: spacing.md, ...shadows.floating },
+  row: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1 },
-  actions: { marginTop: spacing.xs, marginBottom: -spacing.xs },
+  actions: { alignItems: 'flex-end', marginBottom: -spacing.xs },
 });

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
+import { PROFESSION_LABELS } from '../../../../domain/map/professions';
 import {
   createChargeDraft,
   createFillUpDraft,
@@ -16,7 +17,6 @@ import {
   describeAvailability,
   describeOpening,
   formatPlaceDistance,
-  formatProfessions,
 } from '../../../formatting/places';
 import { joinDetails } from '../../../../domain/formatting/records';
 import { useAddRecord } from '../../../hooks/useAddRecord';
@@ -35,7 +35,8 @@ const CONTENT_BY_SEGMENT = {
     Details: ProfessionalDetails,
     logLabel: 'Log a service here',
     createDraft: createServiceDraft,
-    listBadges: (place) => [{ label: formatProfessions(place), tone: 'maintenance' }],
+    listBadges: (place) =>
+      place.professions.map((key) => ({ label: PROFESSION_LABELS[key], tone: 'maintenance' })),
   },
   stations: {
     Details: StationDetails,

@@ -10,6 +10,7 @@ const MOBILE_SERVICE_TEXTS = { true: 'Comes to you', false: 'Not offered', null:
 
 export function ProfessionalDetails({ place }) {
   const rows = [
+    { label: 'Services', value: place.services.join('\n') },
     { label: 'Mobile service', value: MOBILE_SERVICE_TEXTS[place.mobileService] },
     { label: 'Hours', value: formatOpeningHours(place) },
     { label: 'Phone', value: place.phone },
@@ -22,7 +23,6 @@ export function ProfessionalDetails({ place }) {
         tone="maintenance"
         labels={place.specialties.map((specialty) => SPECIALTY_LABELS[specialty])}
       />
-      <LabelSection title="Services" labels={place.services} />
       <View style={styles.rows}>
         <DetailRows rows={rows} hasTopDivider />
       </View>
