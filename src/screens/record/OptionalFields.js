@@ -8,20 +8,30 @@ import { ENERGY_TYPE_LABELS, RECORD_LIMITS } from '../../../domain/records';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { CurrencySheet } from '../../components/form/CurrencySheet';
 import { FormTextField } from '../../components/form/FormTextField';
+import { PressableField } from '../../components/form/PressableField';
 import { OptionSheet, toOptions } from '../../components/OptionSheet';
 import { AttachChip } from '../documents/AttachChip';
 import { AttachmentList } from '../documents/AttachmentList';
 
 /** The fields that most records do without, each behind a chip. */
-export function OptionalFields({ editor: { form, formValues, setValues, original } }) {
+export function OptionalFields({ editor: { form, formValues, setValues, original, confidences } }) {
   const { kind, currency, energyType, isRefund, files } = formValues;
   const [hasNotes, setHasNotes] = useState(formValues.notes !== '');
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
+  const isCurrencyScanned = confidences.currency !== undefined;
   const canRefund = kind === 'expense' || kind === 'maintenance' || isRefund;
 
   return (
     <>
+      {isCurrencyScanned ? (
+        <PressableField
+          label="Currency"
+          text={currency}
+          confidence={confidences.currency}
+          onPress={() => setOpenSheet('currency')}
+        />
+      ) : null}
       {hasNotes ? (
         <FormTextField
           form={form}
@@ -41,7 +51,7 @@ export function OptionalFields({ editor: { form, formValues, setValues, original
       <ChipGroup>
         <AttachChip onPick={(file) => setValues({ files: [...form.getValues('files'), file] })} />
         {hasNotes ? null : <Chip icon={Pencil} label="Note" onPress={() => setHasNotes(true)} />}
-        {kind === 'odometer' ? null : (
+        {kind === 'odometer' || isCurrencyScanned ? null : (
           <Chip
             icon={Coins}
             label={currency}

@@ -26,11 +26,11 @@ import { MileageFields } from './MileageFields';
 import { OptionalFields } from './OptionalFields';
 import {
   createRecordFormValues,
-  getScannedFormValues,
   parseRecordFields,
   readPartialRecord,
   toRecordValues,
 } from './recordForm';
+import { getScannedFormValues, getScannedKind } from './scannedValues';
 import { toWarningQuestion } from './warningQuestions';
 
 const FIELDS_BY_KIND = {
@@ -55,7 +55,13 @@ export function RecordEditor({ vehicle, original, initialRecord, scan }) {
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const setValues = (values) => setFormValues(form, values);
 
-  useScanResult(scan, () => setValues(getScannedFormValues(scan, record, formValues, context)));
+  const canChangeKind =
+    !original && !formValues.reminderId && vehicle.access.remainingRecordCount > 0;
+
+  useScanResult(scan, () => {
+    setValues(getScannedFormValues(scan, formValues, context));
+    if (canChangeKind) setValues({ kind: getScannedKind(scan) ?? formValues.kind });
+  });
 
   const save = useAction(
     form.handleSubmit(async ({ files, intervalMonths, ...parsedValues }) => {
@@ -75,8 +81,6 @@ export function RecordEditor({ vehicle, original, initialRecord, scan }) {
   const { kind } = formValues;
   const KindFields = FIELDS_BY_KIND[kind];
   const title = `${original ? 'Edit' : 'Add'} ${RECORD_KIND_LABELS[kind].toLowerCase()}`;
-  const canChangeKind =
-    !original && !formValues.reminderId && vehicle.access.remainingRecordCount > 0;
   const scanAction = kind !== 'odometer' && {
     icon: ScanLine,
     label: 'Scan invoice',

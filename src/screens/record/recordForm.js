@@ -101,19 +101,6 @@ export function createRecordFormValues(record, context) {
   return { ...formValues, [entryOrder.at(-1)]: deriveFigureText(formValues, formatter) };
 }
 
-const FORM_FIELDS_BY_SCANNED_FIELD = {
-  amountMinor: ['amount', 'isRefund', 'unitPrice', 'entryOrder'],
-  quantity: ['quantity', 'unitPrice', 'entryOrder'],
-};
-
-/** Returns the form changes for a scan: the fields that it found, and its file as an attachment. */
-export function getScannedFormValues({ file, values }, currentRecord, formValues, context) {
-  const scannedValues = createRecordFormValues({ ...currentRecord, ...values }, context);
-  const names = Object.keys(values).flatMap((name) => FORM_FIELDS_BY_SCANNED_FIELD[name] ?? name);
-  const changes = Object.fromEntries(names.map((name) => [name, scannedValues[name]]));
-  return { ...changes, files: [...formValues.files, file] };
-}
-
 // A field whose text is unchanged keeps the original value, which its display rounds.
 
 function parseOdometer({ kind, odometer }, { user, original }) {

@@ -4,10 +4,10 @@ import { RECORD_DEFAULTS } from '../../../domain/records';
 import {
   createRecordFormValues,
   getFigureChanges,
-  getScannedFormValues,
   parseRecordFields,
   readPartialRecord,
 } from './recordForm';
+import { getScannedFormValues } from './scannedValues';
 
 const NEW_FILL = { ...RECORD_DEFAULTS, kind: 'fuel', date: '2027-01-10', energyType: 'petrol' };
 const IMPERIAL = { ...DEFAULT_PREFERENCES, units: 'mi', volumeUnit: 'ukGal' };
@@ -112,12 +112,7 @@ test('a scan keeps the fields that it did not find', () => {
   const context = createContext();
   const formValues = { ...createRecordFormValues(NEW_FILL, context), odometer: '50400' };
   const scan = { file: { id: 'file' }, values: { amountMinor: 6000, quantity: 40 } };
-  const changes = getScannedFormValues(
-    scan,
-    readPartialRecord(formValues, 'vehicle', context),
-    formValues,
-    context,
-  );
+  const changes = getScannedFormValues(scan, formValues, context);
   expect({ ...formValues, ...changes }).toMatchObject({
     odometer: '50400',
     amount: '60.00',
