@@ -90,7 +90,7 @@ test('the CSV of 4,000 business km lists the trips and the total of the scale', 
   await createBusinessTrips(api, { vehicleId, year: 2025, distancesKm: [1500, 1299.5, 1200.5] });
   const phone = await openPhone(api);
   await phone.openMenuItem('Mileage allowance');
-  await phone.press('2025');
+  await phone.press('2025', 'tab');
   await phone.expectText('€2,544.00');
 
   const download = phone.page.waitForEvent('download');

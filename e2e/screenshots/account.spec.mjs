@@ -50,7 +50,7 @@ test('Settings', async ({ server, openPhone }) => {
   await phone.fill({ Name: 'Vehicle Owner' });
   await phone.capture('settings-name');
   await phone.press('Save');
-  await phone.scroll();
+  await phone.getButton('Delete my account').scrollIntoViewIfNeeded();
   await phone.capture('settings-end');
   await phone.press('Sign out');
   await phone.capture('settings-sign-out');

@@ -24,13 +24,13 @@ test('Allowance without a scale, a power band or trips', async ({ server, openPh
   const phone = await openPhone(api);
   await phone.openMenuItem('Mileage allowance');
   await phone.capture('allowance-empty');
-  await phone.press('2025');
+  await phone.press('2025', 'tab');
   await phone.capture('allowance-no-power');
   await phone.press(/^Power band/);
   await phone.capture('allowance-power-bands');
   await phone.press('7 CV or more', 'radio');
   await phone.capture('allowance-van');
-  await phone.press('2019');
+  await phone.press('2019', 'tab');
   await phone.capture('allowance-no-scale');
 });
 

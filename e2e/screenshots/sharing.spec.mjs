@@ -43,6 +43,7 @@ test('Share', async ({ server, openPhone }) => {
   await phone.press('Send invitation');
   await phone.expectText('Waiting for them');
   await phone.capture('share');
+  await phone.expectNoText('Invitation sent');
   await phone.press(/^relative@example.com/);
   await phone.capture('share-member-menu');
 

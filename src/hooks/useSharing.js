@@ -12,7 +12,7 @@ function useQueryAfterSync(key, request) {
   useEffect(
     () =>
       sync.store.subscribe((state, previousState) => {
-        if (state.completedCount !== previousState.completedCount) refetch();
+        if (previousState.isSyncing && !state.isSyncing && state.isOnline) refetch();
       }),
     [sync, refetch],
   );

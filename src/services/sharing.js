@@ -9,6 +9,15 @@ import {
 } from '../api/sharing';
 import { fetchTransfers, postTransfer, postTransferDecision } from '../api/transfers';
 import { countOutboxEntries, hasQueuedCreate } from '../db/outbox';
+import { getSyncCounts } from './syncStatus';
+
+class UnsentChangesError extends Error {
+  constructor(unsentCount) {
+    super(`${unsentCount} edits or uploads are still queued`);
+    this.name = 'UnsentChangesError';
+    this.code = 'unsent_changes';
+  }
+}
 
 /**
  * Sends `request` between two syncs: the server must have the queued edits before access changes,
@@ -16,9 +25,22 @@ import { countOutboxEntries, hasQueuedCreate } from '../db/outbox';
  */
 async function changeAccess(account, request) {
   if ((await countOutboxEntries(account.db)) > 0) await account.sync.requestSync();
-  const result = await request(account.http);
+  const result = await request(account.http).catch((error) => {
+    // A refusal usually means that the other party changed something, which a sync then shows.
+    account.sync.requestSync();
+    throw error;
+  });
   await account.sync.requestSync();
   return result;
+}
+
+/** Like `changeAccess`, for a request after which queued edits and uploads could not be sent. */
+function relinquishAccess(account, request) {
+  return changeAccess(account, async (http) => {
+    const { unsentCount } = await getSyncCounts(account);
+    if (unsentCount > 0) throw new UnsentChangesError(unsentCount);
+    return request(http);
+  });
 }
 
 export async function listMembers(account, vehicleId) {
@@ -41,7 +63,7 @@ export function removeMember(account, member) {
 }
 
 export function leaveVehicle(account, vehicleId) {
-  return changeAccess(account, (http) => postLeave(http, vehicleId));
+  return relinquishAccess(account, (http) => postLeave(http, vehicleId));
 }
 
 /** Resolves to `{ type, vehicleId }`. A 'share' is then active; a 'transfer' awaits a decision. */
@@ -62,7 +84,7 @@ export async function findOutgoingTransfer(account, vehicleId) {
 }
 
 export function startTransfer(account, vehicleId, email) {
-  return changeAccess(account, (http) => postTransfer(http, vehicleId, normalizeEmail(email)));
+  return relinquishAccess(account, (http) => postTransfer(http, vehicleId, normalizeEmail(email)));
 }
 
 /** `decision` is the recipient's 'accept' or 'decline', or the sender's 'cancel'. */

@@ -1,3 +1,4 @@
+import { createNetworkError } from '../../dev/standIns/network';
 import { createDevice, syncDevices } from '../../dev/testing/devices';
 import { addRecord, addVehicle, getVehicle } from '../../dev/testing/logbookFixtures';
 import { addMemberDevice, transferVehicle } from '../../dev/testing/sharingFixtures';
@@ -72,6 +73,16 @@ describe('sharing', () => {
     await leaveVehicle(device.account, vehicle.id);
     await syncDevices(owner);
     expect(await findRecord(owner.account.db, record.id)).not.toBeNull();
+  });
+
+  test('leaving is refused while a record cannot be sent', async () => {
+    const { account, adapters } = await addMemberDevice(owner, vehicle, 'editor');
+    adapters.network.intercept = (config, send) =>
+      config.url.startsWith('/records') ? Promise.reject(createNetworkError(config)) : send(config);
+    await addRecord(account, vehicle);
+    await expect(leaveVehicle(account, vehicle.id)).rejects.toMatchObject({
+      code: 'unsent_changes',
+    });
   });
 
   test('an invitation code gives access to an account with another address', async () => {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { PremiumLock } from '../../components/PremiumLock';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { TabBar } from '../../components/TabBar';
 import { useIsPremium } from '../../context/AccountContext';
 import { useAllowanceYear } from '../../hooks/useAllowance';
 import { AllowanceYear } from './AllowanceYear';
@@ -19,7 +20,16 @@ function Allowance() {
   const query = useAllowanceYear(selectedYear);
   return (
     <QueryState query={query}>
-      {(yearData) => <AllowanceYear {...yearData} onSelectYear={setSelectedYear} />}
+      {({ years, ...yearData }) => (
+        <>
+          <TabBar
+            tabs={years.map((year) => ({ key: year, label: String(year) }))}
+            selectedKey={yearData.year}
+            onSelect={setSelectedYear}
+          />
+          <AllowanceYear {...yearData} />
+        </>
+      )}
     </QueryState>
   );
 }

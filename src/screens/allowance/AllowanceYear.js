@@ -3,7 +3,6 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import { useState } from 'react';
 
 import { createReport } from '../../../domain/allowance/report';
-import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollBody } from '../../components/ScrollBody';
 import { ExportFooter } from './ExportFooter';
@@ -13,28 +12,14 @@ import { ScaleCard } from './ScaleCard';
 import { TotalCard } from './TotalCard';
 import { TripList } from './TripList';
 
-export function AllowanceYear({ year, years, scales, groups, pendingTripCount, onSelectYear }) {
+export function AllowanceYear({ year, scales, groups, pendingTripCount }) {
   const navigation = useNavigation();
   const [vehicleKey, setVehicleKey] = useState(null);
   const [powerBandIdsByVehicle, setPowerBandIdsByVehicle] = useState({});
 
-  const yearChips = (
-    <ChipRow>
-      {years.map((value) => (
-        <Chip
-          key={value}
-          label={String(value)}
-          isSelected={value === year}
-          onPress={() => onSelectYear(value)}
-        />
-      ))}
-    </ChipRow>
-  );
-
   if (groups.every(({ trips }) => trips.length === 0)) {
     return (
       <ScrollBody>
-        {yearChips}
         <PendingTripsNotice tripCount={pendingTripCount} />
         <EmptyState
           icon={Briefcase}
@@ -54,7 +39,6 @@ export function AllowanceYear({ year, years, scales, groups, pendingTripCount, o
   return (
     <>
       <TripList trips={report.trips}>
-        {yearChips}
         <TotalCard report={report} />
         <ReportOptions
           report={report}

@@ -28,7 +28,7 @@ function MissingScaleNotice({ report: { year, powerBand }, hasScales }) {
   }
   return (
     <Banner icon={CircleAlert} tone="danger" title={`No tax scale for ${year}`}>
-      Kilomark doesn’t have {hasScales ? 'this power band’s' : 'this year’s'} rates, so the report
+      Kilomark doesn’t have {hasScales ? 'this power band’s' : 'that year’s'} rates, so the report
       can’t be exported.
     </Banner>
   );

@@ -19,14 +19,12 @@ const RESTRICTION_MESSAGES = {
   records: `On the free plan, its first ${FREE_RECORD_LIMIT} records can be edited and the rest are read-only. Nothing is lost.`,
 };
 
-function IncomingTransfer({ transfer, onDecided }) {
+function IncomingTransfer({ transfer }) {
   const account = useAccount();
   const isPremium = useIsPremium();
   const ownedVehicleCount = useVehicles().filter(({ role }) => role === 'owner').length;
   const { id, vehicleName, fromName, fromEmail, entityCounts } = transfer;
   const options = { errorMessages: SHARING_ERROR_MESSAGES };
-  // A refusal usually means that the transfer has ended, so the list is fetched again either way.
-  const sendDecision = (decision) => decideTransfer(account, id, decision).finally(onDecided);
 
   const accept = useAction(async () => {
     const recordCount = entityCounts.record;
@@ -39,7 +37,7 @@ function IncomingTransfer({ transfer, onDecided }) {
         confirmLabel: 'Accept',
       }));
     if (!isConfirmed) return;
-    await sendDecision('accept');
+    await decideTransfer(account, id, 'accept');
     showToast(`${vehicleName} is now yours.`);
   }, options);
 
@@ -49,7 +47,7 @@ function IncomingTransfer({ transfer, onDecided }) {
       message: `It stays with ${fromName}.`,
       confirmLabel: 'Decline',
     });
-    if (isConfirmed) await sendDecision('decline');
+    if (isConfirmed) await decideTransfer(account, id, 'decline');
   }, options);
 
   const getButtonProps = (action) => ({
@@ -74,10 +72,8 @@ function IncomingTransfer({ transfer, onDecided }) {
 
 /** The Garage works offline, so a list that did not load shows nothing. */
 export function IncomingTransfers() {
-  const { data: transfers = [], refetch } = useIncomingTransfers();
-  return transfers.map((transfer) => (
-    <IncomingTransfer key={transfer.id} transfer={transfer} onDecided={refetch} />
-  ));
+  const { data: transfers = [] } = useIncomingTransfers();
+  return transfers.map((transfer) => <IncomingTransfer key={transfer.id} transfer={transfer} />);
 }
 
 const styles = StyleSheet.create({

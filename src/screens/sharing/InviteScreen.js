@@ -51,7 +51,7 @@ export function InviteScreen({ navigation, route }) {
       />
       <Field
         label="Role"
-        hint="Members see the dates and distances of trips in this vehicle, never their routes."
+        hint="Members see the times and distances of trips in this vehicle, never their routes."
       >
         <View role="radiogroup" aria-label="Role" style={styles.roles}>
           {MEMBER_ROLES.map((role) => (

@@ -22,7 +22,7 @@ import { useMembers } from '../../hooks/useSharing';
 import { usePullToRefresh } from '../../hooks/useSync';
 import { leaveVehicle } from '../../services/sharing';
 import { MemberRow } from './MemberRow';
-import { ROLE_TEXTS } from './sharingTexts';
+import { ROLE_TEXTS, SHARING_ERROR_MESSAGES } from './sharingTexts';
 
 function MemberSection({ title, members, canManage }) {
   if (members.length === 0) return null;
@@ -62,18 +62,21 @@ export function ShareScreen({ navigation, route }) {
   const vehicle = useVehicle(vehicleId);
   const query = useMembers(vehicleId);
 
-  const leave = useAction(async () => {
-    const name = getVehicleName(vehicle);
-    const isConfirmed = await askConfirmation({
-      title: `Leave ${name}?`,
-      message: 'It leaves your Garage until its owner invites you again. What you added stays.',
-      confirmLabel: 'Leave',
-    });
-    if (!isConfirmed) return;
-    await leaveVehicle(account, vehicleId);
-    navigation.popToTop();
-    showToast(`You left ${name}.`);
-  });
+  const leave = useAction(
+    async () => {
+      const name = getVehicleName(vehicle);
+      const isConfirmed = await askConfirmation({
+        title: `Leave ${name}?`,
+        message: 'It leaves your Garage until its owner invites you again. What you added stays.',
+        confirmLabel: 'Leave',
+      });
+      if (!isConfirmed) return;
+      await leaveVehicle(account, vehicleId);
+      navigation.popToTop();
+      showToast(`You left ${name}.`);
+    },
+    { errorMessages: SHARING_ERROR_MESSAGES },
+  );
   if (!vehicle) return <MissingScreen subject="vehicle" />;
 
   const { canManage } = vehicle.access;

@@ -6,6 +6,7 @@ import {
   getExactDecimalCount,
 } from '../../../domain/allowance/formula';
 import { createFormatter } from '../../../domain/formatting/createFormatter';
+import { joinDetails } from '../../../domain/formatting/records';
 import { DEFAULT_PREFERENCES } from '../../../domain/preferences';
 import { html } from './html';
 import { REPORT_STYLES } from './reportStyles';
@@ -17,6 +18,7 @@ const { formatNumber, formatMoney } = createFormatter('fr-FR', DEFAULT_PREFERENC
 
 const VEHICLE_TYPES = { car: 'Automobile', motorcycle: 'Deux-roues', commercial: 'Utilitaire' };
 const EMPTY_CELL = '—';
+const TRIP_COLUMN_PERCENTS = [7, 13, 38, 26, 16];
 
 const formatEuros = (amountMinor) => formatMoney(amountMinor, SCALE_CURRENCY);
 const formatDate = (date) => date.split('-').reverse().join('/');
@@ -94,8 +96,8 @@ function renderNotices({ scale, vehicle, year }) {
   return [
     scale.isProvisional &&
       renderNotice(
-        `Montant provisoire : le barème des trajets de ${year} n’est pas encore publié ; le dernier barème publié est appliqué.`,
-        `Provisional: the scale for ${year} travel is not published yet, so the latest published one is used.`,
+        `Montant provisoire : le dernier barème connu est appliqué, dans l’attente de celui des trajets de ${year}.`,
+        `Provisional: the latest known scale is used, pending the one for ${year} travel.`,
       ),
     vehicle.type === 'commercial' &&
       renderNotice(
@@ -105,7 +107,8 @@ function renderNotices({ scale, vehicle, year }) {
   ];
 }
 
-function renderTrips({ trips, distanceKm }) {
+/** The table's head repeats on every page, so it names the vehicle and the year. */
+function renderTrips({ year, vehicle, trips, distanceKm }) {
   const decimalCount = getExactDecimalCount(trips.map((trip) => trip.distanceKm));
   const renderTrip = (trip, index) =>
     html`<tr>
@@ -115,23 +118,30 @@ function renderTrips({ trips, distanceKm }) {
       <td>${trip.destination || EMPTY_CELL}</td>
       <td class="number">${formatNumber(trip.distanceKm, decimalCount)}</td>
     </tr>`;
-  return html`<h2>${renderLabel('Détail des trajets professionnels', 'Business trips')}</h2>
-    <table class="trips">
-      <thead>
-        <tr>
-          <th class="number" style="width: 7%">N°</th>
-          <th style="width: 13%">Date</th>
-          <th>${renderLabel('Motif', 'Purpose')}</th>
-          <th>Destination</th>
-          <th class="number" style="width: 16%">Distance (km)</th>
-        </tr>
-      </thead>
-      ${trips.map(renderTrip)}
-      <tr class="total">
-        <th colspan="4">Total</th>
-        <td class="number">${formatNumber(distanceKm, decimalCount)}</td>
+  const title = renderLabel('Trajets professionnels', 'Business trips');
+  return html`<table class="trips">
+    <colgroup>
+      ${TRIP_COLUMN_PERCENTS.map((percent) => html`<col style="width: ${percent}%" />`)}
+    </colgroup>
+    <thead>
+      <tr class="caption">
+        <td colspan="3"><h2>${title}</h2></td>
+        <td colspan="2">${joinDetails(vehicle.name, vehicle.plate, year)}</td>
       </tr>
-    </table>`;
+      <tr>
+        <th class="number">N°</th>
+        <th>Date</th>
+        <th>${renderLabel('Motif', 'Purpose')}</th>
+        <th>Destination</th>
+        <th class="number">Distance (km)</th>
+      </tr>
+    </thead>
+    ${trips.map(renderTrip)}
+    <tr class="total">
+      <th colspan="4">Total</th>
+      <td class="number">${formatNumber(distanceKm, decimalCount)}</td>
+    </tr>
+  </table>`;
 }
 
 function renderSignature(today) {
@@ -140,8 +150,8 @@ function renderSignature(today) {
     'Tolls, parking and loan interest are not included.',
   );
   const statement = renderLabel(
-    'Je certifie l’exactitude de ce relevé.',
-    'I certify that this statement is accurate.',
+    'Je certifie l’exactitude de ce relevé et des trajets ci-après.',
+    'I certify that this statement and its trips are accurate.',
   );
   return html`<section class="signature">
     <p>${scope}</p>
@@ -172,8 +182,8 @@ export function renderReportHtml(report, { user, today }) {
           renderIdentity(report, user),
           renderCalculation(report),
           renderNotices(report),
-          renderTrips(report),
           renderSignature(today),
+          renderTrips(report),
         ]}
       </body>
     </html>`.text;

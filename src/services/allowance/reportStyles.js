@@ -30,7 +30,7 @@ export const REPORT_STYLES = html`<style>
     border-bottom: 2pt solid ${colors.primary};
   }
   h1 { margin: 0; font-size: 18pt; }
-  h2 { margin: 16pt 0 6pt; font-size: 11.5pt; break-after: avoid; }
+  h2 { margin: 24pt 0 6pt; font-size: 11.5pt; break-after: avoid; }
   p { margin: 6pt 0 0; }
   small { font-size: 8pt; font-weight: 400; color: ${colors.textSecondary}; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
@@ -43,7 +43,6 @@ export const REPORT_STYLES = html`<style>
   }
   th { font-weight: 600; }
   thead th { background: ${colors.screen}; }
-  thead small { display: block; }
   tr, .signature { break-inside: avoid; }
   .year { font-size: 24pt; font-weight: 700; line-height: 1.1; }
   .number { text-align: right; white-space: nowrap; }
@@ -53,11 +52,12 @@ export const REPORT_STYLES = html`<style>
   .total th, .total td { padding: 7pt 6pt; border-top: 1.2pt solid ${colors.text}; font-size: 12pt; font-weight: 700; }
   .scale { margin: 6pt 0; }
   .scale th, .scale td { text-align: center; }
-  .trips { font-size: 9pt; }
-  .trips td { padding-top: 3pt; padding-bottom: 3pt; }
+  .trips { font-size: 9pt; break-before: page; }
+  .caption td { padding: 0 0 6pt; border: 0; text-align: right; vertical-align: baseline; }
+  .caption h2 { margin: 0; text-align: left; }
   .notice { margin-top: 10pt; padding: 6pt 8pt; border-left: 3pt solid ${tones.warning.solid}; background: ${tones.warning.tint}; }
   .notice small { color: ${colors.textSecondaryOnGrey}; }
-  .signature { margin-top: 16pt; }
+  .signature { margin-top: 28pt; }
   .signature div { display: flex; gap: 24pt; margin: 10pt 0; }
-  .signature span { flex: 1; height: 40pt; border-bottom: 0.5pt solid ${colors.text}; }
+  .signature span { flex: 1; height: 64pt; border-bottom: 0.5pt solid ${colors.text}; }
 </style>`;
