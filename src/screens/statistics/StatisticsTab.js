@@ -1,3 +1,7 @@
+import { useIsPremium } from '../../context/AccountContext';
+import { StatisticsLock } from './StatisticsLock';
+import { StatisticsView } from './StatisticsView';
+
 export function StatisticsTab({ vehicle }) {
-  return null;
+  return useIsPremium() ? <StatisticsView vehicles={[vehicle]} /> : <StatisticsLock />;
 }

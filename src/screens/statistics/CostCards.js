@@ -1,0 +1,75 @@
+import { toMajorUnits } from '../../../domain/money';
+import { RECORD_KIND_LABELS } from '../../../domain/records';
+import { MIN_DISTANCE_KM } from '../../../domain/statistics/rates';
+import { COST_KINDS } from '../../../domain/statistics/summarize';
+import { fromKm } from '../../../domain/units';
+import { tones } from '../../constants/theme';
+import { useFormatter } from '../../context/AccountContext';
+import { ChartCard, formatShare, Legend } from './ChartCard';
+import { BarChart } from './charts/BarChart';
+import { LineChart } from './charts/LineChart';
+import { createPriceTickFormat } from './charts/priceTicks';
+import { useChartColumns } from './charts/useChartColumns';
+
+const KIND_LABELS = { ...RECORD_KIND_LABELS, expense: 'Expenses' };
+
+export function CostCard({ statistics, cost: { currency, total, values } }) {
+  const { formatCurrency, formatMoney } = useFormatter();
+  const chartProps = useChartColumns(statistics);
+  const { columns, selectedIndex } = chartProps;
+  const { amountsByKind } = values[selectedIndex] ?? total;
+  return (
+    <ChartCard title={`Cost per ${statistics.unit}`} summary={columns[selectedIndex]?.shortName}>
+      <BarChart
+        {...chartProps}
+        stacks={values.map((value) =>
+          COST_KINDS.map((kind) => toMajorUnits(value.amountsByKind[kind], currency)),
+        )}
+        segmentColors={COST_KINDS.map((kind) => tones[kind].solid)}
+        formatTick={(tick) => formatCurrency(tick, currency, 0)}
+        describeColumn={(index) =>
+          values[index].recordCount > 0
+            ? formatMoney(values[index].amountMinor, currency)
+            : 'No costs'
+        }
+      />
+      <Legend
+        rows={COST_KINDS.map((kind) => ({
+          color: tones[kind].solid,
+          label: KIND_LABELS[kind],
+          value: formatMoney(amountsByKind[kind], currency),
+          share: formatShare(amountsByKind[kind], Object.values(amountsByKind)),
+        }))}
+      />
+    </ChartCard>
+  );
+}
+
+export function CostPerDistanceCard({ statistics, cost: { currency, total, values } }) {
+  const formatter = useFormatter();
+  const { distanceSymbol, formatCostPerDistance } = formatter;
+  const chartProps = useChartColumns(statistics);
+  const { distance } = statistics;
+  const rates = values.map(({ amountMinor, recordCount }, index) => {
+    const distanceKm = distance.values[index];
+    const hasRate = recordCount > 0 && distanceKm >= MIN_DISTANCE_KM;
+    return hasRate ? { amountMinor, currency, distanceKm } : null;
+  });
+  if (rates.every((rate) => rate === null)) return null;
+
+  const formatRate = (rate) => `${formatCostPerDistance(rate)}/${distanceSymbol}`;
+  const toValue = ({ amountMinor, distanceKm }) =>
+    toMajorUnits(amountMinor, currency) / fromKm(distanceKm, distanceSymbol);
+  const average = { amountMinor: total.amountMinor, currency, distanceKm: distance.total };
+  return (
+    <ChartCard title={`Cost per ${distanceSymbol}`} summary={`Average ${formatRate(average)}`}>
+      <LineChart
+        {...chartProps}
+        tone="primary"
+        values={rates.map((rate) => rate && toValue(rate))}
+        formatTick={createPriceTickFormat(formatter, currency)}
+        describeColumn={(index) => (rates[index] ? formatRate(rates[index]) : 'No data')}
+      />
+    </ChartCard>
+  );
+}
