@@ -10,7 +10,7 @@ import { EXPENSE_CATEGORY_ICONS } from '../../components/record/recordIcons';
 import { VEHICLE_TYPE_ICONS } from '../../components/vehicle/vehicleOptions';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
-import { joinDetails } from '../../formatting/records';
+import { joinDetails } from '../../../domain/formatting/records';
 import { ChartCard } from './ChartCard';
 
 /** Compares `rows` of `{ key, icon, label, amountMinor, detail }`, each with a bar. */

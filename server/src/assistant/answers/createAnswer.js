@@ -1,0 +1,157 @@
+import { MAX_CITATION_COUNT } from '../../../../domain/assistant.js';
+import { isWithinTopic } from '../question/topics.js';
+import { answerDistance, answerOdometer, answerTrips } from './distance.js';
+import { answerEconomy, answerPrice, answerQuantity } from './fuel.js';
+import {
+  answerCount,
+  answerExtreme,
+  answerFrequency,
+  answerList,
+  answerOccurrence,
+} from './records.js';
+import { ALL_TIME, selectRecords } from './selectRecords.js';
+import { answerCostPerDistance, answerSpending } from './spending.js';
+import { answerSpecification, answerSummary } from './summary.js';
+import { answerCondition, answerDue, answerPrepare } from './upkeep.js';
+import { createTextAnswer, describeTopics, joinAnswers, quoteTerms, toBullet } from './wording.js';
+
+const MAX_PERIOD_COUNT = 4;
+
+const ABILITY_LINES = [
+  'I can tell you from your logbook:',
+  ...[
+    'when something was last done',
+    'what you spent, by category or period',
+    'consumption, fuel prices and distance',
+    'what is due, and how to prepare for it',
+    'which records mention a word',
+  ].map(toBullet),
+];
+
+const createRefusal = (...lines) => ({ ...createTextAnswer(...lines), isUnderstood: false });
+
+const answerUnsupported = () =>
+  createRefusal('I didn’t understand that question.', '', ...ABILITY_LINES);
+
+const ANSWER_FUNCTIONS = {
+  spending: answerSpending,
+  costPerDistance: answerCostPerDistance,
+  occurrence: answerOccurrence,
+  list: answerList,
+  count: answerCount,
+  frequency: answerFrequency,
+  extreme: answerExtreme,
+  quantity: answerQuantity,
+  price: answerPrice,
+  economy: answerEconomy,
+  distance: answerDistance,
+  odometer: answerOdometer,
+  trips: answerTrips,
+  due: answerDue,
+  prepare: answerPrepare,
+  condition: answerCondition,
+  summary: answerSummary,
+  specification: answerSpecification,
+  keywords: (scope) => (selectRecords(scope).length > 0 ? answerList(scope) : answerUnsupported()),
+  unsupported: answerUnsupported,
+  forecast: () =>
+    createTextAnswer(
+      'I can’t predict that. I can tell you what happened in a past period, or what is due.',
+    ),
+  invalidDate: () =>
+    createTextAnswer('I didn’t understand that date. Try “in March 2026” or “since 5 March”.'),
+  command: () =>
+    createTextAnswer(
+      'I can read your logbook, but not change it. You can do that on the vehicle’s page.',
+    ),
+  help: () => createTextAnswer(...ABILITY_LINES),
+  thanks: () => createTextAnswer('You’re welcome.'),
+};
+
+// These answers describe a whole vehicle: they cannot honour a word, an amount or most topics.
+const WHOLE_VEHICLE_INTENTS = [
+  'economy',
+  'distance',
+  'odometer',
+  'trips',
+  'summary',
+  'specification',
+];
+// These would add up the whole period, and silently ignore "since the last service".
+const TOTAL_INTENTS = [
+  'spending',
+  'costPerDistance',
+  'count',
+  'quantity',
+  'price',
+  'economy',
+  'trips',
+  'distance',
+];
+
+/** Returns the part of `query` that its answer would ignore, in the user's words, or null. */
+function findIgnoredCondition({ intent, cues, terms, topics, excludedTopics, amountBounds }) {
+  if (TOTAL_INTENTS.includes(intent) && cues.includes('since'))
+    return 'a period that starts or ends with an event';
+  if (cues.includes('except') && (excludedTopics.length === 0 || terms.length > 0))
+    return 'that exception';
+  if (
+    TOTAL_INTENTS.includes(intent) &&
+    intent !== 'trips' &&
+    cues.some((cue) => ['trip', 'business', 'personal'].includes(cue))
+  )
+    return 'trips';
+  const isWholeVehicle = WHOLE_VEHICLE_INTENTS.includes(intent);
+  if ((isWholeVehicle || intent === 'condition') && terms.length > 0) return quoteTerms(terms);
+  if (!isWholeVehicle) return null;
+  if (amountBounds !== null) return 'that limit';
+  const ignoredTopics = [
+    ...topics.filter((topic) => !isWithinTopic(topic, 'fuel')),
+    ...excludedTopics,
+  ];
+  return ignoredTopics.length > 0 ? describeTopics(ignoredTopics) : null;
+}
+
+function answerPeriod(scope, period) {
+  const { query, today } = scope;
+  const isFuture = period !== null && period.startDate > today;
+  const intent = isFuture && TOTAL_INTENTS.includes(query.intent) ? 'forecast' : query.intent;
+  return ANSWER_FUNCTIONS[intent]({ ...scope, ...(period ? { period, range: period } : ALL_TIME) });
+}
+
+function answerQuery(scope) {
+  const { query, vehicles } = scope;
+  if (vehicles.length === 0)
+    return createTextAnswer(
+      'Your garage is empty. Add a vehicle and its records, then ask me again.',
+    );
+  if (query.periods.length > MAX_PERIOD_COUNT)
+    return createTextAnswer(
+      `I can compare up to ${MAX_PERIOD_COUNT} periods. Try asking “by month” or “by year”.`,
+    );
+  const ignoredCondition = findIgnoredCondition(query);
+  if (ignoredCondition) {
+    return createRefusal(
+      `I can’t narrow that down by ${ignoredCondition}. Try asking with only a vehicle, a category or dates.`,
+    );
+  }
+  const answers = (query.periods.length > 0 ? query.periods : [null]).map((period) =>
+    answerPeriod(scope, period),
+  );
+  return answers.find(({ isUnderstood }) => isUnderstood === false) ?? joinAnswers(answers, ['']);
+}
+
+/**
+ * Answers a question by rule. `scope` is `{ query, vehicles, logbook, formatter, currency, today }`;
+ * the answer functions also get its `period` (null for all time) and that period's date `range`.
+ * Returns `{ text, records, isUnderstood }`, `records` being those to cite.
+ */
+export function createAnswer(scope) {
+  const { lines, records, isUnderstood = true } = answerQuery(scope);
+  const distinctRecords = [...new Map(records.map((record) => [record.id, record])).values()];
+  return {
+    text: lines.join('\n'),
+    records: distinctRecords.slice(0, MAX_CITATION_COUNT),
+    isUnderstood,
+  };
+}

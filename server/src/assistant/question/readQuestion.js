@@ -1,0 +1,115 @@
+import { parseTypedNumber } from '../../../../domain/numbers.js';
+import { CUE_ENTRIES } from './cues.js';
+import { PERIOD_WORDS } from './periodPatterns.js';
+import { extractPeriods } from './periods.js';
+import { correctSpelling } from './spelling.js';
+import { isWithinTopic, TOPIC_ENTRIES } from './topics.js';
+import { createVehicleNames } from './vehicleNames.js';
+import { createPhraseMatcher, splitWords } from './words.js';
+
+const ENTRIES = [...CUE_ENTRIES, ...TOPIC_ENTRIES];
+const matchVocabulary = createPhraseMatcher(ENTRIES);
+// In order of preference for a misspelling: fillers come last.
+const COMMON_WORDS = new Set([
+  ...PERIOD_WORDS,
+  ...ENTRIES.toReversed().flatMap(([phrase]) => splitWords(phrase)),
+]);
+
+const QUOTATION_PATTERN = /["“”«»]([^"“”«»]+)["“”«»]/g;
+// The word after "at" names a vendor, even one called Total or Renault.
+const VENDOR_PATTERN =
+  /(?<!look |looking )\bat (?!(?:the|an?|my|our|all|what|which|how|least|most|present|its?|last|now)\b)(\p{L}\S*)/gu;
+const AMOUNT_PATTERN =
+  /\b(?:(over|above|more than|at least)|under|below|less than|at most) (?:[€$£] )?(\d[\d.,]*)(?: (?:[€$£]|euros?|eur|dollars?|pounds?))?(?= |$)(?! (?:km|kilomet|mile|l\b|lit|kwh|gal|day|week|month|year))/;
+const RECORD_COUNT_PATTERN = /\b(last|latest|top|first) (\d{1,2}|two|three|four|five|ten)\b/;
+const RECORD_COUNT_WORDS = { two: 2, three: 3, four: 4, five: 5, ten: 10 };
+const COMMAND_PATTERN =
+  /^(?:(?:please|can you|could you) )*(?:add(?! up)|log|create|delete|remove|edit|set|remind me to)\b/;
+const NOUN_MARKER_PATTERN = /^(?:the|an?|my|our|on|for|in|of|about|with|when|while)$/;
+
+function extractAmountBounds(text) {
+  const [phrase = '', isMinimum, digits = ''] = AMOUNT_PATTERN.exec(text) ?? [];
+  const amount = parseTypedNumber(digits, { preferGrouping: true });
+  if (amount === null) return { text, amountBounds: null };
+  return {
+    text: text.replace(phrase, ''),
+    amountBounds: isMinimum ? { min: amount } : { max: amount },
+  };
+}
+
+function extractRecordCount(text) {
+  const count = RECORD_COUNT_PATTERN.exec(text)?.[2];
+  return {
+    text: text.replace(RECORD_COUNT_PATTERN, '$1'),
+    recordCount: count ? (RECORD_COUNT_WORDS[count] ?? Math.max(1, Number(count))) : null,
+  };
+}
+
+/** "brake repair" is about brakes alone, whereas "brakes and other repairs" is about both. */
+function listTopics(tokens) {
+  const topics = [...new Set(tokens.flatMap(({ meaning }) => meaning?.topic ?? []))];
+  const indexes = tokens.flatMap(({ meaning }, index) => (meaning?.topic ? index : []));
+  const tokensBetween = tokens.slice(indexes[0], indexes.at(-1));
+  if (tokensBetween.some(({ meaning }) => meaning?.cue === 'and')) return topics;
+  return topics.filter(
+    (topic) => !topics.some((other) => other !== topic && isWithinTopic(other, topic)),
+  );
+}
+
+/** Lists the words outside the vocabulary. `isVerb` marks those that name no thing or place. */
+function listUnknownWords(tokens) {
+  return tokens.flatMap(({ text, meaning }, index) => {
+    if (meaning || /^.{3,}ly$/.test(text)) return [];
+    const followsNounMarker = NOUN_MARKER_PATTERN.test(tokens[index - 1]?.text);
+    return { text, isVerb: /^.{3,}(?:ed|ing)$/.test(text) && !followsNounMarker };
+  });
+}
+
+function readTokens(tokens) {
+  const exceptIndex = tokens.findIndex(({ meaning }) => meaning?.cue === 'except');
+  const splitIndex = exceptIndex === -1 ? tokens.length : exceptIndex;
+  const cues = tokens.flatMap(({ text, meaning }, index) => {
+    // "how much petrol" asks for a quantity, "how much on petrol" for an amount.
+    const isQuantityQuestion = text === 'how much' && tokens[index + 1]?.meaning?.topic;
+    return isQuantityQuestion ? ['howMuch', 'howMuchOf'] : (meaning?.cue ?? []);
+  });
+  return {
+    cues: [...new Set(cues)],
+    topics: listTopics(tokens.slice(0, splitIndex)),
+    excludedTopics: listTopics(tokens.slice(splitIndex)),
+    unknownWords: listUnknownWords(tokens),
+  };
+}
+
+/**
+ * Reads what `question` says, without deciding what it asks: its `cues`, `topics`, `excludedTopics`,
+ * `periods`, `vehicleIds`, `amountBounds`, `recordCount`, `literalWords` and `unknownWords`.
+ */
+export function readQuestion(question, { vehicles, today }) {
+  const literalWords = [];
+  function takeLiteral(_match, text) {
+    literalWords.push(...splitWords(text));
+    return '';
+  }
+  const plainText = splitWords(question.replace(QUOTATION_PATTERN, takeLiteral)).join(' ');
+  const typedWords = splitWords(plainText.replace(VENDOR_PATTERN, takeLiteral));
+
+  const vehicleNames = createVehicleNames(vehicles, COMMON_WORDS);
+  const vocabulary = new Set([...vehicleNames.words, ...COMMON_WORDS]);
+  const { words, vehicleIds } = vehicleNames.extractVehicles(
+    typedWords.map((word) => correctSpelling(word, vocabulary)),
+  );
+  const { amountBounds, text: textWithPeriods } = extractAmountBounds(words.join(' '));
+  const { periods, text: textWithCount } = extractPeriods(textWithPeriods, today);
+  const { recordCount, text } = extractRecordCount(textWithCount);
+  return {
+    ...readTokens(matchVocabulary(splitWords(text))),
+    periods,
+    vehicleIds,
+    amountBounds,
+    recordCount,
+    literalWords,
+    isCommand: COMMAND_PATTERN.test(plainText),
+    startsWithAnd: typedWords[0] === 'and',
+  };
+}
