@@ -51,6 +51,32 @@ CREATE TABLE `users` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
+CREATE TABLE `chat_exchange_vehicles` (
+	`exchange_sequence` integer NOT NULL,
+	`vehicle_id` text NOT NULL,
+	PRIMARY KEY(`exchange_sequence`, `vehicle_id`),
+	FOREIGN KEY (`exchange_sequence`) REFERENCES `chat_exchanges`(`sequence`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `chat_exchange_vehicles_vehicle` ON `chat_exchange_vehicles` (`vehicle_id`);--> statement-breakpoint
+CREATE TABLE `chat_exchanges` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`user_id` text NOT NULL,
+	`vehicle_id` text,
+	`question_id` text NOT NULL,
+	`question` text NOT NULL,
+	`query` text NOT NULL,
+	`answer_id` text NOT NULL,
+	`answer` text NOT NULL,
+	`cited_record_ids` text NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `chat_exchanges_question` ON `chat_exchanges` (`user_id`,`question_id`);--> statement-breakpoint
+CREATE INDEX `chat_exchanges_vehicle` ON `chat_exchanges` (`vehicle_id`);--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text,

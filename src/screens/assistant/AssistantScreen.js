@@ -1,5 +1,46 @@
-import { Screen } from '../../components/Screen';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 
-export function AssistantScreen() {
-  return <Screen title="Assistant" leading="menu" />;
+import { Footer } from '../../components/Footer';
+import { PremiumLock } from '../../components/PremiumLock';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { useIsPremium, useUser } from '../../context/AccountContext';
+import { ChatScreen } from './ChatScreen';
+import { CONSENT_TITLE, ConsentButtons, ConsentTerms } from './Consent';
+import { Introduction } from './Welcome';
+
+const BENEFITS = [
+  'When something was last done, and what it cost',
+  'What is due next, and how to prepare',
+  'Spending, consumption and distance for any period',
+  'Answers that link to your own records',
+];
+
+export function AssistantScreen({ navigation }) {
+  const isPremium = useIsPremium();
+  const { aiConsentAt } = useUser();
+  if (isPremium && aiConsentAt !== null) return <ChatScreen />;
+
+  return (
+    <Screen title="Assistant" leading="menu">
+      {isPremium ? (
+        <>
+          <ScrollBody>
+            <Introduction title={CONSENT_TITLE} message="Nothing is sent to it until you accept." />
+            <ConsentTerms />
+          </ScrollBody>
+          <Footer>
+            <ConsentButtons onDecline={() => navigation.navigate('Garage')} />
+          </Footer>
+        </>
+      ) : (
+        <PremiumLock
+          icon={MessageCircle}
+          title="Ask your logbook"
+          message="The assistant answers questions about your vehicles in plain words."
+          benefits={BENEFITS}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -28,12 +28,18 @@ import {
 const getFillNoun = (energyType) => (energyType === 'electricity' ? 'charge' : 'fill-up');
 const countFills = (fills, energyType) => formatCount(fills.length, getFillNoun(energyType));
 
+/** A question in litres is not about charging, and one in kWh is about nothing else. */
+function isInAskedUnit(scope, { energyType }) {
+  if (hasCue(scope, 'inVolume') === hasCue(scope, 'inKwh')) return true;
+  return hasCue(scope, 'inKwh') === (energyType === 'electricity');
+}
+
 /** Answers about the fills that pass `isUsable`, once for each distinct `getKey(fill)`. */
 function answerFillGroups(scope, isUsable, getKey, answerGroup) {
   const fuelScope =
     scope.query.topics.length > 0 ? scope : changeQuery(scope, { topics: ['fuel'] });
   const fills = selectRecords(fuelScope).filter(
-    (record) => record.kind === 'fuel' && isUsable(record),
+    (record) => record.kind === 'fuel' && isUsable(record) && isInAskedUnit(scope, record),
   );
   if (fills.length === 0) return answerNoMatch(fuelScope);
   return joinAnswers(

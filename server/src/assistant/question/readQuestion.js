@@ -65,14 +65,20 @@ function listUnknownWords(tokens) {
   });
 }
 
+function listTokenCues({ text, meaning }, nextToken) {
+  return [
+    meaning?.cue,
+    // "how much petrol" asks for a quantity, "how much on petrol" for an amount.
+    text === 'how much' && nextToken?.meaning?.topic && 'howMuchOf',
+    /lit(?:re|er)|gallon/.test(text) && 'inVolume',
+    /kwh|kilowatt/.test(text) && 'inKwh',
+  ].filter(Boolean);
+}
+
 function readTokens(tokens) {
   const exceptIndex = tokens.findIndex(({ meaning }) => meaning?.cue === 'except');
   const splitIndex = exceptIndex === -1 ? tokens.length : exceptIndex;
-  const cues = tokens.flatMap(({ text, meaning }, index) => {
-    // "how much petrol" asks for a quantity, "how much on petrol" for an amount.
-    const isQuantityQuestion = text === 'how much' && tokens[index + 1]?.meaning?.topic;
-    return isQuantityQuestion ? ['howMuch', 'howMuchOf'] : (meaning?.cue ?? []);
-  });
+  const cues = tokens.flatMap((token, index) => listTokenCues(token, tokens[index + 1]));
   return {
     cues: [...new Set(cues)],
     topics: listTopics(tokens.slice(0, splitIndex)),
