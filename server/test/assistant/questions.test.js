@@ -2,6 +2,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { MAX_CITATION_COUNT } from '../../../domain/assistant.js';
 import { startDemoLogbook } from './demoLogbook.js';
 import { DESIGN_QUESTIONS } from './designQuestions.js';
+import { LATER_QUESTIONS } from './laterQuestions.js';
 
 const FIGURE_PATTERN = /€|\d km|\d (L|kWh)/;
 
@@ -20,14 +21,17 @@ async function askConversation(conversation) {
   return { ...answer, text: answer.text.replaceAll('\u00a0', ' ') };
 }
 
-describe.each([['design questions', DESIGN_QUESTIONS]])('%s', (_name, questions) => {
+describe.each([
+  ['design questions', DESIGN_QUESTIONS],
+  ['later questions', LATER_QUESTIONS],
+])('%s', (_name, questions) => {
   test.each(questions)('%s', async (conversation, getExpected) => {
     const { texts, recordIds, isRefusal } = getExpected(logbook);
 
     const { text, citedRecordIds } = await askConversation(conversation);
 
-    for (const fragment of texts) expect(text).toContain(fragment);
-    if (isRefusal) expect(text).not.toMatch(FIGURE_PATTERN);
+    for (const fragment of texts) expect(text, text).toContain(fragment);
+    if (isRefusal) expect(text, text).not.toMatch(FIGURE_PATTERN);
     if (recordIds) {
       expect(recordIds, text).toEqual(expect.arrayContaining(citedRecordIds));
       expect(citedRecordIds, text).toHaveLength(Math.min(recordIds.length, MAX_CITATION_COUNT));

@@ -9,7 +9,7 @@ import {
   answerList,
   answerOccurrence,
 } from './records.js';
-import { ALL_TIME, selectRecords } from './selectRecords.js';
+import { ALL_TIME, changeQuery, selectRecords } from './selectRecords.js';
 import { answerCostPerDistance, answerSpending } from './spending.js';
 import { answerSpecification, answerSummary } from './summary.js';
 import { answerCondition, answerDue, answerPrepare } from './upkeep.js';
@@ -89,6 +89,9 @@ const TOTAL_INTENTS = [
   'distance',
 ];
 
+// These look for records of one thing, and mean nothing without it.
+const LOOKUP_INTENTS = ['occurrence', 'frequency', 'count', 'list', 'keywords'];
+
 /** Returns the part of `query` that its answer would ignore, in the user's words, or null. */
 function findIgnoredCondition({ intent, cues, terms, topics, excludedTopics, amountBounds }) {
   if (TOTAL_INTENTS.includes(intent) && cues.includes('since'))
@@ -141,13 +144,33 @@ function answerQuery(scope) {
   return answers.find(({ isUnderstood }) => isUnderstood === false) ?? joinAnswers(answers, ['']);
 }
 
+/** Answers without the optional terms when nothing holds them, and says so first. */
+function answerWithOptionalTerms(scope) {
+  const { intent, topics, terms, optionalTerms } = scope.query;
+  const answer = answerQuery(scope);
+  const requiredTerms = terms.filter((term) => !optionalTerms.includes(term));
+  const losesSubject =
+    LOOKUP_INTENTS.includes(intent) && topics.length + requiredTerms.length === 0;
+  if (answer.isUnderstood !== false || optionalTerms.length === 0 || losesSubject) return answer;
+
+  const broaderAnswer = answerQuery(changeQuery(scope, { terms: requiredTerms }));
+  if (broaderAnswer.isUnderstood === false) return answer;
+  return joinAnswers(
+    [
+      createTextAnswer(`I didn’t understand ${quoteTerms(optionalTerms)}, so I left it out.`),
+      broaderAnswer,
+    ],
+    [''],
+  );
+}
+
 /**
  * Answers a question by rule. `scope` is `{ query, vehicles, logbook, formatter, currency, today }`;
  * the answer functions also get its `period` (null for all time) and that period's date `range`.
  * Returns `{ text, records, isUnderstood }`, `records` being those to cite.
  */
 export function createAnswer(scope) {
-  const { lines, records, isUnderstood = true } = answerQuery(scope);
+  const { lines, records, isUnderstood = true } = answerWithOptionalTerms(scope);
   const distinctRecords = [...new Map(records.map((record) => [record.id, record])).values()];
   return {
     text: lines.join('\n'),

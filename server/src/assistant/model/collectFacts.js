@@ -7,6 +7,7 @@ const NO_FILTER = {
   topics: [],
   excludedTopics: [],
   terms: [],
+  optionalTerms: [],
   amountBounds: null,
   recordCount: null,
 };

@@ -1,3 +1,4 @@
+import { FILLER_WORDS } from './fillerWords.js';
 import { splitPhrases } from './words.js';
 
 // A cue is a phrase that says what kind of answer is asked for. intents.js combines them.
@@ -36,7 +37,7 @@ const CUE_PHRASES = {
   last: 'last, latest, most recent, most recently, previous, newest, last time',
   first: 'first, earliest, oldest',
   done: `change, changed, changing, replace, replaced, replacing, replacement, fitted, installed,
-    swap, swapped, renewed, done, new, pass, passed, topped up, flushed`,
+    swap, swapped, renewed, done, new, pass, passed, flushed`,
   since: 'since, after, before, ago',
   count: 'how many, how many time, number of, count',
   frequency: 'how often, how frequently, frequency, interval',
@@ -64,15 +65,16 @@ const CUE_PHRASES = {
 
   due: `due, overdue, upcoming, coming up, come up, soon, expire, expiring, expiry, expiration, renew,
     renewal, run out, reminder, deadline, schedule, scheduled, planned, pending, outstanding, urgent,
-    need, needed, needing, required, to do, todo, left, remaining, until, till, late, time for, time to,
+    take care of, deal with, look after, keep an eye on, watch out, required, to do, todo, left, remaining, until, till, late, time for, time to,
     attention, up to date, valid, behind, forgetting, missing, have to, must, book, ahead`,
+  need: 'need, needed, needing',
   next: 'next',
   should: 'should, ought, supposed',
   future: 'will, going to, forecast, predict, projection, expect, estimate',
   prepare: `prepare, preparing, preparation, prep, get ready, ready, checklist, bring, plan for, tip,
     advice, ask for, ask the garage, ask the mechanic, tell the garage, tell the mechanic`,
   condition:
-    'condition, wear, worn, wearing, worn out, state, health, healthy, shape, life, status, ok, okay, alright, part',
+    'condition, still good, still fine, good enough, holding up, wear, worn, wearing, worn out, state, health, healthy, shape, life, status, ok, okay, alright, part',
   summary: `summary, summarise, summarize, sum up, overview, recap, rundown, story, explain, describe,
     tell me about, report, know about, big picture, review, happened, stats, statistic`,
   history: 'history',
@@ -89,6 +91,7 @@ const CUE_PHRASES = {
     'except, excluding, exclude, apart from, other than, aside from, besides, without, not counting, not including, minus, but not, non',
   and: 'and, or, plus, &, including',
   followUp: 'what about, how about, same, also, instead, only, just',
+  reference: 'of that, of those, of which, same period, same time, back then',
   pronoun: 'it, that, those, them, they, these, one, there',
   past: 'did, was, were, had',
   present: 'does, doing',
@@ -102,29 +105,8 @@ const CUE_PHRASES = {
   thanks: 'thanks, thank you, thx, cheers, merci',
   help: 'help, what can you, what can i ask, who are you, what do you do, how do you work',
   unsupported:
-    'why, sell, worth, resale, speed, fast, weather, near me, nearby, nearest, co2, emission, how do i change, how to change, how do i replace, how to replace',
+    'why, a new vehicle, a new car, sell, worth, resale, speed, fast, weather, near me, nearby, nearest, co2, emission, how do i change, how to change, how do i replace, how to replace',
 };
-
-// Words that change nothing in the answer. Any word outside the vocabulary is searched for instead.
-const FILLER_WORDS = `a, an, the, this, my, our, your, his, her, their, its, me, i, we, us, you, mine,
-  myself, is, are, am, be, been, being, do, has, have, having, can, could, would, may, might, shall,
-  ive, im, whats, whens, dont, didnt, not, no, yes, what, which, how, much, many, to, of, on, in, for,
-  at, by, with, from, about, into, onto, over, up, out, off, down, back, per, as, so, so far, thus far,
-  to date, until now, up to now, up until now, if, then, but, during, across, around, within, through,
-  throughout, between, among, towards, toward, regarding, concerning, related, please, pls, plz, tell,
-  give, remind me, let, know, need to know, want, wanna, like, wonder, wondering, curious, check, look,
-  looking, say, said, think, remember, forgot, calculate, work out, figure, get, got, gotten, getting,
-  go, goes, going, went, gone, take, took, taken, taking, make, made, put, keep, kept, keeping, run,
-  ran, running, own, owned, owning, ownership, buy, bought, buying, purchased, come, came, coming,
-  give me, gave, end up, ended up, log, logged, recorded, entered, logbook, car, vehicle, auto, thing,
-  stuff, something, anything, everything, nothing, any, some, all, every, each, whole, entire, full,
-  combined, together, grand, time, long, date, now, right now, current, at the moment, still, already,
-  yet, again, well, very, quite, really, too, lot, bit, kind, sort, type, way, number, info,
-  information, detail, data, quick, brief, short, rough, approx, exact, real, actual, general, good,
-  bad, great, better, worse, high, higher, low, lower, big, major, main, normal, right, sure, old,
-  visit, visited, stop, session, appointment, carried, performed, added, shown, showing, here, u, ur,
-  um, hmm, oh, ah, sorry, idea, question, answer, period, past, aware, worry, item, task,
-  improving, improved, improve, increased, decreased, happen, level, value, set, pair, policy`;
 
 export const CUE_ENTRIES = [
   ...splitPhrases(FILLER_WORDS).map((phrase) => [phrase, { isFiller: true }]),

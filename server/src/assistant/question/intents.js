@@ -6,7 +6,7 @@ const GROUP_CUES = ['byMonth', 'byYear', 'byVendor', 'byCategory', 'whichVehicle
 const RATE_CUES = ['average', 'perDay', 'perWeek', 'perMonth', 'perYear'];
 const DISTANCE_CUES = ['distance', 'mileage', 'drive'];
 
-function describeQuery({ cues, topics, periods, terms, amountBounds }) {
+function describeQuery({ cues, topics, periods, terms, optionalTerms, amountBounds }) {
   const has = (...names) => names.flat().some((name) => cues.includes(name));
   const isFuelOnly = topics.every((topic) => isWithinTopic(topic, 'fuel'));
   return {
@@ -14,7 +14,7 @@ function describeQuery({ cues, topics, periods, terms, amountBounds }) {
     isFuelOnly,
     isAboutFuel: isFuelOnly && topics.length > 0,
     isAboutMoney: has(MONEY_CUES, 'price'),
-    hasSubject: topics.length + terms.length > 0,
+    hasSubject: topics.length + terms.length > optionalTerms.length,
     hasTopic: topics.length > 0,
     hasPeriod: periods.length > 0,
     hasAmountBounds: amountBounds !== null,
@@ -41,7 +41,8 @@ const RULES = [
   [
     'due',
     (query) =>
-      query.has('due', 'next', 'should', 'future') &&
+      (query.has('due', 'next', 'should', 'future') ||
+        (query.has('need') && !query.has('howMuch'))) &&
       !query.has('last', 'condition') &&
       !query.isAboutMoney,
   ],
@@ -93,7 +94,8 @@ const RULES = [
   ],
   [
     'condition',
-    (query) => query.has('condition') && !query.isAboutMoney && !query.has('past', 'done'),
+    (query) =>
+      query.has('condition') && !query.isAboutMoney && !query.has('past', 'done', 'summary'),
   ],
   ['extreme', (query) => query.has(RANK_CUES) && !query.has(GROUP_CUES, 'where', DISTANCE_CUES)],
   [
@@ -142,9 +144,10 @@ export function findIntent(query) {
 
 /** Returns the intent of a question without a deciding cue, such as "Tolls in 2025" or "Hello". */
 export function findDefaultIntent(query) {
-  const { has, hasSubject, hasTopic, hasPeriod } = describeQuery(query);
+  const { has, hasTopic, hasPeriod } = describeQuery(query);
   if (hasTopic && (hasPeriod || has(RATE_CUES, GROUP_CUES, 'compare'))) return 'spending';
-  if (hasSubject) return hasTopic ? 'list' : 'keywords';
+  if (hasTopic) return 'list';
+  if (query.terms.length > 0) return 'keywords';
   if (hasPeriod || query.vehicleIds.length > 0) return 'summary';
   if (has('thanks')) return 'thanks';
   return has('greeting', 'help') ? 'help' : 'unsupported';

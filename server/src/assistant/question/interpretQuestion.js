@@ -7,6 +7,7 @@ import { readQuestion } from './readQuestion.js';
  * @property {string[]} cues Keys of cues.js; they also choose averages, groups and order.
  * @property {string[]} topics Keys of TOPICS; a record must match one. Likewise `excludedTopics`.
  * @property {string[]} terms Words that a record's texts must hold.
+ * @property {string[]} optionalTerms The terms that are left out, openly, if nothing holds them.
  * @property {{ startDate: string, endDate: string }[]} periods Each is answered; none is all time.
  * @property {string[]} vehicleIds The vehicles named; none means all those of the filter.
  */
@@ -20,10 +21,7 @@ const TERMINAL_INTENTS = [
   'keywords',
   'invalidDate',
 ];
-// These find one record, where an unknown verb matters: tyres can be "rotated" or "replaced".
-const LOOKUP_INTENTS = ['occurrence', 'frequency', 'count', 'list', 'keywords'];
-const RECORD_FILTER_INTENTS = ['spending', 'extreme'];
-const SUBJECT_FIELDS = ['topics', 'excludedTopics', 'terms'];
+const SUBJECT_FIELDS = ['topics', 'excludedTopics', 'terms', 'optionalTerms'];
 const SUBJECT_FREE_INTENTS = [
   'economy',
   'distance',
@@ -57,26 +55,13 @@ const MODIFIER_CUES = [
   'when',
 ];
 
-function createQuery(reading) {
-  const {
-    unknownWords,
-    literalWords,
-    isCommand: _isCommand,
-    startsWithAnd: _startsWithAnd,
-    ...fields
-  } = reading;
-  return { ...fields, terms: [...literalWords, ...unknownWords.map(({ text }) => text)] };
-}
-
-/** Drops the unknown verbs that cannot change the answer, such as "swallowed" in a fuel total. */
-function dropUnknownVerbs(query, { unknownWords }) {
-  const { intent, topics, terms } = query;
-  const needsVerbs =
-    LOOKUP_INTENTS.includes(intent) ||
-    (RECORD_FILTER_INTENTS.includes(intent) && topics.length === 0);
-  if (needsVerbs) return query;
-  const verbs = unknownWords.filter(({ isVerb }) => isVerb).map(({ text }) => text);
-  return { ...query, terms: terms.filter((term) => !verbs.includes(term)) };
+function createQuery({ unknownWords, literalWords, ...fields }) {
+  const listTexts = (words) => words.map(({ text }) => text);
+  return {
+    ...fields,
+    terms: [...literalWords, ...listTexts(unknownWords)],
+    optionalTerms: listTexts(unknownWords.filter(({ isOptional }) => isOptional)),
+  };
 }
 
 function mergeCues(previousCues, cues) {
@@ -131,10 +116,11 @@ function completeFollowUp(query, ownIntent, previous, vehicles) {
   };
 }
 
-function isFollowUp(query, ownIntent, { startsWithAnd }) {
+function isFollowUp(query, ownIntent, startsWithAnd) {
   const { cues, topics, excludedTopics, terms, periods, vehicleIds } = query;
   const hasSubject = topics.length + terms.length > 0;
   const isMarked = startsWithAnd || cues.includes('followUp');
+  if (cues.includes('reference')) return true;
   if (ownIntent !== null) {
     const refersBack = cues.includes('pronoun') && !hasSubject && vehicleIds.length === 0;
     return refersBack || startsWithAnd || (isMarked && !hasSubject);
@@ -151,16 +137,14 @@ function isFollowUp(query, ownIntent, { startsWithAnd }) {
  * @returns {Query}
  */
 export function interpretQuestion(question, { vehicles, today, previousQuery }) {
-  const reading = readQuestion(question, { vehicles, today });
+  const { isCommand, startsWithAnd, ...reading } = readQuestion(question, { vehicles, today });
   const query = createQuery(reading);
   if (reading.periods === null) return { ...query, periods: [], intent: 'invalidDate' };
-  if (reading.isCommand) return { ...query, intent: 'command' };
+  if (isCommand) return { ...query, intent: 'command' };
 
   const ownIntent = findIntent(query);
   const canFollowUp = previousQuery !== null && !TERMINAL_INTENTS.includes(previousQuery.intent);
-  const completeQuery =
-    canFollowUp && isFollowUp(query, ownIntent, reading)
-      ? completeFollowUp(query, ownIntent, previousQuery, vehicles)
-      : { ...query, intent: ownIntent ?? findDefaultIntent(query) };
-  return dropUnknownVerbs(completeQuery, reading);
+  return canFollowUp && isFollowUp(query, ownIntent, startsWithAnd)
+    ? completeFollowUp(query, ownIntent, previousQuery, vehicles)
+    : { ...query, intent: ownIntent ?? findDefaultIntent(query) };
 }

@@ -38,7 +38,7 @@ function boundPeriod({ startDate, endDate }, preposition, isFromEnd, today) {
 }
 
 /**
- * Removes the periods from the space-separated words of `text`. Returns the remaining `text` and
+ * Replaces each period in the space-separated words of `text` with "period". Returns that `text` and
  * `periods`, inclusive date ranges in the order written, or null if one names an impossible date.
  */
 export function extractPeriods(text, today) {
@@ -73,5 +73,5 @@ export function extractPeriods(text, today) {
   const limitDate = lastEndDate < latestDate ? lastEndDate : latestDate;
   const ranges = writtenPeriods.map((period) => resolvePeriod(period, limitDate));
   const isValid = ranges.every((range) => isValidRange(range) && range.endDate <= maxDate);
-  return { text: remainingText.replace(/@\d+/g, ''), periods: isValid ? ranges : null };
+  return { text: remainingText.replace(/@\d+/g, 'period'), periods: isValid ? ranges : null };
 }

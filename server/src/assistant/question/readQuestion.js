@@ -2,10 +2,11 @@ import { parseTypedNumber } from '../../../../domain/numbers.js';
 import { CUE_ENTRIES } from './cues.js';
 import { PERIOD_WORDS } from './periodPatterns.js';
 import { extractPeriods } from './periods.js';
-import { correctSpelling } from './spelling.js';
+import { correctName, correctSpelling } from './spelling.js';
 import { isWithinTopic, TOPIC_ENTRIES } from './topics.js';
+import { listUnknownWords } from './unknownWords.js';
 import { createVehicleNames } from './vehicleNames.js';
-import { createPhraseMatcher, splitWords } from './words.js';
+import { createPhraseMatcher, removePlural, splitWords } from './words.js';
 
 const ENTRIES = [...CUE_ENTRIES, ...TOPIC_ENTRIES];
 const matchVocabulary = createPhraseMatcher(ENTRIES);
@@ -25,7 +26,6 @@ const RECORD_COUNT_PATTERN = /\b(last|latest|top|first) (\d{1,2}|two|three|four|
 const RECORD_COUNT_WORDS = { two: 2, three: 3, four: 4, five: 5, ten: 10 };
 const COMMAND_PATTERN =
   /^(?:(?:please|can you|could you) )*(?:add(?! up)|log|create|delete|remove|edit|set|remind me to)\b/;
-const NOUN_MARKER_PATTERN = /^(?:the|an?|my|our|on|for|in|of|about|with|when|while)$/;
 
 function extractAmountBounds(text) {
   const [phrase = '', isMinimum, digits = ''] = AMOUNT_PATTERN.exec(text) ?? [];
@@ -56,15 +56,6 @@ function listTopics(tokens) {
   );
 }
 
-/** Lists the words outside the vocabulary. `isVerb` marks those that name no thing or place. */
-function listUnknownWords(tokens) {
-  return tokens.flatMap(({ text, meaning }, index) => {
-    if (meaning || /^.{3,}ly$/.test(text)) return [];
-    const followsNounMarker = NOUN_MARKER_PATTERN.test(tokens[index - 1]?.text);
-    return { text, isVerb: /^.{3,}(?:ed|ing)$/.test(text) && !followsNounMarker };
-  });
-}
-
 function listTokenCues({ text, meaning }, nextToken) {
   return [
     meaning?.cue,
@@ -75,7 +66,7 @@ function listTokenCues({ text, meaning }, nextToken) {
   ].filter(Boolean);
 }
 
-function readTokens(tokens) {
+function readTokens(tokens, question) {
   const exceptIndex = tokens.findIndex(({ meaning }) => meaning?.cue === 'except');
   const splitIndex = exceptIndex === -1 ? tokens.length : exceptIndex;
   const cues = tokens.flatMap((token, index) => listTokenCues(token, tokens[index + 1]));
@@ -83,8 +74,21 @@ function readTokens(tokens) {
     cues: [...new Set(cues)],
     topics: listTopics(tokens.slice(0, splitIndex)),
     excludedTopics: listTopics(tokens.slice(splitIndex)),
-    unknownWords: listUnknownWords(tokens),
+    unknownWords: listUnknownWords(tokens, question),
   };
+}
+
+/** Corrects the spelling of `typedWords`, then extracts the names of `vehicles` from them. */
+function readVehicles(typedWords, vehicles) {
+  const { words: names, extractVehicles } = createVehicleNames(vehicles, COMMON_WORDS);
+  const vocabulary = new Set([...names, ...COMMON_WORDS]);
+  const words = typedWords.map((typedWord, index) => {
+    const word = correctSpelling(typedWord, vocabulary);
+    const mayBeName =
+      ['the', 'my'].includes(typedWords[index - 1]) && !vocabulary.has(removePlural(word));
+    return mayBeName ? correctName(word, names) : word;
+  });
+  return extractVehicles(words);
 }
 
 /**
@@ -100,16 +104,12 @@ export function readQuestion(question, { vehicles, today }) {
   const plainText = splitWords(question.replace(QUOTATION_PATTERN, takeLiteral)).join(' ');
   const typedWords = splitWords(plainText.replace(VENDOR_PATTERN, takeLiteral));
 
-  const vehicleNames = createVehicleNames(vehicles, COMMON_WORDS);
-  const vocabulary = new Set([...vehicleNames.words, ...COMMON_WORDS]);
-  const { words, vehicleIds } = vehicleNames.extractVehicles(
-    typedWords.map((word) => correctSpelling(word, vocabulary)),
-  );
+  const { words, vehicleIds } = readVehicles(typedWords, vehicles);
   const { amountBounds, text: textWithPeriods } = extractAmountBounds(words.join(' '));
   const { periods, text: textWithCount } = extractPeriods(textWithPeriods, today);
   const { recordCount, text } = extractRecordCount(textWithCount);
   return {
-    ...readTokens(matchVocabulary(splitWords(text))),
+    ...readTokens(matchVocabulary(splitWords(text)), question),
     periods,
     vehicleIds,
     amountBounds,

@@ -2,6 +2,7 @@ import { removePlural } from './words.js';
 
 // In a short word, one wrong letter usually makes another real word: "tools" is not "tolls".
 const MIN_LENGTHS = { transposition: 3, omission: 5, insertion: 5, substitution: 7 };
+const MIN_NAME_LENGTH = 4;
 
 /** Returns the name of the single edit that turns `expected` into `typed`, or null. */
 function findEdit(typed, expected) {
@@ -34,4 +35,11 @@ export function correctSpelling(word, vocabulary) {
     for (const expected of vocabulary) if (isTypoOf(typed, expected)) return expected;
   }
   return word;
+}
+
+/** Where a name is expected, as after "my", one wrong letter is a typo even in a short word. */
+export function correctName(word, names) {
+  const isTypo = (name) =>
+    name.length >= MIN_NAME_LENGTH && /^[a-z]+$/.test(name) && findEdit(word, name) !== null;
+  return names.includes(word) ? word : (names.find(isTypo) ?? word);
 }

@@ -25,7 +25,7 @@ export const TOPICS = {
     kind: 'fuel',
     phrases: `fuel, gas, fill, filled, filling, fillup, refill, refilled, refuel, refuelled, refueled,
       refuelling, refueling, fuelled, fueled, fuelling, fueling, tank, tanked, tankful, energy,
-      at the pump, carburant, plein`,
+      at the pump, top up, topped up, carburant, plein`,
   },
   petrol: defineEnergy('petrol', 'petrol', 'petrol, gasoline, unleaded, essence'),
   diesel: defineEnergy('diesel', 'diesel', 'diesel, gazole'),
@@ -73,7 +73,7 @@ export const TOPICS = {
     kind: 'maintenance',
     phrases: `maintenance, maintain, maintained, maintaining, service, serviced, servicing, repair,
       repaired, repairing, fix, fixed, fixing, upkeep, mechanic, garage, workshop, work done,
-      work was done, work has been done, work on, worked on, job, tune up, entretien, revision`,
+      the shop, the dealer, work was done, work has been done, work on, worked on, job, tune up, entretien, revision`,
   },
   inspection: defineWork(
     'inspection',

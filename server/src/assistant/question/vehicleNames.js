@@ -27,8 +27,8 @@ function listNames({ make, model, plate, type, fuelType }, vehicles) {
 }
 
 /**
- * Returns the `words` of the names of `vehicles`, and `extractVehicles(words)`, which removes those
- * names and lists the `vehicleIds` that they mean. A name in the Set `commonWords`, such as the "Up"
+ * Returns the `words` of the names of `vehicles`, and `extractVehicles(words)`, which replaces those
+ * names with "vehicle" and lists the `vehicleIds` that they mean. A name in the Set `commonWords`, such as the "Up"
  * of "fill up", counts only after "the" or "my".
  */
 export function createVehicleNames(vehicles, commonWords) {
@@ -47,7 +47,7 @@ export function createVehicleNames(vehicles, commonWords) {
     extractVehicles(words) {
       const tokens = matchNames(words);
       return {
-        words: tokens.filter(({ meaning }) => !meaning).map(({ text }) => text),
+        words: tokens.map(({ text, meaning }) => (meaning ? 'vehicle' : text)),
         vehicleIds: [...new Set(tokens.flatMap(({ meaning }) => meaning ?? []))],
       };
     },

@@ -1,0 +1,30 @@
+import { splitWords } from './words.js';
+
+const DETERMINERS = ['the', 'a', 'an', 'my', 'our'];
+const INTRODUCING_WORDS = 'on at in of about with from to by did does has when while'.split(' ');
+const NAME_PATTERN = /(?<=[\p{L},] )\p{Lu}\p{Ll}+/gu;
+
+/** Tells whether the token at `index` stands where a thing, a place or a person would. */
+function isInNamingPosition(tokens, index) {
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  if (DETERMINERS.includes(previous?.text)) return tokens[index - 2]?.text !== 'for';
+  const isQualified = (token) =>
+    token?.meaning?.topic || ['money', 'search'].includes(token?.meaning?.cue);
+  return (
+    INTRODUCING_WORDS.includes(previous?.text) ||
+    Boolean(isQualified(previous) || isQualified(next))
+  );
+}
+
+/**
+ * Lists the `tokens` of `question` outside the vocabulary, as `{ text, isOptional }`. "pump" in "fuel
+ * pump" decides the answer; "gobbled" in "what has it gobbled up in fuel" is optional.
+ */
+export function listUnknownWords(tokens, question) {
+  const names = (question.match(NAME_PATTERN) ?? []).flatMap(splitWords);
+  return tokens.flatMap(({ text, meaning }, index) => {
+    if (meaning) return [];
+    const isRequired = names.includes(text) || /\d/.test(text) || isInNamingPosition(tokens, index);
+    return { text, isOptional: !isRequired };
+  });
+}
