@@ -1,5 +1,8 @@
 import { foldText } from '../text.js';
+import { fromKm, toKm } from '../units.js';
 import { getDueValuesAfter } from './schedule.js';
+
+const INTERVAL_STEP = 500;
 
 // In the order offered. A suggestion with a `partId` takes its intervals from that part's life.
 const SUGGESTIONS = [
@@ -19,10 +22,19 @@ const SUGGESTIONS = [
 
 const createDraft = (fields, start) => ({ ...fields, ...getDueValuesAfter(start, fields) });
 
+/** The catalog's round km are not round in miles. A life that the user entered stays as it is. */
+function getSuggestedIntervalKm({ lifeKm, defaultLife }, units) {
+  if (lifeKm === null || lifeKm !== defaultLife.lifeKm) return lifeKm;
+  return toKm(Math.round(fromKm(lifeKm, units) / INTERVAL_STEP) * INTERVAL_STEP, units);
+}
+
 /** Drafts a reminder for `part` (see `listPartConditions`), due one life after its last service. */
-export function createPartReminderDraft(part, { odometer, today }) {
+export function createPartReminderDraft(part, { odometer, today, units }) {
   const title = SUGGESTIONS.find(({ partId }) => partId === part.key)?.title ?? part.label;
-  const intervals = { intervalMonths: part.lifeMonths, intervalKm: part.lifeKm };
+  const intervals = {
+    intervalMonths: part.lifeMonths,
+    intervalKm: getSuggestedIntervalKm(part, units),
+  };
   return createDraft(
     { title, partId: part.key, ...intervals, hasFixedDate: false },
     part.lastService ?? { date: today, odometer: Math.round(odometer) },
@@ -30,7 +42,7 @@ export function createPartReminderDraft(part, { odometer, today }) {
 }
 
 /** Drafts the usual reminders that fit the vehicle's `parts` and that `reminders` does not cover. */
-export function listSuggestions({ parts, reminders, odometer, today }) {
+export function listSuggestions({ parts, reminders, odometer, today, units }) {
   const openReminders = reminders.filter(({ isDone }) => !isDone);
   const isCovered = ({ title, partId }) =>
     openReminders.some(
@@ -43,6 +55,6 @@ export function listSuggestions({ parts, reminders, odometer, today }) {
       return [createDraft(deadline, { date: today })];
     }
     const part = parts.find(({ key }) => key === suggestion.partId);
-    return part ? [createPartReminderDraft(part, { odometer, today })] : [];
+    return part ? [createPartReminderDraft(part, { odometer, today, units })] : [];
   });
 }

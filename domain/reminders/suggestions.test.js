@@ -1,13 +1,20 @@
 import { buildReminder, buildService } from '../../dev/testing/reminderFixtures.js';
 import { listPartConditions } from '../parts/wear.js';
+import { toKm } from '../units.js';
 import { listSuggestions } from './suggestions.js';
 
 const today = '2027-01-10';
 
-function suggest({ type = 'car', fuelType = 'petrol', reminders = [], services = [] }) {
+function suggest({
+  type = 'car',
+  fuelType = 'petrol',
+  reminders = [],
+  services = [],
+  units = 'km',
+}) {
   const vehicle = { type, fuelType, odometer: 50_000 };
   const parts = listPartConditions({ vehicle, storedParts: [], services, today });
-  return listSuggestions({ parts, reminders, odometer: vehicle.odometer, today });
+  return listSuggestions({ parts, reminders, odometer: vehicle.odometer, today, units });
 }
 const listTitles = (options) => suggest(options).map(({ title }) => title);
 
@@ -26,6 +33,10 @@ test('without history a suggestion counts from today', () => {
 test("a suggestion counts from the part's last service", () => {
   const services = [buildService({ odometer: 41_000, partIds: ['engine_oil'] })];
   expect(suggest({ services })[0]).toMatchObject({ dueDate: '2027-04-10', dueOdometer: 56_000 });
+});
+
+test('an interval is round in miles', () => {
+  expect(suggest({ units: 'mi' })[0].intervalKm).toBe(toKm(9500, 'mi'));
 });
 
 test('an existing reminder hides the suggestion with its part or title, and no other', () => {

@@ -33,7 +33,7 @@ test('Reminders', async ({ server, openPhone }) => {
   await phone.press(/^Parts serviced/);
   await phone.capture('reminders-part-selector');
   await phone.press('Done');
-  await phone.fill({ Odometer: '59150', Total: '129' });
+  await phone.fill({ Odometer: '59150', Amount: '129' });
   await phone.press('Save');
   await phone.expectText('Last done');
   await phone.capture('reminders-rescheduled');

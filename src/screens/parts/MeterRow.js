@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Touchable } from '../../components/Touchable';
 import { colors, spacing } from '../../constants/theme';
@@ -19,15 +19,23 @@ export function MeterRow({
   onPress,
 }) {
   return (
-    <Touchable onPress={onPress} style={hasDivider && styles.divider}>
-      <ListRow
-        leading={<IconTile icon={icon} tone={tone} />}
-        title={title}
-        subtitle={subtitle}
-        trailing={<Badge tone={tone} label={badgeLabel} style={styles.badge} />}
-      />
+    <Touchable onPress={onPress} style={[styles.row, hasDivider && styles.divider]}>
+      <View style={styles.content}>
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            <Badge tone={tone} label={badgeLabel} />
+          </View>
+          <AppText variant="detail" color={colors.textSecondary}>
+            {subtitle}
+          </AppText>
+        </View>
+      </View>
       {progress === null ? null : (
-        <View aria-hidden style={styles.bar}>
+        <View aria-hidden>
           <ProgressBar progress={progress} tone={tone} />
         </View>
       )}
@@ -36,7 +44,18 @@ export function MeterRow({
 }
 
 const styles = StyleSheet.create({
+  row: { gap: spacing.md, paddingVertical: spacing.md + 2 },
   divider: { borderTopWidth: 1, borderTopColor: colors.screen },
-  badge: { alignSelf: 'center', maxWidth: '45%' },
-  bar: { paddingBottom: spacing.lg },
+  content: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+  // A long title or large text moves the badge to a line of its own.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  title: { flexShrink: 1 },
 });

@@ -8,8 +8,8 @@ import { Card } from '../../components/Card';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { conditionColors, modelColors } from '../../constants/modelColors';
 import { colors, radii, spacing } from '../../constants/theme';
-import { CONDITION_APPEARANCES } from './partAppearance';
 import { VIEW_ASPECT_RATIO } from './model/orbit';
+import { CONDITION_APPEARANCES } from './partAppearance';
 
 /** Evaluates three and builds the model only after the rest of the tab has been drawn. */
 function DeferredViewer(props) {
@@ -79,6 +79,10 @@ const styles = StyleSheet.create({
   },
   placeholder: { aspectRatio: VIEW_ASPECT_RATIO },
   hint: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

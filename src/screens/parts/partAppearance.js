@@ -42,7 +42,7 @@ export const PART_ICONS = {
 
 export const CONDITION_APPEARANCES = {
   red: { label: 'Replace', tone: 'danger' },
-  amber: { label: 'Wearing', tone: 'warning' },
+  amber: { label: 'Worn', tone: 'warning' },
   green: { label: 'Good', tone: 'success' },
   grey: { label: 'No history', tone: 'neutral' },
 };

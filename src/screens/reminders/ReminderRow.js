@@ -12,7 +12,7 @@ function describeSchedule(reminder, formatter) {
   if (isDone) return `Done on ${formatter.formatDate(lastCompletion.date)}`;
   const dueValues = formatDueValues(reminder, formatter);
   if (measure !== 'distance' || estimatedDate === null) return dueValues;
-  return `${dueValues}\nAround ${formatter.formatDate(estimatedDate)}`;
+  return `${dueValues}\nAround ${formatter.formatDate(estimatedDate)} at your pace`;
 }
 
 export function ReminderRow({ reminder, ...rowProps }) {

@@ -9,7 +9,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { colors } from '../../constants/theme';
-import { useFormatter, useToday } from '../../context/AccountContext';
+import { useFormatter, useToday, useUser } from '../../context/AccountContext';
 import { useParts } from '../../hooks/useReminders';
 import { getReminderIcon } from './reminderAppearance';
 
@@ -18,10 +18,11 @@ const COLLAPSED_COUNT = 4;
 export function Suggestions({ vehicle, reminders, onSelect }) {
   const formatter = useFormatter();
   const today = useToday();
+  const { units } = useUser();
   const { data: parts } = useParts(vehicle);
   const [isExpanded, setIsExpanded] = useState(false);
   const drafts = parts
-    ? listSuggestions({ parts, reminders, odometer: vehicle.odometer, today })
+    ? listSuggestions({ parts, reminders, odometer: vehicle.odometer, today, units })
     : [];
   if (drafts.length === 0) return null;
 

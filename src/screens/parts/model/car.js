@@ -63,6 +63,6 @@ export function describeCar(fuelType) {
       [0, -0.6, 1.32],
       [-1.65, 0.4, 0.68],
     ],
-    framing: { center: [0, 0.6, 0], radius: 2.45 },
+    framing: { center: [0.1, 0.42, 0], radius: 2.5 },
   };
 }

@@ -226,6 +226,6 @@ export function describeMotorcycle(fuelType) {
       [0.12, 0.83, 0.17],
       [-0.4, 0.7, 0.14],
     ],
-    framing: { center: [0, 0.55, 0], radius: 1.2 },
+    framing: { center: [0.04, 0.46, 0], radius: 1.2 },
   };
 }

@@ -1,7 +1,7 @@
 // An orbit is the camera's position around the model: `{ azimuth, elevation, zoom }`, in radians.
 
-export const VIEW_ASPECT_RATIO = 1.45;
-export const FIELD_OF_VIEW_DEGREES = 24;
+export const VIEW_ASPECT_RATIO = 1.3;
+export const FIELD_OF_VIEW_DEGREES = 22;
 export const INITIAL_ORBIT = { azimuth: 0.85, elevation: 0.34, zoom: 1 };
 
 const RADIANS_PER_POINT = 0.01;

@@ -82,6 +82,6 @@ export function describeVan(fuelType) {
       [0, -0.7, 1.55],
       [-1.85, 0.45, 0.76],
     ],
-    framing: { center: [0, 0.88, 0], radius: 2.85 },
+    framing: { center: [0.1, 0.7, 0], radius: 2.9 },
   };
 }
