@@ -36,7 +36,7 @@ function dropSupersededNotices(notices) {
 
 /**
  * Decides the notifications of derived `reminders`, each once a completion cycle. `log` is the
- * previous plan's: a `{ key, reminderId, fireAtMs }` for each notice handed to the system.
+ * previous plan's: a `{ key, fireAtMs }` for each notice handed to the system.
  * Returns the notices to present now, all those that must be pending, and the next `log`.
  */
 export function planNotifications({ reminders, log, nowMs }) {
@@ -46,10 +46,9 @@ export function planNotifications({ reminders, log, nowMs }) {
 
   // A stage that the reminder has left again (a later due date, a corrected reading) is rearmed.
   const rearmedKeys = new Set(notices.filter(({ hasBegun }) => !hasBegun).map(({ key }) => key));
-  const reminderIds = new Set(reminders.map(({ id }) => id));
+  // Entries outlive their reminder and cycle, so that undoing a delete repeats nothing.
   const deliveredEntries = log.filter(
-    ({ key, reminderId, fireAtMs }) =>
-      fireAtMs <= nowMs && reminderIds.has(reminderId) && !rearmedKeys.has(key),
+    ({ key, fireAtMs }) => fireAtMs <= nowMs && !rearmedKeys.has(key),
   );
   const deliveredKeys = new Set(deliveredEntries.map(({ key }) => key));
 
@@ -62,11 +61,7 @@ export function planNotifications({ reminders, log, nowMs }) {
     .sort((a, b) => a.fireAtMs - b.fireAtMs)
     .slice(0, MAX_SCHEDULED_NOTIFICATIONS);
 
-  const newEntries = [...immediate, ...scheduled].map(({ key, reminder, fireAtMs }) => ({
-    key,
-    reminderId: reminder.id,
-    fireAtMs,
-  }));
+  const newEntries = [...immediate, ...scheduled].map(({ key, fireAtMs }) => ({ key, fireAtMs }));
   return {
     immediate: dropSupersededNotices(immediate),
     scheduled,

@@ -11,7 +11,7 @@ import {
   startReminderNotifications,
   updateReminderNotifications,
 } from './lifecycle';
-import { deleteReminder, listReminders, saveReminder } from './reminders';
+import { deleteReminder, listReminders, saveReminder, undoDeleteReminder } from './reminders';
 
 const OIL_CHANGE = { title: 'Oil change', dueOdometer: 60_000 };
 const INSPECTION = { title: 'Inspection', dueDate: '2027-06-30' };
@@ -83,6 +83,14 @@ describe('becoming due is announced', () => {
   test('not again after a restart', async () => {
     const device = await setUpReminder({ ...OIL_CHANGE, dueOdometer: 59_800 });
     await updateReminderNotifications((await restartDevice(device)).account);
+    expect(await device.listPresentedTitles()).toEqual([DUE_TITLE]);
+  });
+
+  test('not again after its reminder is deleted and restored', async () => {
+    const device = await setUpReminder({ ...OIL_CHANGE, dueOdometer: 59_800 });
+    await deleteReminder(device.account, device.reminder.id);
+    await device.listPresentedTitles();
+    await undoDeleteReminder(device.account, device.reminder.id);
     expect(await device.listPresentedTitles()).toEqual([DUE_TITLE]);
   });
 
