@@ -73,7 +73,7 @@ async function findLatestService(api, vehicleId) {
 export async function seedDocuments(api, { vehicles: [vehicle] }) {
   const service = await findLatestService(api, vehicle.id);
   const documents = [
-    { kind: 'registration', fileName: 'Registration', bytes: await renderRegistration(vehicle) },
+    { kind: 'registration', fileName: 'Carte grise', bytes: await renderRegistration(vehicle) },
     {
       kind: 'other',
       fileName: 'Insurance certificate.pdf',

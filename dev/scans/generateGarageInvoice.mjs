@@ -39,7 +39,11 @@ function drawHeader(page, random, { texts, vendor }) {
     [PAGE_WIDTH / 2, 'middle'],
   ]);
   const color = random.pick(['#1a1a1a', '#17407a', '#9a1c1c']);
-  page.drawText(vendor, x, 130, { size: random.integer(28, 40), isBold: true, anchor, color });
+  const hasBanner = random.chance(0.25);
+  if (hasBanner)
+    page.drawBox(LEFT - 20, 80, anchor === 'start' ? 700 : RIGHT - LEFT + 40, 70, { fill: color });
+  const vendorStyle = { size: random.integer(28, 40), isBold: true, anchor };
+  page.drawText(vendor, x, 130, { ...vendorStyle, color: hasBanner ? 'white' : color });
   texts.address.forEach((line, index) => page.drawText(line, x, 175 + index * 32, { anchor }));
   const title = `${texts.title} ${random.integer(2000, 99_000)}`;
   page.drawText(title, RIGHT, anchor === 'start' ? 135 : 300, { size: 32, anchor: 'end' });

@@ -48,6 +48,3 @@ export async function downloadDocumentFile(http, path) {
   }
   return new Uint8Array(data);
 }
-
-export const isRefusal = (status) =>
-  status >= 400 && status < 500 && ![401, 408, 429].includes(status);

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import multer from 'multer';
 import { DOCUMENT_LIMITS, DOCUMENT_MIMES } from '../../../domain/documents/documents.js';
 import { ApiError, createFieldError } from '../errors.js';
-import { TEMPORARY_FILE_SUFFIX } from '../services/documents/cleanup.js';
 
 // The sample size that file-type recommends.
 const TYPE_SAMPLE_BYTES = 4100;
@@ -42,7 +41,7 @@ async function* inspectStream(stream, fileInfo) {
 function createTemporaryStorage({ fileStore, logger }) {
   return {
     _handleFile(request, file, callback) {
-      const storagePath = randomUUID() + TEMPORARY_FILE_SUFFIX;
+      const storagePath = `${randomUUID()}.tmp`;
       const fileInfo = { path: fileStore.getPath(storagePath), size: 0, mime: null };
       const writing = fileStore.write(storagePath, inspectStream(file.stream, fileInfo));
       writing.then(() => callback(null, fileInfo), callback);

@@ -13,10 +13,9 @@ import {
   updateDocument,
 } from '../services/documents/documents.js';
 import { storeUpload } from '../services/documents/storeUpload.js';
-import { serializeEntity } from '../services/sync/entities.js';
 import { getUpdateFields } from './syncedRoutes.js';
 
-const { schema, fields } = documentResource;
+const { schema, fields, serialize } = documentResource;
 
 const uploadFieldsSchema = z.strictObject({
   id: idSchema.optional(),
@@ -37,8 +36,6 @@ const readAccess = {
     getGuardingVehicleId(getDocument(context, params.id), user),
 };
 
-const serializeDocument = (context, row) => serializeEntity(context, documentResource, row);
-
 function sendStoredFile({ fileStore }, response, storagePath) {
   response.sendFile(storagePath, { root: fileStore.directory, headers: FILE_HEADERS });
 }
@@ -54,7 +51,7 @@ export const documentRoutes = [
     rateLimits: [{ limit: 600, windowMs: HOUR_MS, getKey: getUserKey }],
     response: { status: 201, schema },
     handle: async (context, { user, body, request }) =>
-      serializeDocument(context, await storeUpload(context, user, { file: request.file, body })),
+      serialize(await storeUpload(context, user, { file: request.file, body })),
   },
   {
     method: 'get',
@@ -116,7 +113,7 @@ export const documentRoutes = [
     response: { status: 200, schema },
     handle(context, { access, params, body }) {
       const input = { ...getUpdateFields(params, body), id: params.id };
-      return serializeDocument(context, updateDocument(context, access, input));
+      return serialize(updateDocument(context, access, input));
     },
   },
   {

@@ -85,6 +85,7 @@ describe('date', () => {
       '2026-04-03',
     ],
     ['has the month first in US dollars', '03/04/2026\nTotal $12.00', '2026-03-04'],
+    ['follows another date in its cell', 'Échéance 10/05/2026 Date 10/04/2026', '2026-04-10'],
     ['accepts a French month name', 'Le 1er août 2025', '2025-08-01'],
     ['accepts an English month name', 'Date: August 3 , 2024', '2024-08-03'],
     ['is not a telephone number', 'Tél. 04.12.11.20.18', undefined],
@@ -110,6 +111,7 @@ describe('currency', () => {
 describe('odometer', () => {
   testValues('odometer', [
     ['is read after its label', 'Kilométrage : 59 100', 59_100],
+    ['follows a model number', 'Révision Peugeot 208 Km : 59100', 59_100],
     ['is converted from miles', 'Mileage: 10,000 mi', 16_093.44],
     ['is not the next service', 'Prochaine vidange à 74 100 km', undefined],
     ['is not a service interval', 'Forfait révision 60 000 km', undefined],

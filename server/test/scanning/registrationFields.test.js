@@ -53,6 +53,19 @@ P.3: Type of fuel  HEAVY OIL`;
   });
 });
 
+test('values under their captions are read', () => {
+  const text = `D.1 Marque       D.3 Modèle
+TESLA            MODEL 3
+P.3 Énergie      P.6 Puissance fiscale
+EL               9`;
+  expect(readValues(text)).toEqual({
+    make: 'TESLA',
+    model: 'MODEL 3',
+    fuelType: 'electric',
+    fiscalPower: 9,
+  });
+});
+
 test('the machine-readable zone alone gives five fields', () => {
   expect(readValues(ZONE)).toEqual({
     plate: 'FP-417-LP',

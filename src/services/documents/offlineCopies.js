@@ -1,10 +1,10 @@
 import { hasPermission } from '../../../domain/roles';
-import { isRefusal } from '../../api/documents';
 import { listDocumentsOfVehicle } from '../../db/documents';
 import { queueUploads } from '../../db/documentUploads';
 import { getLocalValue, setLocalValue } from '../../db/localValues';
 import { listVehicleRows } from '../../db/vehicles';
 import { getServerIdentity } from '../../sync/epoch';
+import { isRefusal } from '../../sync/push';
 import { findRegistration } from './documents';
 import { findOriginalUri, getImageUri, getOriginalUri } from './localFiles';
 

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { ApiError } from '../../api/client';
-import { documentEndpoints, isRefusal, uploadDocument } from '../../api/documents';
+import { documentEndpoints, uploadDocument } from '../../api/documents';
 import { findDocument } from '../../db/documents';
 import { deleteUpload, listUploads, setUploadErrorCode } from '../../db/documentUploads';
 import { hasQueuedCreate, listOutboxEntriesOf } from '../../db/outbox';
@@ -10,6 +10,7 @@ import { listTombstonedIds } from '../../db/tombstones';
 import { findVehicleRow } from '../../db/vehicles';
 import { applyServerDeletes, applyServerEntities, storeEntities } from '../../sync/localEntities';
 import { getChangedValues } from '../../sync/payloads';
+import { isRefusal } from '../../sync/push';
 import { createFilePart, markFileSaved } from './localFiles';
 
 /** The upload in progress: its `documentId`, and its `progress` from 0 to 1. */

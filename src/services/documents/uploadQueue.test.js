@@ -10,6 +10,7 @@ import { createNetworkError } from '../../../dev/standIns/network';
 import { ApiError } from '../../api/client';
 import { UNDO_DELAY_MS } from '../../sync/editor';
 import { saveRecord } from '../records';
+import { getRejectedEdits, retryRejectedEdits } from '../syncStatus';
 import { countAttachments } from './attachments';
 import { readDocumentBytes } from './documentExchange';
 import {
@@ -22,7 +23,7 @@ import {
   undoDeleteDocument,
 } from './documents';
 import { startDocumentUploads } from './lifecycle';
-import { getImageUri } from './localFiles';
+import { getImageUri, removeUnusedFiles } from './localFiles';
 
 async function createDeviceWithVehicle() {
   const device = await createDevice();
@@ -155,6 +156,25 @@ test('undoing the delete of a pending document resumes its upload', async () => 
   await undoDeleteDocument(device.account, id);
   await syncDocuments(device);
   expect(await listServerDocuments(device)).toMatchObject([{ id }]);
+});
+
+test('the document of a refused vehicle uploads once the vehicle is retried', async () => {
+  const device = await createDevice({ premium: false });
+  const { account, api, email } = device;
+  await addVehicle(account);
+  await syncDevices(device);
+  account.adapters.network.setOnline(false);
+  const vehicle = await addVehicle(account);
+  const { id } = await addDocument(account, vehicle);
+  account.adapters.network.setOnline(true);
+  await syncDocuments(device);
+  await removeUnusedFiles(account);
+
+  await api.post('/dev/sessions', { email, premium: true });
+  await retryRejectedEdits(account, await getRejectedEdits(account));
+  await syncDocuments(device);
+
+  expect(await listServerDocuments({ api, vehicle })).toMatchObject([{ id }]);
 });
 
 test('only the registration is downloaded for offline use without being opened', async () => {

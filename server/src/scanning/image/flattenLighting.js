@@ -1,4 +1,5 @@
 import { toGrayImage, toPipeline, WHITE } from './grayImage.js';
+import { closeImage } from './morphology.js';
 
 const BACKGROUND_SCALE = 1 / 4;
 // At BACKGROUND_SCALE, the window is wider than the stroke of a headline.
@@ -13,27 +14,11 @@ const INK_PERCENTILE = 0.999;
 const MARGIN_SHARE = 0.06;
 const MIN_INK_DARKNESS = 50;
 
-/** Applies `select` (Math.max or Math.min) along each row, and returns the result transposed. */
-function filterRowsAndTranspose({ pixels, width, height }, select) {
-  const output = new Uint8Array(pixels.length);
-  for (let y = 0; y < height; y += 1) {
-    for (let x = 0; x < width; x += 1) {
-      const lastX = Math.min(width - 1, x + CLOSING_RADIUS_PX);
-      let value = pixels[y * width + x];
-      for (let windowX = Math.max(0, x - CLOSING_RADIUS_PX); windowX <= lastX; windowX += 1) {
-        value = select(value, pixels[y * width + windowX]);
-      }
-      output[x * height + y] = value;
-    }
-  }
-  return { pixels: output, width: height, height: width };
-}
-
 /** A morphological closing removes the text and keeps the edges of shadows and of the paper. */
 async function estimateBackground(image) {
   const reducedWidth = Math.ceil(image.width * BACKGROUND_SCALE);
   const reduced = await toGrayImage(toPipeline(image).resize(reducedWidth));
-  const closed = [Math.max, Math.max, Math.min, Math.min].reduce(filterRowsAndTranspose, reduced);
+  const closed = closeImage(reduced, CLOSING_RADIUS_PX);
   return toGrayImage(toPipeline(closed).resize(image.width, image.height, { fit: 'fill' }));
 }
 

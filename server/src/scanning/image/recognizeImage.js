@@ -5,6 +5,7 @@ import { eraseRules } from './eraseRules.js';
 import { findGlyphs } from './findGlyphs.js';
 import { flattenLighting } from './flattenLighting.js';
 import { decodeGrayImage, toGrayImage, toPipeline } from './grayImage.js';
+import { invertDarkBanners } from './invertDarkBanners.js';
 import { straightenText } from './straightenText.js';
 import { measureTextGeometry } from './textGeometry.js';
 
@@ -24,7 +25,7 @@ function getMeanScore(words) {
 
 /** Returns one list of words for each OCR pass over the JPEG or PNG `input`; none without text. */
 export async function recognizeImage(ocrEngine, input) {
-  const image = await flattenLighting(await decodeGrayImage(input));
+  const image = await flattenLighting(await invertDarkBanners(await decodeGrayImage(input)));
   // The blur joins the dots of thermal and dot-matrix print into characters.
   const glyphs = findGlyphs(await toGrayImage(toPipeline(image).blur(1.2)));
   if (glyphs.length < MIN_GLYPH_COUNT) return [];

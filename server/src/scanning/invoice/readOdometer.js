@@ -9,7 +9,7 @@ const CURRENCIES_OF_MILE_COUNTRIES = ['GBP', 'USD'];
 
 // The label ends the text before the number, so "Km 59 100 Client 4021" gives one reading.
 const ODOMETER_LABEL =
-  /(?<![a-z]|\d ?)(kilom[a-z]+|kms?|compteur|mileage|miles|odo(meter)?|km-stand|laufleistung)\b[^\d]{0,16}$/;
+  /\b(kilometr?age|compteur|mileage|odo(meter)?|kilometerstand|kms? ?:|(?<!\d ?)(kms?|kilometres|miles)\b)\D{0,16}$/;
 const OTHER_DISTANCE = matchAnyWord([
   'prochaine?',
   'next',
@@ -24,11 +24,10 @@ const OTHER_DISTANCE = matchAnyWord([
   'ou',
   'or',
   'prevoir',
-  'forfait',
-  'revision',
   'due',
   'nachste\\w*',
 ]);
+const SERVICE_PACKAGE = /forfait|revision|entretien|service/;
 const KILOMETRE_SUFFIX = /^ ?(kms?|kilometres?)(?![a-z/])/;
 const MILE_SUFFIX = /^ ?(mi|miles?|mls)(?![a-z])/;
 
@@ -48,8 +47,9 @@ export function readOdometer(lines, currency) {
       return { ...number, label, isLabelled, hasUnit };
     })
     .filter(({ value }) => value >= MIN_READING && value <= MAX_READING)
+    .filter(({ label }) => !OTHER_DISTANCE.test(label))
     .filter(
-      ({ label, isLabelled, hasUnit }) => (isLabelled || hasUnit) && !OTHER_DISTANCE.test(label),
+      ({ label, isLabelled, hasUnit }) => isLabelled || (hasUnit && !SERVICE_PACKAGE.test(label)),
     );
   const reading =
     readings.find(({ label }) => ODOMETER_LABEL.test(label)) ??

@@ -6,7 +6,6 @@ import { documents } from '../../db/schema/documents.js';
 import { purgeDeletedFiles, scheduleFileDeletion } from '../fileDeletions.js';
 
 export const UNATTACHED_LIFETIME_MS = DAY_MS;
-export const TEMPORARY_FILE_SUFFIX = '.tmp';
 
 export function scheduleDocumentFileDeletion(context, { storagePath, thumbnailPath }) {
   scheduleFileDeletion(context, storagePath);
@@ -27,13 +26,17 @@ export function deleteUnattachedDocuments(context, userId) {
   deleteDocumentsWhere(context, and(isNull(documents.vehicleId), eq(documents.authorId, userId)));
 }
 
-/** Removes the partial uploads that a crash left behind. */
-async function removeStaleTemporaryFiles({ fileStore }, cutoffMs) {
+/** Removes what a crash during an upload left behind. */
+async function removeOrphanedFiles({ database, fileStore }, cutoffMs) {
   const fileNames = await readdir(fileStore.directory);
-  for (const fileName of fileNames.filter((name) => name.endsWith(TEMPORARY_FILE_SUFFIX))) {
+  const { storagePath, thumbnailPath } = documents;
+  const usedNames = new Set(
+    database.select({ storagePath, thumbnailPath }).from(documents).values().flat(),
+  );
+  for (const fileName of fileNames.filter((name) => !usedNames.has(name))) {
     // An upload in progress may remove its file at any moment.
     const fileStatus = await stat(fileStore.getPath(fileName)).catch(() => null);
-    if (fileStatus && fileStatus.mtimeMs < cutoffMs) await fileStore.remove(fileName);
+    if (fileStatus?.isFile() && fileStatus.mtimeMs < cutoffMs) await fileStore.remove(fileName);
   }
 }
 
@@ -42,5 +45,5 @@ export async function deleteExpiredUploads(context) {
   const isExpired = and(isNull(documents.vehicleId), lt(documents.uploadedAt, toIsoTime(cutoffMs)));
   runTransaction(context.database, () => deleteDocumentsWhere(context, isExpired));
   await purgeDeletedFiles(context);
-  await removeStaleTemporaryFiles(context, cutoffMs);
+  await removeOrphanedFiles(context, cutoffMs);
 }
