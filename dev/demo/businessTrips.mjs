@@ -5,7 +5,7 @@ const DAYS_PER_YEAR = 365;
 const FIRST_DEPARTURE_HOUR = 6;
 const TRIP_DURATION_MS = HOUR_MS / 2;
 
-const TEXTS = [
+export const BUSINESS_TRIP_TEXTS = [
   { purpose: 'Client meeting', destination: 'Lyon, Part-Dieu' },
   { purpose: 'Site survey', destination: 'Grenoble' },
   {
@@ -29,7 +29,7 @@ export function generateBusinessTrips({ vehicleId, year, distancesKm }) {
       endAt: toIsoTime(startMs + TRIP_DURATION_MS),
       distanceKm,
       category: 'business',
-      ...TEXTS[index % TEXTS.length],
+      ...BUSINESS_TRIP_TEXTS[index % BUSINESS_TRIP_TEXTS.length],
     };
   });
 }

@@ -43,18 +43,17 @@ async function redeemReceipt(account, receipt) {
   await account.database.write((db) => applyServerEntities(db, 'user', [user]));
 }
 
-/** Resolves to true once Premium is active, and to false when the user cancels in the store. */
+/** Resolves once Premium is active, or when the user cancels in the store. */
 export async function purchasePlan(account, plan) {
   // The plans on screen may be old: an unreachable server must fail before the store charges.
   await fetchBillingSupport(account.http);
   const subscription = await account.adapters.billing.purchase(plan);
-  if (!subscription) return false;
+  if (!subscription) return;
   try {
     await redeemReceipt(account, subscription.receipt);
   } catch (error) {
     throw REFUSED_RECEIPT_CODES.includes(error.code) ? error : new ActivationPendingError(error);
   }
-  return true;
 }
 
 /** Resolves to false when the store has no running subscription. */

@@ -1,4 +1,5 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useEffect, useState } from 'react';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -8,6 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { colors } from '../../constants/theme';
 import { useIsPremium } from '../../context/AccountContext';
 import { useAdapters } from '../../context/RuntimeContext';
+import { showToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
 import { useStoreSubscription } from '../../hooks/useSubscription';
 import { BenefitList } from './BenefitList';
@@ -45,12 +47,23 @@ function PremiumStatus() {
   );
 }
 
-export function PaywallScreen({ route }) {
+export function PaywallScreen({ navigation, route }) {
+  const { haptics } = useAdapters();
   const isPremium = useIsPremium();
+  const [wasPremium] = useState(isPremium);
+
+  // Closing on the plan's change, not the purchase's end, returns to a screen that is unlocked.
+  useEffect(() => {
+    if (wasPremium || !isPremium) return;
+    haptics.signalSuccess();
+    showToast('Welcome to Kilomark Premium.');
+    if (navigation.isFocused()) navigation.goBack();
+  }, [wasPremium, isPremium, haptics, navigation]);
+
   const title = TITLES_BY_REASON[route.params?.reason] ?? 'Get more from your logbook';
   return (
     <Screen title="Kilomark Premium" leading="close">
-      {isPremium ? <PremiumStatus /> : <PremiumOffer title={title} />}
+      {wasPremium && isPremium ? <PremiumStatus /> : <PremiumOffer title={title} />}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 
@@ -10,7 +9,6 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { colors } from '../../constants/theme';
 import { useAccount, useFormatter } from '../../context/AccountContext';
 import { describeError } from '../../feedback/errorMessages';
-import { showToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
 import { usePlans } from '../../hooks/useSubscription';
 import { purchasePlan } from '../../services/subscription';
@@ -21,7 +19,6 @@ import { PlanChoices } from './PlanChoices';
 import { RestoreButton } from './RestoreButton';
 
 function PurchaseFooter({ plan }) {
-  const navigation = useNavigation();
   const account = useAccount();
   const { formatMoney } = useFormatter();
   const [error, setError] = useState(null);
@@ -30,10 +27,7 @@ function PurchaseFooter({ plan }) {
   const purchase = useAction(
     async () => {
       setError(null);
-      if (!(await purchasePlan(account, plan))) return;
-      account.adapters.haptics.signalSuccess();
-      showToast('Welcome to Kilomark Premium.');
-      if (navigation.isFocused()) navigation.goBack();
+      await purchasePlan(account, plan);
     },
     { onError: setError },
   );
