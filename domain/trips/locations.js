@@ -1,7 +1,7 @@
 import { getDistanceKm } from '../geo.js';
 
 /** A driver parks within a short walk of the same address, rarely on the same spot. */
-export const SAME_LOCATION_RADIUS_KM = 0.25;
+const SAME_LOCATION_RADIUS_KM = 0.25;
 
 export function isSameLocation(first, second) {
   return getDistanceKm(first, second) <= SAME_LOCATION_RADIUS_KM;

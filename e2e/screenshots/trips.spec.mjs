@@ -38,6 +38,7 @@ test('Trips of the demo account', async ({ server, openPhone }) => {
   await phone.getButton('Save and confirm').waitFor();
   await phone.capture('trip-editor');
   await phone.press('Save and confirm');
+  await phone.getButton('Edit trip').waitFor();
   await phone.expectNoText('Trip to confirm');
   await phone.capture('trip-confirmed');
   await phone.press('Back');

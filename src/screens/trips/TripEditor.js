@@ -18,6 +18,12 @@ import { toVehicleOptions } from '../../components/vehicle/vehicleOptions';
 import { useAccount, useFormatter, useToday, useVehicles } from '../../context/AccountContext';
 import { showToast } from '../../feedback/toast';
 import { createResolver } from '../../formatting/inputs';
+import {
+  createTripFormValues,
+  parseTripFields,
+  resolveTripTimes,
+  toTripChanges,
+} from '../../formatting/tripForm';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { saveTrip } from '../../services/trips/tripEdits';
@@ -25,7 +31,6 @@ import { isTripLocked } from '../../services/trips/tripQueries';
 import { CATEGORY_OPTIONS } from './CategoryControl';
 import { PurposeField } from './PurposeField';
 import { TimeField } from './TimeField';
-import { createTripFormValues, parseTripFields, resolveTripTimes, toTripChanges } from './tripForm';
 import { TRIP_ERROR_MESSAGES } from './tripMessages';
 
 function useTripForm(trip, writableVehicles) {

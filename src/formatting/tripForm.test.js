@@ -1,6 +1,6 @@
-import { createFormatter } from '../../../domain/formatting/createFormatter';
-import { DEFAULT_PREFERENCES } from '../../../domain/preferences';
-import { createResolver } from '../../formatting/inputs';
+import { createFormatter } from '../../domain/formatting/createFormatter';
+import { DEFAULT_PREFERENCES } from '../../domain/preferences';
+import { createResolver } from './inputs';
 import { createTripFormValues, parseTripFields, toTripChanges } from './tripForm';
 
 const toMs = (localTime) => new Date(localTime).getTime();

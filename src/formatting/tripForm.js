@@ -1,8 +1,8 @@
-import { addDays, getLocalDayStartMs, toIsoTime, toLocalDate } from '../../../domain/dates';
-import { parseTypedNumber } from '../../../domain/numbers';
-import { TRIP_LIMITS } from '../../../domain/trips/trips';
-import { fromKm, toKm } from '../../../domain/units';
-import { formatNumberInput } from '../../formatting/inputs';
+import { addDays, getLocalDayStartMs, toIsoTime, toLocalDate } from '../../domain/dates';
+import { parseTypedNumber } from '../../domain/numbers';
+import { TRIP_LIMITS } from '../../domain/trips/trips';
+import { fromKm, toKm } from '../../domain/units';
+import { formatNumberInput } from './inputs';
 
 const DEFAULT_DURATION_MS = 30 * 60_000;
 const TIME_FIELDS = ['date', 'startTime', 'endTime'];
