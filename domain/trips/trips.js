@@ -55,7 +55,7 @@ export function mergeTrips(earlier, later) {
     startAt: earlier.startAt,
     endAt: later.endAt,
     distanceKm: roundTo(earlier.distanceKm + later.distanceKm, 3),
-    purpose: joinDistinct([earlier.purpose, later.purpose]),
+    purpose: joinDistinct([earlier.purpose, later.purpose]).slice(0, TRIP_LIMITS.maxTextLength),
     destination: later.destination || earlier.destination,
     // Half of a route would misstate where the trip starts or ends.
     route: earlier.route && later.route ? [...earlier.route, ...later.route] : null,

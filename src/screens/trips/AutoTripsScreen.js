@@ -22,6 +22,7 @@ import { useAutoTrips } from './useAutoTrips';
 import { enableAutoTrips, setAutoTrips } from '../../services/trips/autoTrips';
 import { RoutePreview } from './RoutePreview';
 import { ACCESS_PROBLEM_MESSAGES, ALWAYS_OPTION } from './tripMessages';
+import { useLeaveScreen } from './useLeaveScreen';
 
 const ILLUSTRATION_ROUTE = [0, 1, 4, 3.5, 6, 5.5, 2, 3, 7, 8].map((lat, index) => [lat, index * 3]);
 
@@ -94,7 +95,8 @@ function PermissionFooter({ status: { accessProblem, canAsk }, isBlocked, onDone
 }
 
 /** Explains automatic trips before the system asks for the location, and holds their switch. */
-export function AutoTripsScreen({ navigation }) {
+export function AutoTripsScreen() {
+  const leaveScreen = useLeaveScreen();
   const { status, isBlocked } = useAutoTrips();
   return (
     <Screen title="Automatic trips">
@@ -126,7 +128,7 @@ export function AutoTripsScreen({ navigation }) {
         </Card>
       </ScrollBody>
       {status?.accessProblem ? (
-        <PermissionFooter status={status} isBlocked={isBlocked} onDone={navigation.goBack} />
+        <PermissionFooter status={status} isBlocked={isBlocked} onDone={leaveScreen} />
       ) : null}
     </Screen>
   );

@@ -22,6 +22,7 @@ import { CATEGORY_OPTIONS } from './CategoryControl';
 import { TripRow } from './TripRow';
 import { useConfirmTrips } from './useTripActions';
 import { VehicleButtons } from './VehicleButtons';
+import { useLeaveScreen } from './useLeaveScreen';
 
 const BULK_CATEGORY_OPTIONS = [{ value: null, label: 'As shown' }, ...CATEGORY_OPTIONS];
 
@@ -100,12 +101,13 @@ function TripSelection({ trips, onDone }) {
   );
 }
 
-export function ConfirmTripsScreen({ navigation }) {
+export function ConfirmTripsScreen() {
+  const leaveScreen = useLeaveScreen();
   const query = usePendingTrips();
   return (
     <Screen title="Confirm several trips">
       <QueryState query={query}>
-        {(trips) => <TripSelection trips={trips} onDone={navigation.goBack} />}
+        {(trips) => <TripSelection trips={trips} onDone={leaveScreen} />}
       </QueryState>
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -32,10 +31,11 @@ import { CATEGORY_OPTIONS } from './CategoryControl';
 import { PurposeField } from './PurposeField';
 import { TimeField } from './TimeField';
 import { TRIP_ERROR_MESSAGES } from './tripMessages';
+import { useLeaveScreen } from './useLeaveScreen';
 
 function useTripForm(trip, writableVehicles) {
   const account = useAccount();
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const formatter = useFormatter();
   const getContext = () => ({ formatter, nowMs: account.adapters.clock.now() });
   const [defaultValues] = useState(() => {
@@ -64,7 +64,7 @@ function useTripForm(trip, writableVehicles) {
     account.adapters.haptics.signalSuccess();
     showToast('Trip saved.');
     allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   }
   return {
     form,

@@ -25,6 +25,7 @@ import { TripHeadline } from './TripHeadline';
 import { TripMenu } from './TripMenu';
 import { useConfirmTrips, useDeleteTrip } from './useTripActions';
 import { VehicleButtons } from './VehicleButtons';
+import { useLeaveScreen } from './useLeaveScreen';
 
 function TripDetails({ trip, onEdit }) {
   const formatter = useFormatter();
@@ -69,8 +70,8 @@ function TripDetails({ trip, onEdit }) {
   );
 }
 
-function ConfirmFooter({ trip, onConfirmed, onReject }) {
-  const confirm = useConfirmTrips(onConfirmed);
+function ConfirmFooter({ trip, onReject }) {
+  const confirm = useConfirmTrips(useLeaveScreen());
   return (
     <Footer>
       <AppText variant="label" color={colors.textLabel}>
@@ -113,7 +114,7 @@ export function TripScreen({ navigation, route }) {
             {isPending ? (
               <ConfirmFooter
                 trip={trip}
-                onConfirmed={navigation.goBack}
+
                 onReject={deleteAndLeave}
               />
             ) : null}
