@@ -43,12 +43,11 @@ test("another vehicle's entities do not appear", async () => {
   expect((await getChanges(owner, vehicle)).items).toEqual([]);
 });
 
-test("pages of 1000 cover every change and end at the vehicle's revision", async () => {
+test("pages of 500 cover every change and end at the vehicle's revision", async () => {
   const { owner, vehicle } = await startServerWithVehicle();
   const series = await addRecurringExpense(owner, vehicle);
-  const records = Array.from({ length: 1000 }, () => buildRecord(vehicle));
-  await owner.post('/records/batch', { items: records.slice(0, 500) });
-  await owner.post('/records/batch', { items: records.slice(500) });
+  const records = Array.from({ length: 500 }, () => buildRecord(vehicle));
+  await owner.post('/records/batch', { items: records });
   await owner.patch(`/vehicles/${vehicle.id}`, { year: 2019 });
 
   const firstPage = await getChanges(owner, vehicle);

@@ -13,10 +13,6 @@ import { addTombstone, allocateRevision, hasTombstone } from './revisions.js';
 // On the insert path, no object literal starts with a spread and then adds keys: V8 in Node 20
 // builds a new hidden class for each such object, which multiplies an import's time and memory.
 
-export function serializeEntity(_context, resource, row) {
-  return resource.serialize(row);
-}
-
 export function findEntity({ database }, resource, id) {
   return resource.rowQuery(database).get({ id });
 }

@@ -92,5 +92,5 @@ export function listVehicleAccess(context, user) {
   }
   return [...roles]
     .map(([vehicleId, role]) => ({ user, vehicle: getVehicle(context, vehicleId), role }))
-    .sort((a, b) => a.vehicle.createdAt.localeCompare(b.vehicle.createdAt));
+    .sort((a, b) => Date.parse(a.vehicle.createdAt) - Date.parse(b.vehicle.createdAt));
 }
