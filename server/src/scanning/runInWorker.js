@@ -25,7 +25,8 @@ export async function runInWorker(taskName, input, { timeoutMs, priority, signal
   let reply = null;
   worker.once('spawn', () => {
     if (priority !== undefined) setPriority(worker.pid, priority);
-    worker.send({ taskName, input });
+    // Sending fails only when the process has ended, which its exit reports below.
+    worker.send({ taskName, input }, () => {});
   });
   worker.once('message', (message) => {
     reply = message;

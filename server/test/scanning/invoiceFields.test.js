@@ -132,6 +132,11 @@ describe('quantity', () => {
 describe('partKeys', () => {
   testValues('partKeys', [
     ['follow the axle', 'Plaquettes AR  60,00\nFront tyres  180.00', ['brake_rear', 'tyre_front']],
+    [
+      'survive a misread letter',
+      'Fiitre dhabitacle  19,00\nKit embrayege  90,00',
+      ['clutch', 'cabin_filter'],
+    ],
     ['tell brake fluid from brakes', 'Purge liquide de frein  49,00', ['brake_fluid']],
     ['omit what was only checked', 'Contrôle batterie  0,00', undefined],
     ['omit the letterhead', 'Hilltop Tyres & Exhausts\nLeeds\nLabour  40.00', undefined],

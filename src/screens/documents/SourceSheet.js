@@ -17,7 +17,7 @@ export const ALL_SOURCES = [
     source: 'files',
     icon: FileText,
     label: 'Choose a file',
-    subtitle: `PDF, JPEG or PNG, up to ${MAX_DOCUMENT_MEGABYTES} MB`,
+    subtitle: `PDF, JPEG or PNG, up to ${MAX_DOCUMENT_MEGABYTES}\u00a0MB`,
   },
 ];
 

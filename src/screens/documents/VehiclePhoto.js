@@ -7,9 +7,7 @@ export function VehiclePhoto({ documentId, file, fallback }) {
   const { data: document } = useDocument(documentId);
   const { data: uri } = useDocumentImage(file ?? document, 1);
   if (!uri) return fallback;
-  return (
-    <Image source={{ uri }} alt="Photo of the vehicle" resizeMethod="resize" style={styles.photo} />
-  );
+  return <Image source={{ uri }} resizeMethod="resize" style={styles.photo} />;
 }
 
 const styles = StyleSheet.create({

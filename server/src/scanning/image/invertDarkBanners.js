@@ -1,3 +1,4 @@
+import { extractRegion } from './extractRegion.js';
 import { toGrayImage, toPipeline } from './grayImage.js';
 import { closeImage, dilateImage, erodeImage, openImage } from './morphology.js';
 
@@ -8,19 +9,6 @@ const PAPER_RADIUS_PX = 24; // Wider than a banner, narrower than a shadow.
 const MIN_BANNER_AREA_PX = 250;
 const MAX_BANNER_LEVEL_SHARE = 0.62;
 const MIN_SOLID_SHARE = 0.55;
-
-/** Returns the pixel indexes of the connected region at `startIndex`, and clears them in `mask`. */
-function extractRegion(mask, width, startIndex) {
-  const indexes = [startIndex];
-  mask[startIndex] = 0;
-  for (const index of indexes) {
-    for (const neighborIndex of [index - 1, index + 1, index - width, index + width]) {
-      if (mask[neighborIndex]) indexes.push(neighborIndex);
-      mask[neighborIndex] = 0;
-    }
-  }
-  return indexes;
-}
 
 /** `levels` holds the `image`, its `filled` version and the `paper`, at ANALYSIS_SCALE. */
 function isBanner(region, { image, filled, paper }) {

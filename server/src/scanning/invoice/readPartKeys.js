@@ -1,9 +1,10 @@
 import { PART_KEYS } from '../../../../domain/parts/catalog.js';
 import { DOUBTFUL_EVIDENCE, VERIFIED_SCORE } from '../electField.js';
+import { correctSpelling } from '../text/correctSpelling.js';
 import { matchAnyWord } from '../text/findMatches.js';
 import { findAmounts } from './printedNumbers.js';
 
-const filterOf = (subject) => `filtres? ?(a |d'|de |d )?(${subject})`;
+const filterOf = (subject) => `filtres?\\W?(\\w{1,2}\\W{0,2})?(${subject})`;
 
 // Brakes and tyres have one key an axle, which the line's wording selects.
 const PART_WORDS = {
@@ -76,8 +77,15 @@ const NOT_A_REPLACEMENT = matchAnyWord([
   'capital',
 ]);
 
-/** Returns `{ key, isGuessed }` for each part that the folded `description` replaces. */
-function listDescribedParts(description) {
+// The long words of the patterns above, which survive one misread letter.
+const VOCABULARY =
+  `filtre filter habitacle pollen gazole plaquettes disques bougies vidange courroie
+  distribution liquide refroidissement embrayage amortisseurs batterie battery coolant timing
+  clutch exhaust arriere controle`.split(/\s+/);
+
+/** Returns `{ key, isGuessed }` for each part that the folded `printedDescription` replaces. */
+function listDescribedParts(printedDescription) {
+  const description = correctSpelling(printedDescription, VOCABULARY);
   if (NOT_A_REPLACEMENT.test(description)) return [];
   const axles = AXLE_PATTERNS.filter(([, pattern]) => pattern.test(description));
   return PART_PATTERNS.filter(([, pattern]) => pattern.test(description)).flatMap(([key]) => {
