@@ -3,7 +3,6 @@ import { describe, expect, test } from 'vitest';
 import { loadDemoMapData } from '../../../dev/mapData/loadDemoMapData.mjs';
 import { MAX_MAP_RESULT_COUNT } from '../../../domain/map/bounds.js';
 import { createMapAdapters } from '../../src/adapters/mapAdapters.js';
-import { createLogger } from '../../src/adapters/logger.js';
 import { routes } from '../../src/routes/index.js';
 import { startTestServer } from '../support/testServer.js';
 import {
@@ -23,8 +22,7 @@ async function startSearch(textsBySetting = {}) {
   const settings = Object.fromEntries(
     Object.entries(textsBySetting).map(([name, text]) => [name, writeTemporaryFile(name, text)]),
   );
-  const dependencies = { settings, clock: server.clock, logger: createLogger('silent') };
-  Object.assign(server.context, createMapAdapters(dependencies));
+  Object.assign(server.context, createMapAdapters({ ...server.context, settings }));
   await server.context.mapFeeds.start();
   const client = server.signIn();
   const search = (path, query) => client.get(path).query({ ...LYON_BOUNDS, ...query });

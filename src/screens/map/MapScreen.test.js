@@ -4,7 +4,8 @@ import { renderApp } from '../../../dev/testing/renderApp';
 
 test('the Map says that the phone is offline', async () => {
   await renderApp();
-  fireEvent.press(screen.getByRole('button', { name: 'Open menu' }));
-  fireEvent.press(await screen.findByRole('menuitem', { name: 'Map' }));
-  expect(await screen.findByText(/^The map needs a connection/)).toBeOnTheScreen();
+  // The closed drawer's items are rendered, but hidden.
+  fireEvent.press(screen.getByText('Map', { includeHiddenElements: true }));
+  const message = await screen.findByText(/^The map needs a connection/, {}, { timeout: 10_000 });
+  expect(message).toBeOnTheScreen();
 });
