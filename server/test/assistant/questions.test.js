@@ -2,6 +2,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { MAX_CITATION_COUNT } from '../../../domain/assistant.js';
 import { startDemoLogbook } from './demoLogbook.js';
 import { DESIGN_QUESTIONS } from './designQuestions.js';
+import { FINAL_QUESTIONS } from './finalQuestions.js';
 import { LATER_QUESTIONS } from './laterQuestions.js';
 
 const FIGURE_PATTERN = /€|\d km|\d (L|kWh)/;
@@ -24,6 +25,7 @@ async function askConversation(conversation) {
 describe.each([
   ['design questions', DESIGN_QUESTIONS],
   ['later questions', LATER_QUESTIONS],
+  ['final questions', FINAL_QUESTIONS],
 ])('%s', (_name, questions) => {
   test.each(questions)('%s', async (conversation, getExpected) => {
     const { texts, recordIds, isRefusal } = getExpected(logbook);

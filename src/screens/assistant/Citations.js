@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_CITATION_COUNT } from '../../../domain/assistant';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { RecordRow } from '../../components/record/RecordRow';
@@ -26,6 +27,7 @@ export function Citations({ recordIds }) {
     navigation.navigate('RecordDetail', { recordId });
   }
 
+  const isSample = recordIds.length === MAX_CITATION_COUNT;
   const rows = records.map((record, index) => (
     <RecordRow
       key={record.id}
@@ -39,7 +41,7 @@ export function Citations({ recordIds }) {
     <View style={styles.citations}>
       {records.length > MAX_INLINE_COUNT ? (
         <ListRow
-          title={`See ${records.length} source records`}
+          title={`See ${records.length}${isSample ? ' of the' : ''} source records`}
           titleColor={colors.primaryDark}
           onPress={() => setIsSheetOpen(true)}
         />

@@ -2,6 +2,7 @@ import { MAX_CITATION_COUNT } from '../../../../domain/assistant.js';
 import { isWithinTopic } from '../question/topics.js';
 import { answerDistance, answerOdometer, answerTrips } from './distance.js';
 import { answerEconomy, answerPrice, answerQuantity } from './fuel.js';
+import { answerCondition } from './parts.js';
 import {
   answerCount,
   answerExtreme,
@@ -12,7 +13,7 @@ import {
 import { ALL_TIME, changeQuery, selectRecords } from './selectRecords.js';
 import { answerCostPerDistance, answerSpending } from './spending.js';
 import { answerSpecification, answerSummary } from './summary.js';
-import { answerCondition, answerDue, answerPrepare } from './upkeep.js';
+import { answerDue, answerPrepare } from './reminders.js';
 import { createTextAnswer, describeTopics, joinAnswers, quoteTerms, toBullet } from './wording.js';
 
 const MAX_PERIOD_COUNT = 4;

@@ -14,7 +14,7 @@ import {
   groupItems,
   hasCue,
   listTimeAverage,
-  toGroupBullets,
+  listGroupLines,
 } from './grouping.js';
 import { createTextAnswer, describeFilters, joinWords, nameVehicle, toBullet } from './wording.js';
 
@@ -73,7 +73,7 @@ export function answerDistance(scope) {
   return {
     lines: [
       sentence,
-      ...(rows.length > 1 ? toGroupBullets(rows, getRankDirection(scope)) : []),
+      ...(rows.length > 1 ? listGroupLines(rows, getRankDirection(scope)) : []),
       ...odometerLines,
     ],
     records: logbook.listReadingRecords(vehicles, range),
@@ -113,7 +113,7 @@ function listTripDetails(scope, trips) {
     const rows = groupItems(trips, getLabel).map(([label, group]) =>
       toDistanceRow(label, sumTrips(group), formatter),
     );
-    return toGroupBullets(rows, direction);
+    return listGroupLines(rows, direction);
   }
   if (direction === 0 && !hasCue(scope, 'last', 'when')) return [];
   const [trip] = trips.toSorted((a, b) => direction * (a.distanceKm - b.distanceKm));

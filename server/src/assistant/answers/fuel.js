@@ -12,9 +12,16 @@ import {
   groupItems,
   hasCue,
   listTimeAverage,
+  listGroupLines,
   toGroupBullets,
 } from './grouping.js';
-import { answerNoMatch, changeQuery, selectRecords, toRecordBullet } from './selectRecords.js';
+import {
+  answerNoMatch,
+  changeQuery,
+  narrowToRecords,
+  selectRecords,
+  toRecordBullet,
+} from './selectRecords.js';
 import {
   createTextAnswer,
   describeFilters,
@@ -43,12 +50,7 @@ function answerFillGroups(scope, isUsable, getKey, answerGroup) {
   );
   if (fills.length === 0) return answerNoMatch(fuelScope);
   return joinAnswers(
-    groupItems(fills, getKey).map(([, group]) => {
-      const vehicles = scope.vehicles.filter(({ id }) =>
-        group.some(({ vehicleId }) => vehicleId === id),
-      );
-      return answerGroup({ ...scope, vehicles }, group);
-    }),
+    groupItems(fills, getKey).map(([, group]) => answerGroup(narrowToRecords(scope, group), group)),
     [''],
   );
 }
@@ -72,7 +74,10 @@ function answerEnergyQuantity(scope, fills) {
     hasCue(scope, 'average', 'perTank') && `Each one took ${formatShare(fills.length)} on average.`,
     ...listTimeAverage(scope, formatShare),
   );
-  return { lines: [sentence, ...toGroupBullets(rows, getRankDirection(scope))], records: fills };
+  return {
+    lines: [sentence, ...(getLabel ? listGroupLines(rows, getRankDirection(scope)) : [])],
+    records: fills,
+  };
 }
 
 export function answerQuantity(scope) {
@@ -151,7 +156,7 @@ function answerEnergyEconomy(scope, vehicle, summary) {
     `The ${getVehicleName(vehicle)} averaged ${formatEconomy(average, energyType)}`,
     describePeriod(scope),
     `(${ENERGY_TYPE_LABELS[energyType]}, measured over ${formatDistance(distanceKm)}).`,
-    hasCue(scope, 'perTank') &&
+    hasCue(scope, 'perTank', 'range') &&
       `It covered ${formatDistance(distanceKm / intervals.length)} between full ${getFillNoun(energyType)}s on average.`,
   );
   return {

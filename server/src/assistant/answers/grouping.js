@@ -5,6 +5,7 @@ import { countMonthsInRange } from '../../../../domain/statistics/rates.js';
 import { toBullet } from './wording.js';
 
 const MAX_GROUP_COUNT = 24;
+const MAX_RANKED_COUNT = 5;
 
 export const hasCue = ({ query }, ...cues) => cues.some((cue) => query.cues.includes(cue));
 
@@ -51,6 +52,13 @@ export function toGroupBullets(rows, direction) {
     : bullets;
 }
 
+/** Lists `rows`: the leading ones under a heading if `direction` ranks them, else all. */
+export function listGroupLines(rows, direction) {
+  const bullets = toGroupBullets(rows, direction);
+  if (direction === 0) return bullets;
+  return [direction < 0 ? 'The highest:' : 'The lowest:', ...bullets.slice(0, MAX_RANKED_COUNT)];
+}
+
 /** Returns the part of the scope's range that the logbook covers, or null. */
 export function getCoveredRange({ logbook, vehicles, range, today }) {
   return intersectRanges(range, { startDate: logbook.getFirstDate(vehicles), endDate: today });
@@ -58,10 +66,11 @@ export function getCoveredRange({ logbook, vehicles, range, today }) {
 
 const countDays = ({ startDate, endDate }) => countDaysBetween(startDate, endDate) + 1;
 
+const MONTH_UNIT = { cue: 'perMonth', name: 'month', countUnits: countMonthsInRange };
 const TIME_UNITS = [
   { cue: 'perDay', name: 'day', countUnits: countDays },
   { cue: 'perWeek', name: 'week', countUnits: (range) => countDays(range) / 7 },
-  { cue: 'perMonth', name: 'month', countUnits: countMonthsInRange },
+  MONTH_UNIT,
   { cue: 'perYear', name: 'year', countUnits: (range) => countMonthsInRange(range) / 12 },
 ];
 
@@ -71,7 +80,8 @@ const TIME_UNITS = [
  */
 export function listTimeAverage(scope, formatShare) {
   const unit =
-    TIME_UNITS.find(({ cue }) => hasCue(scope, cue)) ?? (hasCue(scope, 'average') && TIME_UNITS[2]);
+    TIME_UNITS.find(({ cue }) => hasCue(scope, cue)) ??
+    (hasCue(scope, 'average', 'byMonth') && MONTH_UNIT);
   const range = unit && getCoveredRange(scope);
   const unitCount = range ? unit.countUnits(range) : 0;
   return unitCount >= 1 ? [`That is ${formatShare(unitCount)} a ${unit.name} on average.`] : [];

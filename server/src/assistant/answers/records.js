@@ -8,6 +8,7 @@ import { getRankDirection, groupItems, hasCue, listTimeAverage } from './groupin
 import {
   answerNoMatch,
   changeQuery,
+  narrowToRecords,
   narrowToVehicle,
   selectCosts,
   selectRecords,
@@ -51,13 +52,16 @@ function answerVehicleOccurrence(scope, vehicle) {
   const isFirst = hasCue(scope, 'first');
   const record = isFirst ? selectRecords(vehicleScope).at(-1) : findLatestRecord(vehicleScope);
   if (!record) return [];
-  const line = joinWords(
-    `${joinWords(isFirst ? 'First' : 'Latest', `for the ${getVehicleName(vehicle)}`, describePeriod(scope))}:`,
-    `${describeRecord(record, scope.formatter)}.`,
-    describeElapsed(scope, vehicle, record),
-    describeNotes(record),
+  const heading = joinWords(
+    isFirst ? 'First' : 'Latest',
+    `for the ${getVehicleName(vehicle)}`,
+    describePeriod(scope),
   );
-  return { lines: [line], records: [record] };
+  const details = [describeElapsed(scope, vehicle, record), describeNotes(record)].filter(Boolean);
+  return {
+    lines: [`${heading}: ${describeRecord(record, scope.formatter)}.`, ...details.map(toBullet)],
+    records: [record],
+  };
 }
 
 /** When, where and for how much something was last, or first, done on each vehicle. */
@@ -82,10 +86,11 @@ function describeMatches(scope, records) {
   return `I found ${selection}${hasAmounts ? `, for ${formatTotal(records, scope.formatter)}` : ''}.`;
 }
 
-export function answerList(scope) {
-  const { recordCount } = scope.query;
-  const matches = selectRecords(scope);
-  if (matches.length === 0) return answerNoMatch(scope);
+export function answerList(fullScope) {
+  const { recordCount } = fullScope.query;
+  const matches = selectRecords(fullScope);
+  if (matches.length === 0) return answerNoMatch(fullScope);
+  const scope = narrowToRecords(fullScope, matches);
   const isOldestFirst = hasCue(scope, 'first');
   const orderedMatches = isOldestFirst ? matches.toReversed() : matches;
   const listedRecords = orderedMatches.slice(0, recordCount ?? DEFAULT_LIST_LENGTH);

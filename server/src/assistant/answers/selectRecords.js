@@ -76,6 +76,14 @@ export const changeQuery = (scope, fields) => ({ ...scope, query: { ...scope.que
 
 export const narrowToVehicle = (scope, vehicle) => ({ ...scope, vehicles: [vehicle] });
 
+/** Returns `scope` with only the vehicles that have one of the non-empty `records`. */
+export function narrowToRecords(scope, records) {
+  const vehicles = scope.vehicles.filter(({ id }) =>
+    records.some(({ vehicleId }) => vehicleId === id),
+  );
+  return { ...scope, vehicles };
+}
+
 /** Says that no record matches, and shows those whose notes at least mention a topic. */
 export function answerNoMatch(scope) {
   const { topics, terms } = scope.query;

@@ -14,9 +14,10 @@ import {
   groupItems,
   hasCue,
   listTimeAverage,
+  listGroupLines,
   toGroupBullets,
 } from './grouping.js';
-import { answerNoMatch, selectCosts } from './selectRecords.js';
+import { answerNoMatch, narrowToRecords, selectCosts } from './selectRecords.js';
 import { describeFilters, describeTopics, formatTotal, joinWords, toBullet } from './wording.js';
 
 /** Amounts in other currencies are shown, but cannot take part in a ranking. */
@@ -25,12 +26,11 @@ function toCostRow(label, records, { formatter, currency }) {
   return { label, value, text: formatTotal(records, formatter) };
 }
 
-export function listCostBullets(scope, records, getLabel, direction = -1) {
-  const rows = groupItems(records, getLabel).map(([label, group]) =>
-    toCostRow(label, group, scope),
-  );
-  return toGroupBullets(rows, direction);
-}
+const listCostRows = (scope, records, getLabel) =>
+  groupItems(records, getLabel).map(([label, group]) => toCostRow(label, group, scope));
+
+export const listCostBullets = (scope, records, getLabel, direction = -1) =>
+  toGroupBullets(listCostRows(scope, records, getLabel), direction);
 
 const filterByVehicle = (records, { id }) => records.filter(({ vehicleId }) => vehicleId === id);
 
@@ -41,7 +41,7 @@ function listBreakdowns(scope, records) {
   } = scope;
   const direction = getRankDirection(scope);
   const getTimeLabel = findGroupLabeller(scope);
-  if (getTimeLabel) return [listCostBullets(scope, records, getTimeLabel, direction)];
+  if (getTimeLabel) return [listGroupLines(listCostRows(scope, records, getTimeLabel), direction)];
   if (hasCue(scope, 'byVendor') || (hasCue(scope, 'where') && !hasCue(scope, 'byCategory'))) {
     return [listCostBullets(scope, records, getVendorLabel, direction || -1)];
   }
@@ -76,11 +76,12 @@ function listAverages(scope, records) {
     );
   const countRecords = (currency) =>
     records.filter((record) => record.currency === currency).length;
+  const asksTypicalCost = hasCue(scope, 'average')
+    ? query.topics.length > 0
+    : hasCue(scope, 'fill') && hasCue(scope, 'present');
   const asksPerRecord =
     hasCue(scope, 'perTank') ||
-    (hasCue(scope, 'average') &&
-      query.topics.length > 0 &&
-      !hasCue(scope, 'perDay', 'perWeek', 'perMonth', 'perYear'));
+    (asksTypicalCost && !hasCue(scope, 'perDay', 'perWeek', 'perMonth', 'perYear'));
   return [
     ...(asksPerRecord
       ? [`Each one cost ${formatShares(countRecords).replaceAll(' + ', ' or ')} on average.`]
@@ -104,9 +105,10 @@ function listSharedCostNote({ query: { topics } }, records) {
 const describeSubject = ({ query: { topics } }) =>
   topics.length > 0 && `on ${describeTopics(topics)}`;
 
-export function answerSpending(scope) {
-  const records = selectCosts(scope);
-  if (records.length === 0) return answerNoMatch(scope);
+export function answerSpending(fullScope) {
+  const records = selectCosts(fullScope);
+  if (records.length === 0) return answerNoMatch(fullScope);
+  const scope = narrowToRecords(fullScope, records);
   const total = formatTotal(records, scope.formatter);
   const sentence = joinWords(
     `You spent ${total}`,
@@ -117,7 +119,7 @@ export function answerSpending(scope) {
   return {
     lines: [
       joinWords(
-        `${sentence}, over ${formatCount(records.length, 'record')}.`,
+        `${sentence} (${formatCount(records.length, 'record')}).`,
         ...listAverages(scope, records),
         ...listSharedCostNote(scope, records),
       ),

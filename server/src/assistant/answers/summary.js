@@ -10,7 +10,7 @@ import {
 import { getCategoryLabel } from './grouping.js';
 import { ALL_TIME, narrowToVehicle, selectRecords } from './selectRecords.js';
 import { listCostBullets } from './spending.js';
-import { describeReminder, selectReminders } from './upkeep.js';
+import { describeReminder, selectReminders } from './reminders.js';
 import {
   createTextAnswer,
   describePeriod,

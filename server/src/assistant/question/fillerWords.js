@@ -3,7 +3,7 @@ export const FILLER_WORDS = `a, an, the, this, my, our, your, his, her, their, i
   myself, is, are, am, be, been, being, do, has, have, having, can, could, would, may, might, shall,
   ive, im, whats, whens, dont, didnt, not, no, yes, what, which, how, much, many, to, of, on, in, for,
   at, by, with, from, about, into, onto, over, up, out, off, down, back, per, as, so, so far, thus far,
-  to date, until now, up to now, up until now, if, then, but, during, across, around, within, through,
+  to date, until now, up to now, up until now, if, but, during, across, around, within, through,
   throughout, between, among, towards, toward, regarding, concerning, related, please, pls, plz, tell,
   give, remind me, let, know, need to know, want, wanna, like, wonder, wondering, curious, check, look,
   looking, say, said, think, remember, forgot, calculate, work out, figure, get, got, gotten, getting,
@@ -27,4 +27,5 @@ export const FILLER_WORDS = `a, an, the, this, my, our, your, his, her, their, i
   motor, place, point, moment, course, span, window, result, side, situation, things like,
   incurred, accumulated, achieved, achieve, manage, managed, averaged out, reach, reached, stand, sit,
   sitting, read, reads, eaten, eat, ate, sunk, blown, blew,
-  dropped, thrown, poured, pumped, sent, seen, saw, brought, found, told, received, require, worked`;
+  dropped, thrown, poured, pumped, sent, seen, saw, brought, found, told, received, require, worked,
+  there, ups, on file, anything that, something that, everything that, grade, viscosity, brand, size`;

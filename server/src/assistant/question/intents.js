@@ -24,7 +24,12 @@ function describeQuery({ cues, topics, periods, terms, optionalTerms, amountBoun
 // `[intent, test]`: the first test that passes decides, so the specific ones come first.
 const RULES = [
   ['unsupported', (query) => query.has('unsupported')],
-  ['specification', (query) => query.has('specification') && !query.isAboutMoney],
+  [
+    'specification',
+    (query) =>
+      (query.has('specification') || (query.has('age') && !query.hasSubject)) &&
+      !query.isAboutMoney,
+  ],
   [
     'prepare',
     (query) =>
@@ -51,7 +56,8 @@ const RULES = [
   [
     'economy',
     (query) =>
-      query.has('economy', 'perHundred') || (query.has('perTank') && query.has(DISTANCE_CUES)),
+      query.has('economy', 'perHundred', 'range') ||
+      (query.has('perTank') && query.has(DISTANCE_CUES)),
   ],
   [
     'economy',
@@ -63,7 +69,15 @@ const RULES = [
       query.has('present', 'perDistance', 'average', 'whichVehicle') &&
       !query.has('perMonth', 'perWeek', 'perYear', 'perDay'),
   ],
+  ['economy', (query) => query.has('best', 'worst') && query.has('fill') && !query.isAboutMoney],
   ['costPerDistance', (query) => query.has('perDistance')],
+  [
+    'price',
+    (query) =>
+      query.isAboutFuel &&
+      query.has('cheapest', 'dearest', 'costlier') &&
+      !query.has('fill', 'byMonth', 'byYear', 'whichVehicle'),
+  ],
   [
     'price',
     (query) =>
@@ -78,6 +92,7 @@ const RULES = [
 
   ['trips', (query) => query.has('trip', 'business', 'personal') && !query.isAboutMoney],
   ['frequency', (query) => query.has('frequency')],
+  ['spending', (query) => query.has('where', 'byVendor') && query.has('average', 'most')],
   [
     'occurrence',
     (query) =>
@@ -104,7 +119,7 @@ const RULES = [
       query.hasSubject &&
       !query.isAboutMoney &&
       !query.has('count') &&
-      query.has('when', 'where') &&
+      query.has('when', 'where', 'age') &&
       !query.has(RANK_CUES),
   ],
   [
@@ -148,6 +163,7 @@ export function findDefaultIntent(query) {
   if (hasTopic && (hasPeriod || has(RATE_CUES, GROUP_CUES, 'compare'))) return 'spending';
   if (hasTopic) return 'list';
   if (query.terms.length > 0) return 'keywords';
+  if (has('when', 'where')) return 'unsupported';
   if (hasPeriod || query.vehicleIds.length > 0) return 'summary';
   if (has('thanks')) return 'thanks';
   return has('greeting', 'help') ? 'help' : 'unsupported';

@@ -128,7 +128,9 @@ function isFollowUp(query, ownIntent, startsWithAnd) {
   const hasChange =
     periods.length + vehicleIds.length + excludedTopics.length > 0 ||
     cues.some((cue) => MODIFIER_CUES.includes(cue));
-  return isMarked ? hasChange || hasSubject : hasChange && !hasSubject;
+  return isMarked || cues.includes('restriction')
+    ? hasChange || hasSubject
+    : hasChange && !hasSubject;
 }
 
 /**

@@ -9,8 +9,21 @@ const RANGE_PATTERN =
 const BOUND_PATTERN =
   /\b(since|after|before|until|till|up to|by) (?:the )?(?:(?:beginning|start|(end)) of )?@(\d+)/g;
 const FUTURE_PATTERN = /\b(?:due|upcoming|will|expires?|planned|scheduled|need)\b/;
-const COMPARISON_PATTERN =
-  /\b(this (week|month|quarter|year)\b.* (?:than|with|to|vs|versus|or) last)$/;
+// `[pattern, replacement]`: each spells out the period that a comparison leaves implicit.
+const COMPARISON_REWRITES = [
+  [/\b(this (week|month|quarter|year)\b.* (?:than|with|to|vs|versus|or) last)$/, '$1 $2'],
+  [
+    /(?<!\b(?:this|last|\d{4})\b.*)\b((?:than|compared to|compared with) (?:in )?last (week|month|quarter|year))$/,
+    'this $2 $1',
+  ],
+  [
+    /\b(\d{4})\b(.*) the (?:year before|previous year)$/,
+    (_match, year, rest) => `${year}${rest} ${year - 1}`,
+  ],
+  [/\b(last (month|year)\b.*) the \2 before$/, '$1 $2 before last'],
+];
+// Day first or month first: nothing in the text says which.
+const AMBIGUOUS_DATE_PATTERN = /\d[/.]\d+[/.]\d/;
 
 const { minDate, maxDate } = RECORD_LIMITS;
 
@@ -39,14 +52,19 @@ function boundPeriod({ startDate, endDate }, preposition, isFromEnd, today) {
 
 /**
  * Replaces each period in the space-separated words of `text` with "period". Returns that `text` and
- * `periods`, inclusive date ranges in the order written, or null if one names an impossible date.
+ * `periods`, inclusive date ranges in the order written, or null if one names an impossible or ambiguous date.
  */
 export function extractPeriods(text, today) {
   const periods = [];
   const addPeriod = (period) => `@${periods.push(period) - 1}`;
   const latestDate = FUTURE_PATTERN.test(text) ? addMonths(today, 11) : today;
 
-  let remainingText = text.replace(COMPARISON_PATTERN, '$1 $2');
+  if (AMBIGUOUS_DATE_PATTERN.test(text)) return { text, periods: null };
+
+  let remainingText = COMPARISON_REWRITES.reduce(
+    (result, rewrite) => result.replace(...rewrite),
+    text,
+  );
   for (const { pattern, parse } of PERIOD_PATTERNS) {
     remainingText = remainingText.replace(pattern, (...match) =>
       addPeriod(parse(match.at(-1), today)),

@@ -16,6 +16,8 @@ const COMMON_WORDS = new Set([
   ...ENTRIES.toReversed().flatMap(([phrase]) => splitWords(phrase)),
 ]);
 
+const INTERJECTION_PATTERN =
+  /^(?:(?:ok|okay|alright|right|so|then|cool|great|nice|wow|thanks|hey|hi) )+/;
 const QUOTATION_PATTERN = /["“”«»]([^"“”«»]+)["“”«»]/g;
 // The word after "at" names a vendor, even one called Total or Renault.
 const VENDOR_PATTERN =
@@ -63,6 +65,7 @@ function listTokenCues({ text, meaning }, nextToken) {
     text === 'how much' && nextToken?.meaning?.topic && 'howMuchOf',
     /lit(?:re|er)|gallon/.test(text) && 'inVolume',
     /kwh|kilowatt/.test(text) && 'inKwh',
+    /fill|tank|refuel|charges?$/.test(text) && 'fill',
   ].filter(Boolean);
 }
 
@@ -101,7 +104,9 @@ export function readQuestion(question, { vehicles, today }) {
     literalWords.push(...splitWords(text));
     return '';
   }
-  const plainText = splitWords(question.replace(QUOTATION_PATTERN, takeLiteral)).join(' ');
+  const plainText = splitWords(question.replace(QUOTATION_PATTERN, takeLiteral))
+    .join(' ')
+    .replace(INTERJECTION_PATTERN, '');
   const typedWords = splitWords(plainText.replace(VENDOR_PATTERN, takeLiteral));
 
   const { words, vehicleIds } = readVehicles(typedWords, vehicles);

@@ -4,6 +4,8 @@ import { createLineAxis } from '../../../../domain/statistics/axis';
 import { colors, tones } from '../../../constants/theme';
 import { ChartFrame } from './ChartFrame';
 
+const MIN_DOTTED_COLUMN_WIDTH = 16;
+
 /** Groups `points` into runs of adjacent columns, so that an empty column stays a gap. */
 function splitIntoRuns(points) {
   const runs = [];
@@ -39,18 +41,24 @@ function Marks({ values, tone, baseValue, selectedIndex, geometry: { columnWidth
   const points = values.flatMap((value, index) =>
     value === null ? [] : { index, x: getX(index), y: getY(value) },
   );
-  const radius = Math.min(4, Math.max(2.5, columnWidth / 5));
+  const runs = splitIntoRuns(points);
+  // Dots on a dense line would make it look dashed; a lone value has nothing else to show it.
+  const dottedPoints = runs.flatMap((run) =>
+    run.length === 1 || columnWidth >= MIN_DOTTED_COLUMN_WIDTH
+      ? run
+      : run.filter(({ index }) => index === selectedIndex),
+  );
   return (
     <>
-      {splitIntoRuns(points).map((run) => (
+      {runs.map((run) => (
         <Run key={run[0].index} points={run} baseY={getY(baseValue)} tone={tone} />
       ))}
-      {points.map(({ index, x, y }) => (
+      {dottedPoints.map(({ index, x, y }) => (
         <Circle
           key={index}
           cx={x}
           cy={y}
-          r={index === selectedIndex ? 6 : radius}
+          r={index === selectedIndex ? 6 : 4}
           fill={tones[tone].solid}
           stroke={colors.card}
           strokeWidth={1.5}

@@ -2,15 +2,11 @@ import { addDays } from '../../../../domain/dates.js';
 import {
   formatDueValues,
   formatRemaining,
-  formatServiceOdometer,
   formatSpan,
 } from '../../../../domain/formatting/reminders.js';
-import {
-  findPartTopic,
-  isPartOfTopic,
-  isReminderOfTopic,
-  listTopicsInText,
-} from '../question/topics.js';
+import { findPartTopic, isReminderOfTopic, listTopicsInText } from '../question/topics.js';
+import { hasCue } from './grouping.js';
+import { listPartWear, selectParts } from './parts.js';
 import { listPreparationTips } from './preparationTips.js';
 import { findLatestRecord } from './records.js';
 import { ALL_TIME, changeQuery, hasTerms } from './selectRecords.js';
@@ -28,17 +24,17 @@ import {
 
 const MAX_UPCOMING_COUNT = 3;
 const MAX_PREPARED_COUNT = 3;
-const MAX_PART_COUNT = 6;
-const CONDITION_WORDS = { green: 'good', amber: 'wearing', red: 'due for replacement' };
 
 const isDue = ({ status }) => status === 'due';
 const hasSubject = ({ query }) => query.topics.length + query.terms.length > 0;
 
 /** Lists the open reminders that the query is about, the most urgent first. */
 export function selectReminders({ logbook, vehicles, period, today, query: { topics, terms } }) {
-  const isInPeriod = ({ expectedDays }) =>
+  const isInPeriod = (reminder) =>
     period === null ||
-    (expectedDays !== null && addDays(today, Math.floor(expectedDays)) <= period.endDate);
+    isDue(reminder) ||
+    (reminder.expectedDays !== null &&
+      addDays(today, Math.floor(reminder.expectedDays)) <= period.endDate);
   return vehicles
     .flatMap((vehicle) => logbook.listReminders(vehicle))
     .filter(
@@ -57,9 +53,11 @@ export function selectReminders({ logbook, vehicles, period, today, query: { top
 
 export function describeReminder(scope, reminder) {
   const { formatter, today } = scope;
-  const { title, vehicleId, measure, estimatedDate } = reminder;
+  const { title, vehicleId, measure, estimatedDate, intervalKm, intervalMonths } = reminder;
+  const interval = hasCue(scope, 'frequency') && formatSpan(intervalKm, intervalMonths, formatter);
   const text = joinWords(
     `${title}, ${formatRemaining(reminder, formatter)}. ${formatDueValues(reminder, formatter)}.`,
+    interval && `It repeats every ${interval}.`,
     measure === 'distance' &&
       estimatedDate > today &&
       `At your recent use, that is around ${formatter.formatDate(estimatedDate)}.`,
@@ -85,51 +83,6 @@ function findLastDone(scope, reminder) {
   });
 }
 
-function selectParts({ logbook, vehicles, query: { topics } }) {
-  return vehicles
-    .flatMap((vehicle) =>
-      logbook.listParts(vehicle).map((part) => ({ ...part, vehicleId: vehicle.id })),
-    )
-    .filter(
-      ({ key, wear }) =>
-        wear !== null && (topics.length === 0 || topics.some((topic) => isPartOfTopic(key, topic))),
-    )
-    .sort((a, b) => b.wear - a.wear);
-}
-
-function describePart(
-  scope,
-  { label, wear, condition, lifeKm, lifeMonths, lastService, vehicleId },
-) {
-  const { formatter } = scope;
-  const life = formatSpan(lifeKm, lifeMonths, formatter);
-  const service = `Last serviced on ${formatter.formatDate(lastService.date)}, at ${formatServiceOdometer(lastService, formatter)}.`;
-  const state = `${label}, ${CONDITION_WORDS[condition]}${life ? `: ${Math.round(100 * wear)}% of a service life of ${life}` : ''}.`;
-  return toBullet(nameVehicle(scope, vehicleId, `${state} ${service}`));
-}
-
-function listPartWear(scope, heading, parts) {
-  const listedParts = parts.slice(0, MAX_PART_COUNT);
-  return {
-    lines: [heading, ...listedParts.map((part) => describePart(scope, part))],
-    records: listedParts.map(({ lastService }) => scope.logbook.findRecord(lastService.id)),
-  };
-}
-
-export function answerCondition(scope) {
-  const parts = selectParts(scope);
-  if (parts.length > 0) {
-    return listPartWear(
-      scope,
-      `Wear ${describeVehicles(scope)}, estimated from the records, worst first:`,
-      parts,
-    );
-  }
-  return createTextAnswer(
-    `I can’t estimate the wear: I found no ${describeSelection(scope, 'serviced part')}.`,
-  );
-}
-
 function answerNoReminder(scope) {
   const { terms, topics } = scope.query;
   const sentence = `I found no ${describeSelection(scope, 'open reminder')}.`;
@@ -151,7 +104,8 @@ export function answerDue(scope) {
     const heading = joinWords(
       'Reminders',
       describeVehicles(scope),
-      scope.period && `due by ${scope.formatter.formatDate(scope.period.endDate)}`,
+      scope.period &&
+        `that are due, or will be by ${scope.formatter.formatDate(scope.period.endDate)}`,
     );
     return { lines: [`${heading}:`, ...toBullets(reminders)], records: listLastDone(reminders) };
   }
