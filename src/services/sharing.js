@@ -8,12 +8,12 @@ import {
   postLeave,
 } from '../api/sharing';
 import { fetchTransfers, postTransfer, postTransferDecision } from '../api/transfers';
+import { countPendingUploads } from '../db/documentUploads';
 import { countOutboxEntries, hasQueuedCreate } from '../db/outbox';
-import { getSyncCounts } from './syncStatus';
 
 class UnsentChangesError extends Error {
-  constructor(unsentCount) {
-    super(`${unsentCount} edits or uploads are still queued`);
+  constructor() {
+    super('An edit or an upload is still queued');
     this.name = 'UnsentChangesError';
     this.code = 'unsent_changes';
   }
@@ -34,11 +34,17 @@ async function changeAccess(account, request) {
   return result;
 }
 
+/** An edit queued after a successful sync does not count: its own sync has already started. */
+async function hasUnsentChanges({ db, sync }) {
+  const hasSyncFailed = sync.store.getState().errorCode !== null;
+  const blockedEditCount = hasSyncFailed ? await countOutboxEntries(db) : 0;
+  return blockedEditCount + (await countPendingUploads(db)) > 0;
+}
+
 /** Like `changeAccess`, for a request after which queued edits and uploads could not be sent. */
 function relinquishAccess(account, request) {
   return changeAccess(account, async (http) => {
-    const { unsentCount } = await getSyncCounts(account);
-    if (unsentCount > 0) throw new UnsentChangesError(unsentCount);
+    if (await hasUnsentChanges(account)) throw new UnsentChangesError();
     return request(http);
   });
 }

@@ -46,7 +46,7 @@ function MissingPurposeNotice({ trips }) {
       title={`${formatCount(incompleteTrips.length, 'trip')} without a purpose`}
       action={{ label: 'Add', onPress: openFirstTrip }}
     >
-      The tax office can ask for one.
+      The tax office can ask.
     </Banner>
   );
 }

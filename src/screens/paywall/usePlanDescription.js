@@ -11,7 +11,7 @@ export function usePlanDescription() {
   const formatter = useFormatter();
   const subscription = useStoreSubscription();
   if (premiumUntil === null) {
-    return `Free plan: ${formatCount(FREE_VEHICLE_LIMIT, 'vehicle')}, ${FREE_RECORD_LIMIT} records`;
+    return `Free plan: ${formatCount(FREE_VEHICLE_LIMIT, 'vehicle')}, ${FREE_RECORD_LIMIT}\u00a0records`;
   }
   const date = formatter.formatDate(toLocalDate(premiumUntil));
   if (!isPremium) return `Free plan: Premium ended on ${date}`;

@@ -5,6 +5,7 @@ import Send from 'lucide-react-native/icons/send';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 
+import { joinDetails } from '../../../domain/formatting/records';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Avatar } from '../../components/Avatar';
 import { IconTile } from '../../components/IconTile';
@@ -74,6 +75,7 @@ export function MemberRow({ member, canManage, hasDivider }) {
   const isPending = member.status === 'pending';
   const isEditable = canManage && member.role !== 'owner';
   const name = member.name ?? member.invitedEmail;
+  const detail = isPending ? 'Waiting for them to sign in' : member.invitedEmail;
   return (
     <>
       <ListRow
@@ -85,8 +87,7 @@ export function MemberRow({ member, canManage, hasDivider }) {
           )
         }
         title={member.userId === userId ? `${name} (you)` : name}
-        subtitle={isPending ? 'Waiting for them to sign in' : member.invitedEmail}
-        value={ROLE_TEXTS[member.role].label}
+        subtitle={joinDetails(ROLE_TEXTS[member.role].label, detail)}
         hasDivider={hasDivider}
         onPress={isEditable ? () => setIsMenuOpen(true) : undefined}
       />
