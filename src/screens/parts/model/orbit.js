@@ -26,7 +26,9 @@ export function zoomOrbit(orbit, { scaleChange }) {
 export function positionCamera(camera, { center, radius }, { azimuth, elevation, zoom }) {
   const halfWidthSlope = Math.tan((FIELD_OF_VIEW_DEGREES * Math.PI) / 360) * camera.aspect;
   const distance = radius / halfWidthSlope / zoom;
-  const [x, y, z] = center;
+  // Zooming also moves towards the end that faces the camera, since the parts are at the ends.
+  const x = center[0] + radius * (1 - 1 / zoom) * Math.cos(azimuth);
+  const [, y, z] = center;
   camera.position.set(
     x + distance * Math.cos(elevation) * Math.cos(azimuth),
     y + distance * Math.sin(elevation),

@@ -1,7 +1,13 @@
 import { PerspectiveCamera, Vector3 } from './three';
 import { listCatalogParts } from '../../../../domain/parts/catalog';
 import { conditionColors } from '../../../constants/modelColors';
-import { FIELD_OF_VIEW_DEGREES, INITIAL_ORBIT, positionCamera, rotateOrbit } from './orbit';
+import {
+  FIELD_OF_VIEW_DEGREES,
+  INITIAL_ORBIT,
+  positionCamera,
+  rotateOrbit,
+  zoomOrbit,
+} from './orbit';
 import { findTappedPartKey } from './picking';
 import { buildVehicleModel, paintConditions } from './vehicleModel';
 
@@ -52,6 +58,11 @@ describe('a petrol car', () => {
 
   test('a tap on the background finds nothing', () => {
     expect(tapAt([0, 2.2, 0])).toBeNull();
+  });
+
+  test('the engine stays in view at full zoom', () => {
+    positionCamera(camera, framing, zoomOrbit(INITIAL_ORBIT, { scaleChange: 10 }));
+    expect(Math.abs(new Vector3(1.5, 0.7, 0).project(camera).x)).toBeLessThan(0.5);
   });
 
   test('the camera cannot be dragged under the ground', () => {
