@@ -42,7 +42,7 @@ async function loadSource(db, vehicle, range) {
     categoryTotals: await sumExpensesByCategory(db, vehicleId, range),
     intervals: await listIntervalsInRange(db, vehicleId, range, fills),
     trips: await listTripsInRange(db, vehicleId, range),
-    timeline: await loadOdometerTimeline(db, vehicle, range.startDate),
+    timeline: await loadOdometerTimeline(db, vehicle, range.startDate, range.endDate),
   };
 }
 

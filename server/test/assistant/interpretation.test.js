@@ -3,6 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { createFormatter } from '../../../domain/formatting/createFormatter.js';
 import { createAnswer } from '../../src/assistant/answers/createAnswer.js';
 import { CUE_ENTRIES } from '../../src/assistant/question/cues.js';
+import { DEFAULT_INTENT_RULES, INTENT_RULES } from '../../src/assistant/question/intentRules.js';
+import { findRule } from '../../src/assistant/question/intents.js';
 import { interpretQuestion } from '../../src/assistant/question/interpretQuestion.js';
 import { PERIOD_WORDS } from '../../src/assistant/question/periodPatterns.js';
 import { TOPIC_ENTRIES } from '../../src/assistant/question/topics.js';
@@ -32,6 +34,12 @@ const VEHICLES = [
 
 const interpretText = (text) =>
   interpretQuestion(text, { vehicles: VEHICLES, today: TODAY, previousQuery: null });
+
+const ALL_RULES = [...INTENT_RULES, ...DEFAULT_INTENT_RULES];
+
+test.each(ALL_RULES)('$example reaches its rule for $intent', (rule) => {
+  expect(findRule(ALL_RULES, interpretText(rule.example))).toBe(rule);
+});
 
 describe('periods', () => {
   test.each([
@@ -63,8 +71,21 @@ describe('periods', () => {
     });
   });
 
-  test.each(['on 31 February', 'from 2026 to 2024', 'on 2026-13-01'])('"%s" is refused', (text) => {
-    expect(interpretText(`What did I spend ${text}?`).intent).toBe('invalidDate');
+  test.each(['on 31 February', 'from 2026 to 2024', 'on 2026-13-01', 'on 12/05/2026'])(
+    '"%s" is refused',
+    (text) => {
+      expect(interpretText(`What did I spend ${text}?`).intent).toBe('invalidDate');
+    },
+  );
+
+  test.each([
+    ['more than last year', ['2026-01-01', '2025-01-01']],
+    ['in 2025 compared to the year before', ['2025-01-01', '2024-01-01']],
+    ['in March and April 2024', ['2024-03-01', '2024-04-01']],
+  ])('"%s" names periods that start on %j', (text, startDates) => {
+    expect(interpretText(`Did I spend ${text}?`).periods.map(({ startDate }) => startDate)).toEqual(
+      startDates,
+    );
   });
 
   test.each(['May I see my costs?', 'What did the winter tyres cost?'])('"%s" has none', (text) => {

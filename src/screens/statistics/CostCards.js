@@ -11,6 +11,7 @@ import { LineChart } from './charts/LineChart';
 import { createPriceTickFormat } from './charts/priceTicks';
 import { useChartColumns } from './charts/useChartColumns';
 
+export const COST_PER_DISTANCE_LABELS = { km: 'Cost per km', mi: 'Cost per mile' };
 const KIND_LABELS = { ...RECORD_KIND_LABELS, expense: 'Expenses' };
 
 export function CostCard({ statistics, cost: { currency, total, values } }) {
@@ -62,7 +63,10 @@ export function CostPerDistanceCard({ statistics, cost: { currency, total, value
     toMajorUnits(amountMinor, currency) / fromKm(distanceKm, distanceSymbol);
   const average = { amountMinor: total.amountMinor, currency, distanceKm: distance.total };
   return (
-    <ChartCard title={`Cost per ${distanceSymbol}`} summary={`Average ${formatRate(average)}`}>
+    <ChartCard
+      title={COST_PER_DISTANCE_LABELS[distanceSymbol]}
+      summary={`Average ${formatRate(average)}`}
+    >
       <LineChart
         {...chartProps}
         tone="primary"

@@ -9,7 +9,7 @@ import { useFormatter, useUser } from '../../context/AccountContext';
 import { ExpenseCategoryCard, VehicleComparisonCard } from './BreakdownCards';
 import { BucketTable } from './BucketTable';
 import { SeriesChips } from './ChartCard';
-import { CostCard, CostPerDistanceCard } from './CostCards';
+import { COST_PER_DISTANCE_LABELS, CostCard, CostPerDistanceCard } from './CostCards';
 import { DistanceCard, TripSplitCard } from './DistanceCards';
 import { EconomyCard, PriceCard } from './FuelCards';
 
@@ -35,7 +35,7 @@ function TotalTiles({ statistics: { distance, elapsedMonthCount }, currency, tot
       />
       <StatTile
         variant="dark"
-        label={`Cost per ${distanceSymbol}`}
+        label={COST_PER_DISTANCE_LABELS[distanceSymbol]}
         value={hasDistance ? formatCostPerDistance(rate) : '–'}
         caption={hasDistance ? `Over ${formatDistance(distance.total)}` : 'No distance yet'}
       />

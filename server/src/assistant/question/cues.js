@@ -77,7 +77,7 @@ const CUE_PHRASES = {
   prepare: `prepare, preparing, preparation, prep, get ready, ready, checklist, bring, plan for, tip,
     advice, ask for, ask the garage, ask the mechanic, tell the garage, tell the mechanic`,
   condition:
-    'condition, still good, still fine, good enough, holding up, wear, worn, wearing, worn out, state, health, healthy, shape, life, status, ok, okay, alright',
+    'condition, how long will, still good, still fine, good enough, holding up, wear, worn, wearing, worn out, state, health, healthy, shape, life, status, ok, okay, alright',
   summary: `summary, summarise, summarize, sum up, overview, recap, rundown, story, explain, describe,
     tell me about, what did i do, report, know about, big picture, review, happened, stats, statistic`,
   history: 'history',
