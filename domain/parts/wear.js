@@ -19,14 +19,14 @@ export function countMonthsBetween(startDate, endDate) {
 }
 
 /** Maps `wear` to 'green', 'amber' or 'red'; null (no history) is 'grey'. */
-export function getCondition(wear) {
+function getCondition(wear) {
   if (wear === null) return 'grey';
   if (wear >= RED_WEAR) return 'red';
   return wear >= AMBER_WEAR ? 'amber' : 'green';
 }
 
 function measureWear({ lifeKm, lifeMonths }, lastService, { odometer, today }) {
-  if (!lastService) return { wear: null, kmSinceService: null, monthsSinceService: null };
+  if (!lastService) return null;
   const kmSinceService = Math.max(0, roundTo(odometer - lastService.odometer, 3));
   const monthsSinceService = countMonthsBetween(lastService.date, today);
   const wear = Math.max(
@@ -34,7 +34,7 @@ function measureWear({ lifeKm, lifeMonths }, lastService, { odometer, today }) {
     lifeMonths ? monthsSinceService / lifeMonths : 0,
   );
   // Rounding keeps a binary representation error from crossing a threshold.
-  return { wear: roundTo(wear, 9), kmSinceService, monthsSinceService };
+  return roundTo(wear, 9);
 }
 
 /** Two phones can each store a life for `key` while offline: the later edit applies. */
@@ -47,8 +47,8 @@ export function findStoredPart(storedParts, key) {
 
 /**
  * Lists the parts of `vehicle`, most worn first and those without history last, each as
- * `{ key, label, lifeKm, lifeMonths, defaultLife, lastService, kmSinceService, monthsSinceService,
- * wear, condition }`. `storedParts` holds the edited lives; `services` is as in `services.js`.
+ * `{ key, label, lifeKm, lifeMonths, defaultLife, lastService, wear, condition }`.
+ * `storedParts` holds the edited lives; `services` is as in `services.js`.
  */
 export function listPartConditions({ vehicle, storedParts, services, today }) {
   return listCatalogParts(vehicle)
@@ -58,9 +58,8 @@ export function listPartConditions({ vehicle, storedParts, services, today }) {
       const lastService = findLatestService(
         services.filter(({ partIds }) => partIds.includes(key)),
       );
-      const measures = measureWear(life, lastService, { odometer: vehicle.odometer, today });
-      const condition = getCondition(measures.wear);
-      return { key, label, ...life, defaultLife, lastService, ...measures, condition };
+      const wear = measureWear(life, lastService, { odometer: vehicle.odometer, today });
+      return { key, label, ...life, defaultLife, lastService, wear, condition: getCondition(wear) };
     })
     .sort((a, b) => (b.wear ?? -1) - (a.wear ?? -1));
 }
