@@ -6,6 +6,7 @@ import { runDetector } from '../../src/services/trips/recorder';
 import { saveTrip } from '../../src/services/trips/tripEdits';
 import { announcePendingTrips } from '../../src/services/trips/tripNotifications';
 import { listConfirmedTrips, listPendingTrips } from '../../src/services/trips/tripQueries';
+import { setTripTexts } from '../../src/services/trips/tripRestore';
 import { listVehicles } from '../../src/services/vehicles';
 import {
   createMove,
@@ -15,6 +16,7 @@ import {
   PARKING,
   TOWN_DRIVE,
 } from '../trips/syntheticDrive';
+import { BUSINESS_TRIP_TEXTS } from './businessTrips.mjs';
 
 // dev/server/testLogins.mjs names this address too, but imports modules that only Node has.
 const DEMO_EMAIL = 'demo@example.com';
@@ -65,6 +67,16 @@ async function recordDrive(account, { daysAgo, hour, legs, origin }, today) {
   return trip;
 }
 
+/** The latest two keep no purpose, which the allowance points out. */
+async function describeSyncedTrips(account) {
+  const trips = (await listConfirmedTrips(account, { category: 'business' })).slice(0, -2);
+  const tripTexts = trips.map(({ id }, index) => ({
+    id,
+    ...BUSINESS_TRIP_TEXTS[index % BUSINESS_TRIP_TEXTS.length],
+  }));
+  await account.edit((editor) => setTripTexts(editor, tripTexts));
+}
+
 async function seedRecordedTrips(account) {
   await account.sync.requestSync();
   const today = toLocalDate(account.adapters.clock.now());
@@ -72,6 +84,7 @@ async function seedRecordedTrips(account) {
   const recentTrips = await listConfirmedTrips(account, { startDate: addDays(today, -7) });
   if (vehicles.length < 2 || recentTrips.length > 0) return;
 
+  await describeSyncedTrips(account);
   let trip;
   for (const drive of DRIVES) {
     trip = await recordDrive(account, drive, today);

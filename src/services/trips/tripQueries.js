@@ -45,7 +45,8 @@ export async function getTripHistory({ db, userId }, { category, limit, today })
 
 /**
  * Lists the user's confirmed trips for a report or an export: oldest first, without coordinates.
- * `filter` takes `vehicleId`, `startDate` and `endDate`. A named end is the default destination.
+ * `filter` takes `vehicleId`, `category`, `startDate` and `endDate`.
+ * A named end is the default destination.
  */
 export async function listConfirmedTrips({ db, userId }, filter) {
   const options = { isAscending: true, includesRoutes: false };
