@@ -29,6 +29,17 @@ test('Paywall', async ({ server, openPhone }) => {
   await phone.capture('paywall-active');
 });
 
+test('Paywall after a lapse', async ({ server, openPhone }) => {
+  const api = await server.signIn();
+  const { email } = api.user;
+  await api.post('/dev/premium', { email, premiumUntil: '2025-11-30T12:00:00.000Z' });
+  const phone = await openPhone(api);
+  await phone.openMenuItem('Settings');
+  await phone.press(/^Get Premium/);
+  await phone.expectText('Annual');
+  await phone.capture('paywall-lapsed');
+});
+
 test('Settings', async ({ server, openPhone }) => {
   const api = await server.signIn({ premium: false });
   await createVehicle(api);
