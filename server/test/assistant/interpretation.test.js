@@ -116,6 +116,15 @@ test.each(['tools', 'paint', 'stereo', 'battle'])(
   },
 );
 
+test.each([
+  ['What did I spend last fortnight?', ['fortnight'], []],
+  ['What did the Up’s sunroof cost?', ['sunroof'], []],
+  ['Fuel costs in Italy', ['italy'], []],
+  ['What has it gobbled up in fuel?', ['gobbled'], ['gobbled']],
+])('"%s" has the terms %j, of which %j may be left out', (text, terms, optionalTerms) => {
+  expect(interpretText(text)).toMatchObject({ terms, optionalTerms });
+});
+
 test('any conversation gets answers without an exception or a broken value', async () => {
   const { server, owner, vehicle } = await startServerWithVehicle();
   await addVehicle(owner, { model: 'Partner' });

@@ -73,7 +73,7 @@ export function describeFilters(scope) {
     amountBounds?.max !== undefined && `of ${formatBound(amountBounds.max)} or less`,
     describeVehicles(scope),
     describePeriod(scope),
-    excludedTopics.length > 0 && `(excluding ${describeTopics(excludedTopics)})`,
+    excludedTopics.length > 0 && `excluding ${describeTopics(excludedTopics)}`,
   );
 }
 

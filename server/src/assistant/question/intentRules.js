@@ -22,10 +22,10 @@ export const INTENT_RULES = [
   defineRule('specification', 'How old is it?', [['age']], [MONEY, 'subject']),
 
   defineRule('prepare', 'How do I prepare?', [['prepare']]),
-  defineRule('prepare', 'What should I do before the next one?', [DUE, ['since'], ['should']]),
   defineRule('prepare', 'Cost of the next service', [DUE, MONEY]),
   defineRule('prepare', 'How much will the next be?', [DUE, ['howMuch'], ['future']]),
   defineRule('forecast', 'What will I spend?', [['future'], [...MONEY, 'drive']]),
+  defineRule('condition', 'How long will the tyres last?', [['lifetime']]),
   defineRule('due', 'What is due?', [[...DUE, 'should', 'future']], [MONEY, 'last', 'condition']),
   defineRule('due', 'What does it need?', [['need']], [MONEY, 'last', 'condition', 'howMuch']),
 
@@ -68,7 +68,7 @@ export const INTENT_RULES = [
   defineRule('frequency', 'How often do I fill up?', [['frequency']]),
   defineRule('spending', 'Where do I usually park?', [
     ['where', 'byVendor'],
-    ['average', 'most'],
+    ['average', 'most', 'use'],
   ]),
   defineRule('spending', 'Costs since the last service', [['since'], MONEY]),
   defineRule('count', 'How many times did I refuel since the last service?', [

@@ -16,6 +16,18 @@ const COMMON_WORDS = new Set([
   ...ENTRIES.toReversed().flatMap(([phrase]) => splitWords(phrase)),
 ]);
 
+const ABBREVIATIONS = new Map(
+  Object.entries({
+    yr: 'year',
+    yrs: 'years',
+    mo: 'month',
+    mth: 'month',
+    wk: 'week',
+    wks: 'weeks',
+    mi: 'miles',
+    maint: 'maintenance',
+  }),
+);
 const INTERJECTION_PATTERN =
   /^(?:(?:ok|okay|alright|right|so|then|cool|great|nice|wow|thanks|hey|hi) )+/;
 const QUOTATION_PATTERN = /["“”«»]([^"“”«»]+)["“”«»]/g;
@@ -62,7 +74,8 @@ function listTokenCues({ text, meaning }, nextToken) {
   return [
     meaning?.cue,
     // "how much petrol" asks for a quantity, "how much on petrol" for an amount.
-    text === 'how much' && nextToken?.meaning?.topic && 'howMuchOf',
+    ['how much', 'amount of'].includes(text) && nextToken?.meaning?.topic && 'howMuchOf',
+    /^(?:which|what)$/.test(text) && /garage|workshop|mechanic/.test(nextToken?.text) && 'where',
     /lit(?:re|er)|gallon/.test(text) && 'inVolume',
     /kwh|kilowatt/.test(text) && 'inKwh',
     /fill|tank|refuel|charges?$/.test(text) && 'fill',
@@ -86,7 +99,8 @@ function readVehicles(typedWords, vehicles) {
   const { words: names, extractVehicles } = createVehicleNames(vehicles, COMMON_WORDS);
   const vocabulary = new Set([...names, ...COMMON_WORDS]);
   const words = typedWords.map((typedWord, index) => {
-    const word = correctSpelling(typedWord, vocabulary);
+    const word =
+      ABBREVIATIONS.get(removePlural(typedWord)) ?? correctSpelling(typedWord, vocabulary);
     const mayBeName =
       ['the', 'my'].includes(typedWords[index - 1]) && !vocabulary.has(removePlural(word));
     return mayBeName ? correctName(word, names) : word;

@@ -67,13 +67,18 @@ export const TOPICS = {
     'financing, finance, loan, lease, leasing, repayment',
   ),
   accessories: defineCategory('accessories', 'accessories', 'accessory'),
+  other: defineCategory(
+    'other',
+    'other expenses',
+    'other expense, other cost, miscellaneous, misc',
+  ),
 
   maintenance: {
     label: 'maintenance',
     kind: 'maintenance',
     phrases: `maintenance, maintain, maintained, maintaining, service, serviced, servicing, repair,
       repaired, repairing, fix, fixed, fixing, upkeep, mechanic, garage, workshop, work done,
-      the shop, the dealer, work was done, work has been done, work on, worked on, job, part, tune up, entretien, revision`,
+      thing done, done to, done on, the shop, the dealer, work was done, work has been done, work on, worked on, job, part, tune up, entretien, revision`,
   },
   inspection: defineWork(
     'inspection',

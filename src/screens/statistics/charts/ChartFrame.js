@@ -23,11 +23,12 @@ function createGeometry(width, columnCount, ticks) {
 }
 
 /** Columns can be narrower than a finger, so sliding sideways also moves the selection. */
-function createScrubGesture({ columnWidth }, columnCount, onSelect) {
+function createScrubGesture({ columnWidth }, columnCount, onStart, onSelect) {
   return Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SCRUB_START_DISTANCE, SCRUB_START_DISTANCE])
     .failOffsetY([-SCRUB_START_DISTANCE, SCRUB_START_DISTANCE])
+    .onStart(onStart)
     .onUpdate(({ x }) =>
       onSelect(Math.min(columnCount - 1, Math.max(0, Math.floor(x / columnWidth)))),
     );
@@ -72,13 +73,15 @@ export function ChartFrame({
   children,
 }) {
   const [width, setWidth] = useState(0);
+  // The release that ends a slide must not count as a tap on the column where it began.
+  const [hasScrubbed, setHasScrubbed] = useState(false);
   const geometry = createGeometry(width, columns.length, ticks);
   const tickTexts = ticks.map((tick) => formatTick(tick, decimalCount));
   return (
     <View style={[styles.frame, { paddingLeft: getTickLabelWidth(tickTexts) }]}>
       <TickLabels texts={tickTexts} positions={ticks.map(geometry.getY)} />
       <GestureDetector
-        gesture={createScrubGesture(geometry, columns.length, onSelect)}
+        gesture={createScrubGesture(geometry, columns.length, () => setHasScrubbed(true), onSelect)}
         touchAction="pan-y"
       >
         <View
@@ -97,7 +100,8 @@ export function ChartFrame({
                 role="button"
                 aria-label={`${name}: ${describeColumn(index)}`}
                 aria-selected={index === selectedIndex}
-                onPress={() => onSelect(index === selectedIndex ? null : index)}
+                onPressIn={() => setHasScrubbed(false)}
+                onPress={() => !hasScrubbed && onSelect(index === selectedIndex ? null : index)}
                 style={styles.column}
               />
             ))}
