@@ -26,9 +26,6 @@ test('a custom period shows its total, and each month its value on tap or slide'
   await phone.pickDate('To', '2024-03-31');
   await phone.expectText('€35.50');
 
-  await phone.press('February 2024: No costs');
-  await phone.expectText('No costs');
-
   const marchColumn = phone.getButton('March 2024: €25.50');
   const { x, y, width, height } = await marchColumn.boundingBox();
   await phone.getButton('January 2024: €10.00').hover();
@@ -36,4 +33,7 @@ test('a custom period shows its total, and each month its value on tap or slide'
   await phone.page.mouse.move(x + width / 2, y + height / 2, { steps: 8 });
   await phone.page.mouse.up();
   await expect(marchColumn).toHaveAttribute('aria-selected', 'true');
+
+  await phone.press('February 2024: No costs');
+  await phone.expectText('No costs');
 });

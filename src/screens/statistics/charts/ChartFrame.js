@@ -23,12 +23,13 @@ function createGeometry(width, columnCount, ticks) {
 }
 
 /** Columns can be narrower than a finger, so sliding sideways also moves the selection. */
-function createScrubGesture({ columnWidth }, columnCount, onStart, onSelect) {
+function createScrubGesture({ columnWidth }, columnCount, setHasScrubbed, onSelect) {
   return Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SCRUB_START_DISTANCE, SCRUB_START_DISTANCE])
     .failOffsetY([-SCRUB_START_DISTANCE, SCRUB_START_DISTANCE])
-    .onStart(onStart)
+    .onBegin(() => setHasScrubbed(false))
+    .onStart(() => setHasScrubbed(true))
     .onUpdate(({ x }) =>
       onSelect(Math.min(columnCount - 1, Math.max(0, Math.floor(x / columnWidth)))),
     );
@@ -81,7 +82,7 @@ export function ChartFrame({
     <View style={[styles.frame, { paddingLeft: getTickLabelWidth(tickTexts) }]}>
       <TickLabels texts={tickTexts} positions={ticks.map(geometry.getY)} />
       <GestureDetector
-        gesture={createScrubGesture(geometry, columns.length, () => setHasScrubbed(true), onSelect)}
+        gesture={createScrubGesture(geometry, columns.length, setHasScrubbed, onSelect)}
         touchAction="pan-y"
       >
         <View
@@ -100,7 +101,7 @@ export function ChartFrame({
                 role="button"
                 aria-label={`${name}: ${describeColumn(index)}`}
                 aria-selected={index === selectedIndex}
-                onPressIn={() => setHasScrubbed(false)}
+
                 onPress={() => !hasScrubbed && onSelect(index === selectedIndex ? null : index)}
                 style={styles.column}
               />
