@@ -77,7 +77,7 @@ async function describeSyncedTrips(account) {
   await account.edit((editor) => setTripTexts(editor, tripTexts));
 }
 
-async function seedRecordedTrips(account) {
+export async function seedRecordedTrips(account) {
   await account.sync.requestSync();
   const today = toLocalDate(account.adapters.clock.now());
   const vehicles = await listVehicles(account);

@@ -21,11 +21,19 @@ import { NextReminderBadge } from '../reminders/NextReminderBadge';
 
 const QUICK_RECORD_KINDS = ['fuel', 'expense', 'odometer'];
 
-function QuickAction({ vehicle, kind }) {
+function listQuickActions({ fuelType }) {
+  return QUICK_RECORD_KINDS.map((kind) => {
+    const isCharge = kind === 'fuel' && fuelType === 'electric';
+    return {
+      kind,
+      label: isCharge ? 'Charge' : RECORD_KIND_LABELS[kind],
+      icon: getRecordIcon({ kind, energyType: isCharge ? 'electricity' : null }),
+    };
+  });
+}
+
+function QuickAction({ vehicle, kind, label, icon: Icon }) {
   const addRecord = useAddRecord();
-  const isCharge = kind === 'fuel' && vehicle.fuelType === 'electric';
-  const label = isCharge ? 'Charge' : RECORD_KIND_LABELS[kind];
-  const Icon = getRecordIcon({ kind, energyType: isCharge ? 'electricity' : null });
   return (
     <Touchable
       aria-label={`${label}, ${getVehicleName(vehicle)}`}
@@ -82,8 +90,8 @@ export function VehicleCard({ vehicle, paintIndex }) {
       </Touchable>
       {access.canWrite ? (
         <View style={styles.actions}>
-          {QUICK_RECORD_KINDS.map((kind) => (
-            <QuickAction key={kind} vehicle={vehicle} kind={kind} />
+          {listQuickActions(vehicle).map((action) => (
+            <QuickAction key={action.kind} vehicle={vehicle} {...action} />
           ))}
         </View>
       ) : null}
