@@ -1,8 +1,11 @@
 import { createBusinessTrips } from '../support/accountFixtures.mjs';
 import { createVehicle, test } from '../support/fixtures.mjs';
+import { WITH_CONTROL_PANEL } from '../support/trips.mjs';
 
 test('Allowance', async ({ server, openPhone }) => {
-  const phone = await openPhone((await server.seedDemo()).api);
+  const phone = await openPhone((await server.seedDemo()).api, WITH_CONTROL_PANEL);
+  await phone.page.addStyleTag({ content: '[aria-label="Control panel"] { opacity: 0 }' });
+  await phone.expectText('2 trips to confirm');
   await phone.openMenuItem('Mileage allowance');
   await phone.expectText('Allowance for');
   await phone.capture('allowance');
