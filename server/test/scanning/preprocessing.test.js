@@ -9,9 +9,9 @@ import { measureTextGeometry } from '../../src/scanning/image/textGeometry.js';
 const GLYPHS_PER_LINE = 20;
 
 /** Rings stand in for letters, so that no test depends on a font. */
-function drawLine(y, color) {
+function drawLine(y, color, strokeWidth = 4) {
   const drawGlyph = (_, index) =>
-    `<ellipse cx="${150 + index * 26}" cy="${y}" rx="7" ry="11" fill="none" stroke="${color}" stroke-width="4"/>`;
+    `<ellipse cx="${150 + index * 26}" cy="${y}" rx="7" ry="11" fill="none" stroke="${color}" stroke-width="${strokeWidth}"/>`;
   return Array.from({ length: GLYPHS_PER_LINE }, drawGlyph).join('');
 }
 
@@ -26,6 +26,10 @@ const drawBand = (color) => `<rect x="100" y="360" width="600" height="80" fill=
 
 test.each([
   ['light text on a dark banner', drawBand('#234') + drawLine(400, 'white')],
+  [
+    'a large bold word',
+    `<g transform="translate(-200 -300) scale(1.45)">${drawLine(400, '#111', 8)}</g>`,
+  ],
   ['dark text in a narrow shadow', drawBand('#777') + drawLine(400, '#111')],
   [
     "faded text beside a scanner's black border",

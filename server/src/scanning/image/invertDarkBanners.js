@@ -8,22 +8,20 @@ const STROKE_RADIUS_PX = 2; // Wider than a stroke, narrower than a banner.
 const PAPER_RADIUS_PX = 24; // Wider than a banner, narrower than a shadow.
 const MIN_BANNER_AREA_PX = 250;
 const MAX_BANNER_LEVEL_SHARE = 0.62;
-const MIN_SOLID_SHARE = 0.55;
+const MIN_SOLID_SHARE = 0.12;
 
-/** `levels` holds the `image`, its `filled` version and the `paper`, at ANALYSIS_SCALE. */
-function isBanner(region, { image, filled, paper }) {
+/** `levels` holds the `image`, its `filled` and `dilated` versions and the `paper`, at ANALYSIS_SCALE. */
+function isBanner(region, { image, dilated, paper }) {
   if (region.length < MIN_BANNER_AREA_PX) return false;
-  const countPixels = (isCounted) => region.filter(isCounted).length;
-  const median = region.map((index) => image[index]).sort((a, b) => a - b)[region.length >> 1];
-  // A bold word is filled too, but most of it is then lighter than its filling.
-  const solidCount = countPixels(
-    (index) => image[index] - filled[index] < 0.15 * (paper[index] - filled[index]),
-  );
+  // A bold word is filled too, but none of its strokes is thick enough to survive the dilation.
+  const solidCount = region.filter(
+    (index) => dilated[index] < MAX_BANNER_LEVEL_SHARE * paper[index],
+  ).length;
   // A narrow shadow is solid too, but its text is darker than it, not lighter.
-  const lighterCount = countPixels(
-    (index) => image[index] - median > 0.3 * (paper[index] - median),
-  );
-  const darkerCount = countPixels((index) => median - image[index] > 0.08 * paper[index]);
+  const shares = region.map((index) => image[index] / paper[index]).sort((a, b) => a - b);
+  const median = shares[Math.floor(shares.length / 2)];
+  const lighterCount = shares.filter((share) => share > median + 0.3 * (1 - median)).length;
+  const darkerCount = shares.filter((share) => share < median - 0.12).length;
   return solidCount >= MIN_SOLID_SHARE * region.length && lighterCount > darkerCount;
 }
 
@@ -47,8 +45,9 @@ export async function invertDarkBanners(image) {
     toPipeline(image).resize(reducedWidth, null, { kernel: 'linear' }),
   );
   const filled = openImage(reduced, STROKE_RADIUS_PX).pixels;
+  const dilated = dilateImage(reduced, STROKE_RADIUS_PX).pixels;
   const paper = closeImage(reduced, PAPER_RADIUS_PX).pixels;
-  const mask = createBannerMask({ image: reduced.pixels, filled, paper }, reduced);
+  const mask = createBannerMask({ image: reduced.pixels, filled, dilated, paper }, reduced);
   // The banner's outline lies between these two masks, and is erased.
   const outerMask = dilateImage(mask, 1).pixels;
   const innerMask = erodeImage(mask, 1).pixels;

@@ -11,6 +11,7 @@ const OTHER_PLATE = /^(?=.*\d)(?=.*[a-z])[a-z\d][a-z\d -]{3,9}$/;
 // OCR may split a VIN in two. The last four characters are digits, by ISO 3779.
 const VIN =
   /(?<![a-z\d])(?:[a-z\d]{17}|(?=[a-z\d ]{18}(?![a-z\d]))[a-z\d]{3,14} [a-z\d]{3,14})(?![a-z\d])/g;
+const FIRST_REGISTRATION_CAPTION = /date de \S+ imm|first reg/;
 
 export function readPlate(lines) {
   const frenchPlates = findMatches(lines, FRENCH_PLATE)
@@ -46,10 +47,11 @@ export function readYear(lines, today) {
   );
   const date =
     labelledDate ??
-    dates.find(({ above }) => /1\w+ imm|first reg/.test(above)) ??
+    dates.find(({ above }) => FIRST_REGISTRATION_CAPTION.test(above)) ??
     dates.toSorted((a, b) => a.value.localeCompare(b.value))[0];
   if (!date) return [];
   // The coupon shows only the date of issue, which is later for a used vehicle.
-  const evidence = labelledDate || /imm|first reg/.test(date.above) ? 0.92 : DOUBTFUL_EVIDENCE;
+  const evidence =
+    labelledDate || FIRST_REGISTRATION_CAPTION.test(date.above) ? 0.92 : DOUBTFUL_EVIDENCE;
   return [{ value: Number(date.value.slice(0, 4)), score: date.score, evidence }];
 }
