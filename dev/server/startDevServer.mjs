@@ -9,7 +9,6 @@ import { prepareDataDirectory } from '../../server/src/dataDirectory.js';
 import { closeDatabase, openDatabase } from '../../server/src/db/database.js';
 import { startHttpServer } from '../../server/src/httpServer.js';
 import { startJobs } from '../../server/src/jobs.js';
-import { createAssistantStandIns } from './assistantStandIns.mjs';
 import { createDevRequestListener } from './devRoutes.mjs';
 import { createDocumentStandIns } from './documentStandIns.mjs';
 import { fakeAppleClient } from './fakeAppleClient.mjs';
@@ -65,7 +64,6 @@ export async function startDevServer({
     rateLimitMultiplier: 1000,
     ...createDocumentStandIns({ clock, logger }),
     ...createMapStandIns({ clock, logger }),
-    ...createAssistantStandIns({ clock, logger }),
     ...overrides,
   };
 
