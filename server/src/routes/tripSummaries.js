@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { changeFeedQuerySchema, createChangeFeedSchema } from '../schemas/changeFeed.js';
-import { tripSummaryInputSchema, tripSummarySchema } from '../schemas/trips.js';
+import {
+  tripSummaryInputSchema,
+  tripSummarySchema,
+  tripSummaryUpdateSchema,
+} from '../schemas/trips.js';
 import { idSchema } from '../schemas/values.js';
 import {
   getOwnTripChanges,
@@ -10,22 +14,46 @@ import {
 import {
   deleteTripSummary,
   findAffectedVehicleId,
+  resolveCreateInput,
+  resolveUpdateInput,
   saveTripSummary,
 } from '../services/trips/tripSummaries.js';
+
+const tripParamsSchema = z.object({ tripId: idSchema });
+
+/** Returns the `access` and `handle` of a route that saves `getInput(context, locals)`. */
+function createSaveBehavior(getInput) {
+  return {
+    access: {
+      permission: 'write',
+      getVehicleId: (context, locals) =>
+        findAffectedVehicleId(context, locals.user, getInput(context, locals)),
+    },
+    handle(context, locals) {
+      const writer = { user: locals.user, vehicle: locals.access?.vehicle };
+      return serializeTripSummary(saveTripSummary(context, writer, getInput(context, locals)));
+    },
+  };
+}
 
 export const tripSummaryRoutes = [
   {
     method: 'post',
     path: '/trips/summaries',
     summary: "Create or replace the caller's summary of a confirmed trip",
-    access: {
-      permission: 'write',
-      getVehicleId: (context, { user, body }) => findAffectedVehicleId(context, user, body),
-    },
     request: { body: tripSummaryInputSchema },
     response: { status: 201, schema: tripSummarySchema },
-    handle: (context, { user, access, body }) =>
-      serializeTripSummary(saveTripSummary(context, { user, vehicle: access?.vehicle }, body)),
+    ...createSaveBehavior((context, { user, body }) => resolveCreateInput(context, user, body)),
+  },
+  {
+    method: 'patch',
+    path: '/trips/summaries/:tripId',
+    summary: "Change fields of the caller's summary of a trip",
+    request: { params: tripParamsSchema, body: tripSummaryUpdateSchema },
+    response: { status: 200, schema: tripSummarySchema },
+    ...createSaveBehavior((context, { user, params, body }) =>
+      resolveUpdateInput(context, user, params.tripId, body),
+    ),
   },
   {
     method: 'get',
@@ -41,7 +69,7 @@ export const tripSummaryRoutes = [
     path: '/trips/summaries/:tripId',
     summary: "Delete the caller's summary of a trip; idempotent",
     access: 'user',
-    request: { params: z.object({ tripId: idSchema }) },
+    request: { params: tripParamsSchema },
     response: { status: 204 },
     handle: (context, { user, params }) => deleteTripSummary(context, user, params.tripId),
   },

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { RECORD_LIMITS } from '../../../domain/records.js';
 import { TRIP_CATEGORY_LABELS } from '../../../domain/trips/trips.js';
+import { VEHICLE_LIMITS } from '../../../domain/vehicles.js';
 import {
   dateSchema,
   editedAtSchema,
@@ -20,21 +21,33 @@ const tripFields = {
   category: z.enum(Object.keys(TRIP_CATEGORY_LABELS)),
 };
 
+const copiedVehicleFields = {
+  vehicleName: z.string().max(2 * VEHICLE_LIMITS.maxNameLength + 1),
+  vehiclePlate: vehicleFields.plate,
+  vehicleType: vehicleFields.type,
+  vehicleFuelType: vehicleFields.fuelType,
+  fiscalPower: vehicleFields.fiscalPower,
+};
+
 /** Strict, so that a client cannot store a route or a location by mistake. */
 export const tripSummaryInputSchema = z.strictObject({
   ...makeFieldsOptional(tripFields, ['startAt', 'endAt']),
+  formerVehicle: z.strictObject(copiedVehicleFields).optional().meta({
+    description:
+      'With a null vehicleId, stores a new summary detached; a stored one keeps its vehicle.',
+  }),
   editedAt: editedAtSchema,
 });
+
+export const tripSummaryUpdateSchema = tripSummaryInputSchema
+  .omit({ tripId: true, formerVehicle: true })
+  .partial();
 
 export const tripSummarySchema = z
   .object({
     ...tripFields,
     userId: idSchema,
-    vehicleName: z.string(),
-    vehiclePlate: vehicleFields.plate,
-    vehicleType: vehicleFields.type,
-    vehicleFuelType: vehicleFields.fuelType,
-    fiscalPower: vehicleFields.fiscalPower,
+    ...copiedVehicleFields,
     updatedAt: instantSchema,
   })
   .meta({ id: 'TripSummary' });

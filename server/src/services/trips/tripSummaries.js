@@ -4,7 +4,7 @@ import { getRecordedAt } from '../../../../domain/records.js';
 import { copyVehicleFields } from '../../../../domain/trips/trips.js';
 import { runTransaction } from '../../db/queries.js';
 import { tripSummaries } from '../../db/schema/trips.js';
-import { createFieldError, createForbiddenError } from '../../errors.js';
+import { createFieldError, createForbiddenError, createNotFoundError } from '../../errors.js';
 import { capClientTimeMs } from '../time.js';
 import { assertVehicleWritable } from '../vehicles/planLimits.js';
 import { findTripSummary, removeTripSummary, storeTripSummary } from './tripSummaryStore.js';
@@ -32,6 +32,21 @@ function findOwnTripSummary(context, user, tripId) {
   return summary;
 }
 
+/** Returns the input of a POST, whose `formerVehicle` counts for a new summary only. */
+export function resolveCreateInput(context, user, { formerVehicle, ...input }) {
+  if (!formerVehicle || input.vehicleId !== null) return input;
+  const previous = findOwnTripSummary(context, user, input.tripId);
+  return previous ? { ...input, vehicleId: previous.vehicleId } : { ...input, ...formerVehicle };
+}
+
+/** Returns the input that a PATCH of `changes` amounts to. It never brings back a deleted trip. */
+export function resolveUpdateInput(context, user, tripId, changes) {
+  const previous = findOwnTripSummary(context, user, tripId);
+  if (!previous) throw createNotFoundError('tripSummary', tripId);
+  const { vehicleId, date, startAt, endAt } = previous;
+  return { tripId, vehicleId, date, startAt, endAt, ...changes };
+}
+
 /**
  * Returns the vehicle whose odometer `input` affects, or null. Changing only the category needs
  * no role, so a former member can still correct their own allowance.
@@ -48,8 +63,9 @@ export function saveTripSummary(context, { user, vehicle }, { editedAt, ...input
   if (previous && updatedAt < previous.updatedAt) return previous;
   if (!changesFields(previous, input, [...ODOMETER_FIELDS, 'category'])) return previous;
 
-  if (input.vehicleId === null && previous?.vehicleId !== null) {
-    throw createFieldError('vehicleId', 'Null is allowed only for a detached summary');
+  const isDetached = previous ? previous.vehicleId === null : 'vehicleName' in input;
+  if (input.vehicleId === null && !isDetached) {
+    throw createFieldError('vehicleId', 'Null requires a detached summary or formerVehicle');
   }
   const times = resolveTimes(context, input, previous);
   if (times.endAt < times.startAt) throw createFieldError('endAt', 'Expected startAt or later');

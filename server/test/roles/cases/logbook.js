@@ -54,6 +54,13 @@ export default {
     send: (caller, { vehicle }) => caller.post('/trips/summaries', buildTripSummary(vehicle)),
   },
   'GET /trips/summaries': { allowed: SIGNED_IN, send: (caller) => caller.get('/trips/summaries') },
+  'PATCH /trips/summaries/:tripId': {
+    allowed: OWNER,
+    async send(caller, { owner, vehicle }) {
+      const { tripId } = await addTripSummary(owner, vehicle);
+      return caller.patch(`/trips/summaries/${tripId}`, { distanceKm: 13 });
+    },
+  },
   'DELETE /trips/summaries/:tripId': {
     allowed: OWNER,
     async send(caller, { owner, vehicle }) {
