@@ -1,6 +1,7 @@
 const PRIMARY_COLOR = '#DC2626';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.kilomark';
-const { GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
 
 const locationOptions = {
   isIosBackgroundLocationEnabled: true,
@@ -54,6 +55,8 @@ module.exports = {
     ],
   },
   plugins: [
+    // The mods of the first plugin run last, after those that add what it removes.
+    './plugins/withoutUnusedCapabilities',
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 96, backgroundColor: PRIMARY_COLOR },
@@ -70,7 +73,8 @@ module.exports = {
       },
     ],
     'expo-apple-authentication',
-    'expo-localization',
+    // The text is English, so a phone in a right-to-left language must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     './plugins/withDatabaseBackupExclusion',
     './plugins/withNavigationAppQueries',

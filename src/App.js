@@ -35,7 +35,11 @@ function restoreSession(runtime) {
 
 function SessionRouter({ runtime }) {
   const { status, account, error } = useStore(runtime.store);
-  useEffect(() => restoreSession(runtime), [runtime]);
+  useEffect(() => {
+    restoreSession(runtime);
+    // iOS also mounts this in a background launch, when the keychain can still be locked.
+    return runtime.adapters.appState.subscribeToForeground(() => restoreSession(runtime));
+  }, [runtime]);
 
   if (status === 'loading') return <Splash />;
   if (status === 'failed')

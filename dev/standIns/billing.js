@@ -1,4 +1,3 @@
-import { v4 as createId } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 
 import { DAY_MS, toIsoTime } from '../../domain/dates';
@@ -8,6 +7,9 @@ const PLANS = [
   { id: 'premium.annual', period: 'annual', amountMinor: 2399, currency: 'EUR' },
 ];
 const DURATION_MS_BY_PERIOD = { monthly: 30 * DAY_MS, annual: 365 * DAY_MS };
+
+// This module also runs on Hermes, which lacks the `crypto` global that uuid's v4 needs.
+const createPurchaseId = () => Math.random().toString(36).slice(2);
 
 const createStoreError = (code) => Object.assign(new Error(`Fake store: ${code}`), { code });
 
@@ -46,7 +48,10 @@ export function createBillingStandIn() {
       if (outcome === 'cancel') return null;
       if (outcome === 'decline') throw createStoreError('purchase_declined');
       if (outcome === 'unavailable') throw createStoreError('store_unavailable');
-      const subscription = createSubscription({ purchaseId: createId(), period }, Date.now());
+      const subscription = createSubscription(
+        { purchaseId: createPurchaseId(), period },
+        Date.now(),
+      );
       store.setState({ subscription });
       return subscription;
     },

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Dialog } from '../components/Dialog';
 import { colors } from '../constants/theme';
@@ -20,8 +20,14 @@ function AndroidPicker({ title, onConfirm, onCancel, ...options }) {
   return null;
 }
 
+function clampDate(date, { minimumDate, maximumDate }) {
+  if (date < minimumDate) return minimumDate;
+  return date > maximumDate ? maximumDate : date;
+}
+
 function IosPicker({ title, value, onConfirm, onCancel, ...options }) {
-  const [selection, setSelection] = useState(value);
+  // UIDatePicker shows the nearest date in range without reporting it as a change.
+  const [selection, setSelection] = useState(clampDate(value, options));
   return (
     <Dialog
       title={title}
@@ -35,6 +41,7 @@ function IosPicker({ title, value, onConfirm, onCancel, ...options }) {
         display={options.mode === 'date' ? 'inline' : 'spinner'}
         accentColor={colors.primary}
         themeVariant="light"
+        style={styles.iosPicker}
         onValueChange={(event, newValue) => setSelection(newValue)}
       />
     </Dialog>
@@ -48,3 +55,8 @@ function IosPicker({ title, value, onConfirm, onCancel, ...options }) {
 export function createDatePickerAdapter() {
   return { Picker: Platform.OS === 'android' ? AndroidPicker : IosPicker };
 }
+
+const styles = StyleSheet.create({
+  // The native view sets its own width, which can exceed the dialog's content but not its padding.
+  iosPicker: { alignSelf: 'center' },
+});

@@ -26,3 +26,18 @@ test('the date chosen in the system picker is confirmed once', () => {
   SELECT_DATE[Platform.OS](date);
   expect(onConfirm.mock.calls).toEqual([[date]]);
 });
+
+// Android's dialog reports the date that it shows.
+if (Platform.OS === 'ios') {
+  test.each([
+    ['minimumDate', new Date(2027, 1, 1)],
+    ['maximumDate', new Date(2026, 11, 1)],
+  ])('an untouched picker whose value is beyond %s confirms that limit', (limitName, limit) => {
+    const { Picker } = createDatePickerAdapter();
+    const onConfirm = jest.fn();
+    const props = { mode: 'date', value: new Date(2027, 0, 10), [limitName]: limit };
+    render(<Picker title="Date" onConfirm={onConfirm} {...props} />);
+    fireEvent.press(screen.getByText('Done'));
+    expect(onConfirm).toHaveBeenCalledWith(limit);
+  });
+}

@@ -7,7 +7,7 @@ export function Figure({ value, unit, color, unitColor = colors.textSecondary, .
     <AppText variant="figure" color={color} numberOfLines={1} adjustsFontSizeToFit {...props}>
       {value}
       {unit ? (
-        <AppText variant="secondary" color={unitColor}>
+        <AppText variant="unit" color={unitColor}>
           {` ${unit}`}
         </AppText>
       ) : null}

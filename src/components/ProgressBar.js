@@ -7,6 +7,7 @@ export function ProgressBar({ progress, tone = 'primary', label }) {
   const percent = Math.round(100 * Math.min(1, Math.max(0, progress)));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../constants/theme';
@@ -20,6 +20,15 @@ function renderBackdrop(props) {
   );
 }
 
+/** Keeps VoiceOver inside the sheet and its backdrop. */
+function ModalContainer({ children }) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function OpenSheet({ title, onClose, children }) {
   const modalRef = useRef(null);
   const insets = useSafeAreaInsets();
@@ -31,6 +40,11 @@ function OpenSheet({ title, onClose, children }) {
     modalRef.current.present();
   }, []);
 
+  // An unmounted sheet still animates out, then reports a dismissal that would close the next one.
+  function closeIfMounted() {
+    if (modalRef.current) onClose();
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -38,10 +52,11 @@ function OpenSheet({ title, onClose, children }) {
       accessible={false}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
       stackBehavior="push"
+      containerComponent={ModalContainer}
       backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      onDismiss={onClose}
+      onDismiss={closeIfMounted}
     >
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
@@ -67,6 +82,7 @@ export function Sheet({ isOpen, ...props }) {
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: { borderRadius: radii.sheet, backgroundColor: colors.card },
   handle: { width: 36, backgroundColor: colors.borderStrong },
   content: { paddingHorizontal: spacing.lg },

@@ -8,7 +8,7 @@ const ROW_WIDTHS = ['70%', '50%', '60%', '45%', '65%'];
 /** The loading state of a list or a card. */
 export function Skeleton({ rowCount = ROW_WIDTHS.length }) {
   return (
-    <Card role="progressbar" aria-label="Loading" aria-busy style={styles.card}>
+    <Card accessible role="progressbar" aria-label="Loading" aria-busy style={styles.card}>
       {ROW_WIDTHS.slice(0, rowCount).map((width) => (
         <View key={width} style={styles.row}>
           <View style={styles.tile} />

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -11,6 +12,10 @@ import { Touchable } from './Touchable';
 
 function ToastMessage({ message, action, isError, onHide }) {
   const Icon = isError ? CircleAlert : CircleCheck;
+  const insets = useSafeAreaInsets();
+  // The library's `avoidKeyboard` works on iOS only, and there covers a form's button.
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const marginBottom = Math.max(0, keyboardHeight - insets.bottom);
 
   function runAction() {
     onHide();
@@ -18,7 +23,7 @@ function ToastMessage({ message, action, isError, onHide }) {
   }
 
   return (
-    <View role="alert" aria-live="polite" style={styles.toast}>
+    <View role="alert" style={[styles.toast, { marginBottom }]}>
       <Icon color={isError ? tones.danger.solid : tones.success.solid} size={20} />
       <AppText variant="secondary" color={colors.onDark} style={styles.message}>
         {message}
@@ -39,7 +44,7 @@ const TOAST_RENDERERS = {
     isVisible ? <ToastMessage message={text1} {...props} onHide={hide} /> : null,
 };
 
-/** Shows the messages of `showToast`, above a Fab or a Footer. */
+/** Shows the messages of `showToast`, above a Fab, a Footer and the keyboard. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
@@ -47,6 +52,7 @@ export function ToastHost() {
       config={TOAST_RENDERERS}
       type="message"
       position="bottom"
+      avoidKeyboard={false}
       bottomOffset={insets.bottom + FAB_CLEARANCE}
     />
   );

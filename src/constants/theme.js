@@ -77,6 +77,8 @@ export const typography = {
   rowTitle: { fontSize: 15, lineHeight: 20, fontWeight: '500' },
   label: { fontSize: fontSizes.sm, lineHeight: 20, fontWeight: '500' },
   secondary: { fontSize: fontSizes.sm, lineHeight: 20, fontWeight: '400' },
+  // Nested in a figure. Android would apply its own lineHeight to the whole line.
+  unit: { fontSize: fontSizes.sm, fontWeight: '400' },
   detail: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   captionStrong: { fontSize: fontSizes.xs, lineHeight: 16, fontWeight: '500' },
   caption: { fontSize: fontSizes.xs, lineHeight: 16, fontWeight: '400' },

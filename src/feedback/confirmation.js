@@ -2,6 +2,12 @@ import { create } from 'zustand';
 
 export const useConfirmationStore = create(() => ({ request: null }));
 
+function closeRequest(request) {
+  if (useConfirmationStore.getState().request === request) {
+    useConfirmationStore.setState({ request: null });
+  }
+}
+
 /**
  * Asks the user a question in a dialog, and resolves to true when they confirm.
  *
@@ -12,9 +18,11 @@ export function askConfirmation(question) {
   useConfirmationStore.getState().request?.answer(false);
   return new Promise((resolve) => {
     function answer(isConfirmed) {
-      useConfirmationStore.setState({ request: null });
       resolve(isConfirmed);
+      // iOS cannot present a modal while it dismisses one, so a follow-up question reuses this one.
+      setTimeout(() => closeRequest(request));
     }
-    useConfirmationStore.setState({ request: { ...question, answer } });
+    const request = { ...question, answer };
+    useConfirmationStore.setState({ request });
   });
 }

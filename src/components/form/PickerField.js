@@ -12,7 +12,8 @@ import { PressableField } from './PressableField';
 function SystemPicker({ label, options, value, onChange, style }) {
   return (
     <Picker
-      aria-label={label}
+      // The native pickers do not read `aria-label`.
+      accessibilityLabel={label}
       mode="dropdown"
       selectedValue={value}
       onValueChange={(selection) => onChange(selection)}

@@ -18,6 +18,7 @@ export function PressableField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${text ?? placeholder}`}
+        accessibilityHint={fieldProps.error || fieldProps.hint}
         onPress={onPress}
         style={getFrameStyle(fieldProps)}
       >

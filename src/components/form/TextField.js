@@ -24,6 +24,7 @@ export function TextField({
       <View style={getFrameStyle({ error, confidence, isFocused, isDerived })}>
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={1.4}
