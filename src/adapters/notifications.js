@@ -15,6 +15,11 @@ const FOREGROUND_BEHAVIOR = {
   shouldSetBadge: false,
 };
 
+/** Android 13 reports 'denied' before its first prompt, so 'denied' here means no more prompts. */
+function toPermission({ status, canAskAgain }) {
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+}
+
 async function createChannels() {
   if (Platform.OS !== 'android') return;
   for (const [channel, name] of Object.entries(CHANNEL_NAMES)) {
@@ -90,11 +95,11 @@ export function createNotificationsAdapter() {
   subscribeToResponses(dispatchResponse);
 
   return {
-    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     async requestPermission() {
       // Android 13 shows the prompt only once a channel exists.
       await createChannels();
-      return (await Notifications.requestPermissionsAsync()).status;
+      return toPermission(await Notifications.requestPermissionsAsync());
     },
     openSettings: () => Linking.openSettings(),
     present: (notification) => submitRequest(notification, { channelId: notification.channel }),

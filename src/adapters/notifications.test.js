@@ -12,6 +12,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   registerTaskAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -44,6 +45,18 @@ function emitResponse(response) {
 }
 
 beforeEach(() => jest.resetAllMocks());
+
+test.each([
+  ['denied', true, 'undetermined'],
+  ['denied', false, 'denied'],
+  ['granted', true, 'granted'],
+])(
+  'the status %s with canAskAgain %s is the permission %s',
+  async (status, canAskAgain, expected) => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ status, canAskAgain });
+    expect(await createNotificationsAdapter().getPermission()).toBe(expected);
+  },
+);
 
 test('present registers a category whose id has no colon or hyphen, and uses it', async () => {
   await createNotificationsAdapter().present({ ...NOTIFICATION, actions: ACTIONS });
