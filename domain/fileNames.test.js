@@ -15,3 +15,7 @@ test('shortens a long name and keeps its extension', () => {
 test('names a file whose name is empty', () => {
   expect(toSafeFileName('..')).toBe('file');
 });
+
+test('replaces square brackets', () => {
+  expect(toSafeFileName('invoice [1].pdf')).toBe('invoice -1-.pdf');
+});
