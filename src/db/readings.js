@@ -48,9 +48,16 @@ export async function listNeighbourReadings(db, vehicleId, candidateDate, exclud
   return [...earlier, ...later];
 }
 
-/** Lists the readings from `startDate` on, and the highest one before it. */
-export async function listReadingsFrom(db, vehicleId, startDate) {
-  const earlier = await selectHighestReading(db, vehicleId, lt(date, startDate));
-  const later = await selectReadings(db, vehicleId, hasUnindexedOdometer, gte(date, startDate));
-  return [...earlier, ...later];
+// More than one, since the timeline drops a reading that is lower than an earlier one.
+const LATER_READING_COUNT = 10;
+
+/** Lists the readings of the inclusive date range, the highest one before it and the next ones. */
+export async function listReadingsAround(db, vehicleId, startDate, endDate) {
+  const selectByDate = (...conditions) =>
+    selectReadings(db, vehicleId, hasUnindexedOdometer, ...conditions);
+  return [
+    ...(await selectHighestReading(db, vehicleId, lt(date, startDate))),
+    ...(await selectByDate(gte(date, startDate), lte(date, endDate))),
+    ...(await selectByDate(gt(date, endDate)).orderBy(date).limit(LATER_READING_COUNT)),
+  ];
 }

@@ -3,13 +3,13 @@ import { createOdometerTimeline, getDistanceInRange } from '../../domain/distanc
 import { sumByCurrency } from '../../domain/money';
 import { sumBy } from '../../domain/numbers';
 import { findHighestReading, getInitialReading } from '../../domain/odometer';
-import { listReadingsFrom } from '../db/readings';
+import { listReadingsAround } from '../db/readings';
 import { sumRecordsByMonth } from '../db/records';
 import { listTripDistancesSince } from '../db/tripSummaries';
 
-/** Loads the vehicle's odometer timeline, accurate from `startDate` on. */
-export async function loadOdometerTimeline(db, vehicle, startDate) {
-  const recordReadings = await listReadingsFrom(db, vehicle.id, startDate);
+/** Loads the vehicle's odometer timeline, accurate from `startDate` to `endDate`. */
+export async function loadOdometerTimeline(db, vehicle, startDate, endDate) {
+  const recordReadings = await listReadingsAround(db, vehicle.id, startDate, endDate);
   const readings = [getInitialReading(vehicle), ...recordReadings];
   const { recordedAt } = findHighestReading(readings);
   return createOdometerTimeline(readings, await listTripDistancesSince(db, vehicle.id, recordedAt));
@@ -20,7 +20,12 @@ export async function getOverview(account, vehicle, today) {
   const monthRange = getMonthRange(getMonth(today));
   const yearRange = getYearRange(today.slice(0, 4));
   const monthRows = await sumRecordsByMonth(account.db, vehicle.id, monthRange);
-  const timeline = await loadOdometerTimeline(account.db, vehicle, yearRange.startDate);
+  const timeline = await loadOdometerTimeline(
+    account.db,
+    vehicle,
+    yearRange.startDate,
+    yearRange.endDate,
+  );
   return {
     monthTotals: sumByCurrency(monthRows),
     monthRecordCount: sumBy(monthRows, ({ recordCount }) => recordCount),
