@@ -57,8 +57,13 @@ export function readText(cell, field, maxLength) {
   return cell;
 }
 
-/** Returns the ISO 8601 instant in `cell`, or null when it holds none. */
+const INSTANT_WITH_OFFSET = /^(\d{4}-\d\d-\d\d)[T ]([\d:.]+) ?(?:Z|([+-]\d\d):?(\d\d))$/i;
+
+/** Returns the ISO 8601 instant in `cell`, or null when it holds none or states no UTC offset. */
 export function parseInstant(cell = '') {
-  const timeMs = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/.test(cell) ? Date.parse(cell) : NaN;
+  const match = INSTANT_WITH_OFFSET.exec(cell);
+  if (!match) return null;
+  const [, date, time, offsetHours = '+00', offsetMinutes = '00'] = match;
+  const timeMs = Date.parse(`${date}T${time}${offsetHours}:${offsetMinutes}`);
   return Number.isNaN(timeMs) ? null : new Date(timeMs).toISOString();
 }

@@ -1,3 +1,4 @@
+import { countDaysBetween } from '../dates.js';
 import { isPartKey } from '../parts/catalog.js';
 import {
   ENERGY_TYPES,
@@ -96,6 +97,13 @@ function readKindFields(entry, quantity, answers) {
   return { partIds: entry.parts.toLowerCase().split(/\s+/).filter(isPartKey) };
 }
 
+/** A stated time counts only within a day of `date`, which the user may have corrected in the file. */
+function readRecordedAt(entry, date, nowMs) {
+  const statedAt = parseInstant(entry.recordedAt);
+  const isOnDate = statedAt && Math.abs(countDaysBetween(date, statedAt.slice(0, 10))) <= 1;
+  return isOnDate ? statedAt : getRecordedAt(date, nowMs);
+}
+
 /** Converts `entry` to a record's fields in stored units, or throws a RowError. */
 export function convertEntry(entry, answers, nowMs) {
   if (entry.problem) throw new RowError(entry.problem);
@@ -115,7 +123,7 @@ export function convertEntry(entry, answers, nowMs) {
     ...RECORD_DEFAULTS,
     kind,
     date,
-    recordedAt: parseInstant(entry.recordedAt) ?? getRecordedAt(date, nowMs),
+    recordedAt: readRecordedAt(entry, date, nowMs),
     odometer,
     ...(kind === 'odometer' ? {} : readMoney(entry, total, answers)),
     ...readTexts(entry),
