@@ -78,6 +78,26 @@ test('restores an invoice to its record and the registration to its vehicle', as
   expect(findDocument('registration').id).toBe(vehicles[0].registrationDocId);
 });
 
+test.each([
+  ['without a photo takes the restored one', false],
+  ['with a photo keeps it', true],
+])('an existing vehicle %s', async (_name, hasPhoto) => {
+  async function createLogbook(isWithPhoto) {
+    const { account } = await createOfflineDevice();
+    const original = await addVehicle(account);
+    const name = `${account.userId}.png`;
+    const photoFile = isWithPhoto ? await pickTestFile(account, { name }) : undefined;
+    await saveVehicle(account, { original, values: {}, photoFile });
+    return { account, photoFile };
+  }
+  const { bytes } = await exportLogbook((await createLogbook(true)).account);
+  const { account, photoFile } = await createLogbook(hasPhoto);
+  const [{ documentIds }] = (await importContent(account, bytes)).vehicles;
+  expect(await listVehicles(account)).toMatchObject([
+    { photoDocId: photoFile?.id ?? documentIds[0] },
+  ]);
+});
+
 test('undo removes the restored documents with their vehicle', async () => {
   const { account } = await createLogbookWithDocument();
   const phone = await createDevice();

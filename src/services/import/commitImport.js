@@ -5,7 +5,10 @@ import { countPlannedItems } from '../../../domain/import/planImport.js';
 import { ImportError } from '../../../domain/import/problems.js';
 import { completeVehicleValues } from '../../../domain/import/sourceVehicles.js';
 import { sumBy } from '../../../domain/numbers.js';
+import { hasPermission } from '../../../domain/roles.js';
+import { findDocument } from '../../db/documents';
 import { splitIntoChunks } from '../../db/rows';
+import { findVehicleRow } from '../../db/vehicles';
 import { addDocumentFromBytes } from '../documents/documentExchange';
 import { getOccurrenceId } from '../recurringExpenses';
 import { restorePartLives, restoreReminders } from '../reminders/archive';
@@ -77,6 +80,18 @@ async function createDocuments(editor, vehicleId, documents, context) {
   return idPairs;
 }
 
+/** Gives the user's own vehicle the restored photo and registration, where it has none. */
+async function linkVehicleDocuments(editor, vehicleId, sourceValues, documentIdsBySourceId) {
+  const vehicle = await findVehicleRow(editor.db, vehicleId);
+  if (!hasPermission(vehicle?.role, 'manage')) return;
+  for (const field of ['photoDocId', 'registrationDocId']) {
+    const documentId = documentIdsBySourceId.get(sourceValues[field]);
+    if (documentId && !(await findDocument(editor.db, vehicle[field]))) {
+      await editor.update('vehicle', vehicleId, { [field]: documentId });
+    }
+  }
+}
+
 async function importVehicle(editor, vehiclePlan, context) {
   const { isNew, sourceVehicle, rows, existingRecordIds } = vehiclePlan;
   const vehicleId = isNew
@@ -91,13 +106,7 @@ async function importVehicle(editor, vehiclePlan, context) {
     ...context,
     recordIdsBySourceId: new Map([...existingRecordIds, ...createdIdPairs]),
   });
-  if (isNew && documentIdPairs.length > 0) {
-    const documentIds = new Map(documentIdPairs);
-    await editor.update('vehicle', vehicleId, {
-      photoDocId: documentIds.get(sourceVehicle.values.photoDocId) ?? null,
-      registrationDocId: documentIds.get(sourceVehicle.values.registrationDocId) ?? null,
-    });
-  }
+  await linkVehicleDocuments(editor, vehicleId, sourceVehicle.values, new Map(documentIdPairs));
   const trips = vehiclePlan.trips.map((trip) => ({ ...trip, vehicleId }));
   return {
     vehicleId,
