@@ -8,13 +8,7 @@ import {
 import { ApiError } from '../api/client';
 import { getProfile } from '../db/profile';
 import { listRecordsByIds } from '../db/records';
-import { applyServerEntities } from '../sync/localEntities';
-
-async function storeUser(account, user) {
-  // A sync in progress holds the earlier user, and would store it over this one.
-  await account.sync.waitUntilIdle();
-  await account.database.write((db) => applyServerEntities(db, 'user', [user]));
-}
+import { storeServerUser } from './profile';
 
 async function assertConsent(account) {
   if ((await getProfile(account.db)).aiConsentAt === null) {
@@ -23,13 +17,13 @@ async function assertConsent(account) {
 }
 
 export async function acceptConsent(account) {
-  await storeUser(account, await postConsent(account.http));
+  await storeServerUser(account, await postConsent(account.http));
 }
 
 /** Deletes the chat history from the server, and withdraws the consent. Needs a connection. */
 export async function withdrawConsent(account) {
   await deleteHistory(account.http);
-  await storeUser(account, await deleteConsent(account.http));
+  await storeServerUser(account, await deleteConsent(account.http));
 }
 
 export async function listMessages(account, requestOptions) {

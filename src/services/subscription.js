@@ -1,11 +1,11 @@
 import { fetchBillingSupport, postReceipt } from '../api/billing';
-import { applyServerEntities } from '../sync/localEntities';
-import { getUser } from './profile';
+import { getUser, storeServerUser } from './profile';
+import { retryEditsBeyondPlan } from './syncStatus';
 
 const REFUSED_RECEIPT_CODES = ['invalid_receipt', 'receipt_in_use', 'purchases_unavailable'];
 
 /** The store has charged the user, but the server has not confirmed the receipt. */
-export class ActivationPendingError extends Error {
+class ActivationPendingError extends Error {
   constructor(cause) {
     super('The receipt of a completed purchase did not reach the server', { cause });
     this.name = 'ActivationPendingError';
@@ -37,10 +37,9 @@ export async function getStoreSubscription(account) {
 }
 
 async function redeemReceipt(account, receipt) {
-  const user = await postReceipt(account.http, receipt);
-  // A sync that fetched the user before the receipt would store the previous plan afterwards.
-  await account.sync.waitUntilIdle();
-  await account.database.write((db) => applyServerEntities(db, 'user', [user]));
+  await storeServerUser(account, await postReceipt(account.http, receipt));
+  // A renewal reaches the server after a sync, in which queued edits met the lapsed plan.
+  await retryEditsBeyondPlan(account);
 }
 
 /** Resolves once Premium is active, or when the user cancels in the store. */

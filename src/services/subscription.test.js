@@ -1,5 +1,7 @@
 import { createNetworkError } from '../../dev/standIns/network';
 import { createDevice, syncDevices } from '../../dev/testing/devices';
+import { addRecord, addVehicle } from '../../dev/testing/logbookFixtures';
+import { editOffline } from '../../dev/testing/networkFaults';
 import { getUser } from './profile';
 import {
   getAnnualSavingPercent,
@@ -112,6 +114,18 @@ test('a renewal extends Premium after the next sync', async () => {
   buyer.billing.renewSubscription();
   await syncReceipt(buyer);
   expect(await getPremiumUntil(buyer)).toBe((await buyer.billing.status()).expiresAt);
+});
+
+test('edits that the lapsed plan refused are sent once the receipt arrives', async () => {
+  const buyer = await createBuyer();
+  await addVehicle(buyer.account);
+  const record = await editOffline(buyer, async (account) =>
+    addRecord(account, await addVehicle(account)),
+  );
+  await syncDevices(buyer);
+  await purchasePlan(buyer.account, buyer.plan);
+  await syncDevices(buyer);
+  expect((await buyer.api.get(`/records/${record.id}`)).id).toBe(record.id);
 });
 
 test('Restore activates the subscription that the store holds', async () => {

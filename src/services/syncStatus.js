@@ -2,8 +2,11 @@ import { countPendingUploads } from '../db/documentUploads';
 import { countOutboxEntries } from '../db/outbox';
 import { countRejectedEdits, deleteRejectedEdits, listRejectedEdits } from '../db/rejectedEdits';
 import { findRow } from '../db/rows';
+import { deleteOrphanedPrivateRows } from '../sync/localEntities';
 import { hasPulled } from '../sync/pull';
 import { RESOURCES } from '../sync/resources';
+
+const PLAN_LIMIT_CODES = ['vehicle_limit_reached', 'record_limit_reached', 'read_only'];
 
 export async function getSyncCounts({ db }) {
   return {
@@ -21,13 +24,12 @@ export function getRejectedEdits(account) {
 async function reapplyEdit(editor, { resource, operation, entityId, payload, entity }) {
   if (operation === 'create') {
     await editor.create(resource, { ...entity, ...payload });
-  } else if (operation === 'delete') {
-    await editor.remove(resource, entityId);
-  } else if (await findRow(editor.db, RESOURCES[resource].table, entityId)) {
-    await editor.update(resource, entityId, payload);
-  } else {
-    return false;
+    return true;
   }
+  if (!(await findRow(editor.db, RESOURCES[resource].table, entityId))) return false;
+  if (operation === 'delete') await editor.remove(resource, entityId);
+  // Until a pull brings the server's state back, the row still holds the refused values.
+  else await editor.update(resource, entityId, payload, { includesUnchanged: true });
   return true;
 }
 
@@ -43,6 +45,25 @@ export function retryRejectedEdits(account, edits) {
   });
 }
 
+/** Queues again what the free plan refused, with the edits that failed for lack of it. */
+export async function retryEditsBeyondPlan(account) {
+  const edits = await listRejectedEdits(account.db);
+  const isBeyondPlan = ({ errorCode }) => PLAN_LIMIT_CODES.includes(errorCode);
+  const refusedIds = new Set(edits.filter(isBeyondPlan).map(({ entityId }) => entityId));
+  if (refusedIds.size === 0) return;
+  const isDependent = ({ errorCode, entityId, vehicleId }) =>
+    errorCode === 'not_found' && (refusedIds.has(entityId) || refusedIds.has(vehicleId));
+  await retryRejectedEdits(
+    account,
+    edits.filter((edit) => isBeyondPlan(edit) || isDependent(edit)),
+  );
+}
+
 export function discardRejectedEdits(account, edits) {
-  return account.database.write((db) => deleteRejectedEdits(db, edits));
+  return account.database.write(async (db) => {
+    await deleteRejectedEdits(db, edits);
+    for (const { resource, operation, entityId } of edits) {
+      if (operation === 'create') await deleteOrphanedPrivateRows(db, resource, [entityId]);
+    }
+  });
 }
