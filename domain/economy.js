@@ -3,7 +3,7 @@ import { sumBy } from './numbers.js';
 // Economy is stored quantity (litres, kWh or kg) per 100 km.
 
 /** Tells whether `fill` can open and close an economy interval. */
-export function isClosingFill(fill) {
+function isClosingFill(fill) {
   return fill.fullTank === true && fill.odometer !== null;
 }
 

@@ -3,7 +3,7 @@ import { roundTo } from './numbers.js';
 
 // A reading is `{ odometer, date, recordedAt }`: a record with an odometer, or a vehicle's first one.
 
-export const MAX_ODOMETER_GAP_KM = 20_000;
+const MAX_ODOMETER_GAP_KM = 20_000;
 
 export function getInitialReading({ initialOdometer, initialOdometerAt }) {
   return {

@@ -1,5 +1,5 @@
 export const MAX_DISPLAY_NAME_LENGTH = 60;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 export const SIGN_IN_CODE_LENGTH = 6;
 
 export const DEFAULT_PREFERENCES = {

@@ -20,10 +20,31 @@ export function loseNextResponse(device) {
   });
 }
 
+function createStatusError(config, status, code) {
+  const response = { status, config, data: code ? { error: { code, message: code } } : '<html>' };
+  return new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+}
+
+/** Each request that `isMatch(config)` is answered with `status`; without `code`, as by a proxy. */
+export function refuseRequests({ adapters: { network } }, isMatch, status, code) {
+  network.intercept = async (config, send) => {
+    if (isMatch(config)) throw createStatusError(config, status, code);
+    return send(config);
+  };
+}
+
 /** The device's next write is answered with `status` and never reaches the server. */
 export function refuseNextWrite(device, status, code) {
   interceptNextWrite(device, async (config) => {
-    const response = { status, config, data: code ? { error: { code, message: code } } : '<html>' };
-    throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+    throw createStatusError(config, status, code);
   });
+}
+
+/** Runs `edit(account)` with the device offline, and reconnects without syncing. */
+export async function editOffline({ account, adapters }, edit) {
+  adapters.network.setOnline(false);
+  const result = await edit(account);
+  await account.sync.waitUntilIdle();
+  adapters.network.setOnline(true);
+  return result;
 }

@@ -1,6 +1,6 @@
 import { enableAutoTrips } from '../../src/services/trips/autoTrips';
 import { registerTripTasks } from '../../src/services/trips/backgroundTasks';
-import { confirmTrips } from '../../src/services/trips/tripEdits';
+import { confirmTrips, saveTrip } from '../../src/services/trips/tripEdits';
 import { getTrip, listPendingTrips } from '../../src/services/trips/tripQueries';
 import {
   generateLocations,
@@ -49,4 +49,17 @@ export async function recordConfirmedTrip(device, vehicle, legs) {
 
 export function getNotifications(device) {
   return device.adapters.notifications.store.getState().presented;
+}
+
+/** Adds a 12 km business trip by hand, and resolves to its id. */
+export function addTrip(account, vehicle) {
+  return saveTrip(account, null, {
+    vehicleId: vehicle.id,
+    date: '2026-06-10',
+    startAt: '2026-06-10T08:00:00.000Z',
+    endAt: '2026-06-10T08:20:00.000Z',
+    distanceKm: 12,
+    category: 'business',
+    purpose: 'Delivery',
+  });
 }

@@ -1,7 +1,7 @@
 import { getPartLabel } from '../parts/catalog.js';
 import { getRecordTitle } from '../records.js';
 
-export function getFillLabel({ energyType, fullTank }) {
+function getFillLabel({ energyType, fullTank }) {
   if (energyType === 'electricity') return fullTank ? 'Full charge' : 'Partial charge';
   return fullTank ? 'Full tank' : 'Partial fill';
 }

@@ -1,8 +1,8 @@
 import { formatCount } from '../text.js';
 
-export const DAYS_PER_MONTH = 365.25 / 12;
+const DAYS_PER_MONTH = 365.25 / 12;
 
-export function formatMonthCount(monthCount) {
+function formatMonthCount(monthCount) {
   return monthCount % 12 === 0 && monthCount >= 24
     ? formatCount(monthCount / 12, 'year')
     : formatCount(monthCount, 'month');

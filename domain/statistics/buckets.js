@@ -2,7 +2,7 @@ import { addDays, getMonth, getMonthRange, getYearRange } from '../dates.js';
 
 // A bucket is one column of a chart: `{ key, startDate, endDate }`, `key` being YYYY-MM or YYYY.
 
-export const MAX_MONTH_BUCKET_COUNT = 36;
+const MAX_MONTH_BUCKET_COUNT = 36;
 
 const getYear = (date) => date.slice(0, 4);
 const getMonthIndex = (date) => 12 * Number(getYear(date)) + Number(date.slice(5, 7));

@@ -14,6 +14,15 @@ export const TRIP_LIMITS = {
 const MAX_MERGE_GAP_MS = DAY_MS / 4;
 const MAX_FUEL_STOP_MS = 15 * 60_000;
 
+/** The fields that `copyVehicleFields` returns. */
+export const COPIED_VEHICLE_FIELDS = [
+  'vehicleName',
+  'vehiclePlate',
+  'vehicleType',
+  'vehicleFuelType',
+  'fiscalPower',
+];
+
 /** Returns the details of `vehicle` that a trip keeps after the vehicle is sold or deleted. */
 export function copyVehicleFields(vehicle) {
   return {

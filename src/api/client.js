@@ -15,10 +15,15 @@ export class ApiError extends Error {
 
 function toApiError(error) {
   if (!axios.isAxiosError(error) || axios.isCancel(error)) return error;
-  const apiError = error.response?.data?.error;
+  const { status, data } = error.response ?? {};
+  // A proxy's size limit is final too: the same request would never pass.
+  if (status === 413 && !data?.error?.code) {
+    return new ApiError({ code: 'payload_too_large', message: error.message, status });
+  }
+  const apiError = data?.error;
   // A response without the API's error body comes from a proxy or a captive portal.
   if (!apiError?.code) return new ApiError({ code: 'unreachable', message: error.message });
-  return new ApiError({ ...apiError, status: error.response.status });
+  return new ApiError({ ...apiError, status });
 }
 
 /** Creates the axios instance that the modules of this directory take as `http`. */

@@ -13,8 +13,22 @@ export async function fetchOwnTripChanges(http, since) {
 
 const endpoints = createEntityEndpoints(PATH);
 
-export const tripSummaryEndpoints = {
-  create: (http, { id, ...body }) => endpoints.create(http, { tripId: id, ...body }),
-  update: (http, id, body) => endpoints.create(http, { tripId: id, ...body }),
-  remove: endpoints.remove,
-};
+const LOST_VEHICLE_CODES = ['forbidden', 'vehicle_deleted'];
+
+/** A trip whose vehicle the user has lost is sent detached, since it counts for their allowance. */
+async function createTripSummary(http, summary) {
+  const { id, vehicleName, vehiclePlate, vehicleType, vehicleFuelType, fiscalPower, ...fields } =
+    summary;
+  const body = { tripId: id, ...fields };
+  if (body.vehicleId !== null) {
+    try {
+      return await endpoints.create(http, body);
+    } catch (error) {
+      if (!LOST_VEHICLE_CODES.includes(error.code)) throw error;
+    }
+  }
+  const formerVehicle = { vehicleName, vehiclePlate, vehicleType, vehicleFuelType, fiscalPower };
+  return endpoints.create(http, { ...body, vehicleId: null, formerVehicle });
+}
+
+export const tripSummaryEndpoints = { ...endpoints, create: createTripSummary };

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import { deleteRowsIn, listRowsIn, splitIntoChunks } from './rows';
 import { tombstones } from './schema/sync';
@@ -22,6 +22,8 @@ export function deleteTombstones(db, entityIds) {
   return deleteRowsIn(db, tombstones, tombstones.entityId, entityIds);
 }
 
-export async function deleteVehicleTombstones(db, vehicleId) {
-  await db.delete(tombstones).where(eq(tombstones.vehicleId, vehicleId));
+export async function deleteVehicleTombstones(db, vehicleId, resourceNames) {
+  await db
+    .delete(tombstones)
+    .where(and(eq(tombstones.vehicleId, vehicleId), inArray(tombstones.resource, resourceNames)));
 }

@@ -1,6 +1,7 @@
-import { toIsoTime, toLocalDate } from '../../domain/dates';
+import { DAY_MS, toIsoTime, toLocalDate } from '../../domain/dates';
 import { getRecordedAt } from '../../domain/records';
 import { findNextOccurrenceDate, listOccurrenceDates } from '../../domain/recurrence';
+import { listOutboxEntriesOf } from '../db/outbox';
 import { listRecordsByIds } from '../db/records';
 import { listRecurringExpenses } from '../db/recurringExpenses';
 import { listRejectedEntityIds } from '../db/rejectedEdits';
@@ -9,8 +10,7 @@ import { getChangedValues } from '../sync/payloads';
 import { deriveId } from './ids';
 import { listVehicles } from './vehicles';
 
-// Every phone generates the same occurrence. This edit time makes it lose to any user's edit.
-const GENERATED_EDIT_TIME = toIsoTime(0);
+const GENERATED_EDIT_BACKDATING_MS = 30 * 365 * DAY_MS;
 
 export const getOccurrenceId = (seriesId, date) => deriveId('occurrence', seriesId, date);
 
@@ -57,17 +57,35 @@ async function listDueOccurrences(db, vehicle, nowMs) {
   return occurrences.slice(0, vehicle.access.remainingRecordCount);
 }
 
+/**
+ * Several phones generate the same occurrence. With this edit time, the one from the latest version
+ * of `series` wins, and still loses to any edit by a user.
+ */
+async function getGeneratedEditTime(db, series) {
+  const lastQueuedEntry = (await listOutboxEntriesOf(db, [series.id])).at(-1);
+  const versionAt = lastQueuedEntry?.editedAt ?? series.updatedAt;
+  return toIsoTime(Date.parse(versionAt) - GENERATED_EDIT_BACKDATING_MS);
+}
+
+async function createDueOccurrences(editor, vehicle, nowMs) {
+  const occurrences = await listDueOccurrences(editor.db, vehicle, nowMs);
+  for (const series of await listRecurringExpenses(editor.db, vehicle.id)) {
+    await editor.createMany(
+      'record',
+      occurrences.filter(({ seriesId }) => seriesId === series.id),
+      { editedAt: await getGeneratedEditTime(editor.db, series) },
+    );
+  }
+}
+
 /** Adds each occurrence that has become due, as far as the vehicle's plan allows. */
 export async function addDueOccurrences(account) {
   const nowMs = account.adapters.clock.now();
   for (const vehicle of await listVehicles(account)) {
     if (!vehicle.access.canWrite) continue;
     if ((await listDueOccurrences(account.db, vehicle, nowMs)).length === 0) continue;
-    await account.edit(async (editor) => {
-      // Listed again inside the transaction, since a pull may have added some meanwhile.
-      const occurrences = await listDueOccurrences(editor.db, vehicle, nowMs);
-      await editor.createMany('record', occurrences, { editedAt: GENERATED_EDIT_TIME });
-    });
+    // They are listed again inside the transaction, since a pull may have added some meanwhile.
+    await account.edit((editor) => createDueOccurrences(editor, vehicle, nowMs));
   }
 }
 

@@ -1,5 +1,6 @@
 import { createDevice, createOfflineDevice, syncDevices } from '../../dev/testing/devices';
 import { addVehicle, createRecordValues, editRecord } from '../../dev/testing/logbookFixtures';
+import { editOffline } from '../../dev/testing/networkFaults';
 import { addMonths, toLocalDate } from '../../domain/dates';
 import { FREE_RECORD_LIMIT } from '../../domain/plans';
 import { listRecords } from '../db/records';
@@ -100,6 +101,15 @@ describe('on two phones', () => {
     const [, occurrence] = await listOccurrences(first.account, vehicle);
     await editRecord(first.account, occurrence, { amountMinor: 1 });
     expect((await syncAndList())[1].amountMinor).toBe(1);
+  });
+
+  test('a phone that missed a new amount does not generate the old one over it', async () => {
+    const [series] = await listSeries(first.account, vehicle.id, toLocalDate(Date.now()));
+    await editOffline(first, async (account) => {
+      await updateSeries(account, series, { ...series, amountMinor: 3500 });
+      await addDueOccurrences(account);
+    });
+    expect((await syncAndList()).at(-1).amountMinor).toBe(3500);
   });
 
   test('generating an occurrence does not undo its delete on the other phone', async () => {

@@ -3,8 +3,10 @@ import fc from 'fast-check';
 import { createOfflineDevice } from '../../dev/testing/devices';
 import { addRecord, addVehicle } from '../../dev/testing/logbookFixtures';
 import { addDays, getLocalDayStartMs, toIsoTime } from '../../domain/dates';
+import { createFormatter } from '../../domain/formatting/createFormatter';
 import { sumByCurrency } from '../../domain/money';
 import { sumBy } from '../../domain/numbers';
+import { DEFAULT_PREFERENCES } from '../../domain/preferences';
 import { EXPENSE_CATEGORIES } from '../../domain/records';
 import { COST_KINDS } from '../../domain/statistics/summarize';
 import { getHistoryPage } from './history';
@@ -119,6 +121,16 @@ test('every total of the charts equals that of History', async () => {
     { numRuns: 15 },
   );
 }, 60_000);
+
+test('100.00 over 1,000 km and 300.00 over 500 km is 0.267 a km', async () => {
+  const { costs, distance } = await getVehicleStatistics([
+    { date: '2026-01-31', odometer: 2000, amountMinor: 10_000 },
+    { date: '2026-02-28', odometer: 2500, amountMinor: 30_000 },
+  ]);
+  const { formatCostPerDistance } = createFormatter(DEFAULT_PREFERENCES, 'en-GB');
+  const cost = { ...costs[0].total, currency: 'EUR', distanceKm: distance.total };
+  expect(formatCostPerDistance(cost)).toContain('0.267');
+});
 
 test('a month without records stays, as an empty one', async () => {
   const { costs } = await getVehicleStatistics([{ date: '2026-01-10' }, { date: '2026-03-10' }]);

@@ -11,6 +11,11 @@ async function getEditClock(db) {
   return (await getLocalValue(db, EDIT_CLOCK_KEY)) ?? { offsetMs: 0, lastEditMs: 0 };
 }
 
+/** Returns the time of this phone's last edit or sync. */
+export async function getLastEditTime(db) {
+  return toIsoTime((await getEditClock(db)).lastEditMs);
+}
+
 export async function takeEditTime(db, nowMs) {
   const { offsetMs, lastEditMs } = await getEditClock(db);
   const editMs = Math.max(nowMs + offsetMs, lastEditMs + 1);

@@ -5,11 +5,17 @@ import { deleteRowsIn, findRow, listRowsIn } from '../db/rows';
 import { addTombstones, deleteTombstones } from '../db/tombstones';
 import { takeEditTime } from './editClock';
 import { removeVehicleData, storeEntities } from './localEntities';
-import { createCreationPayload, createUpdatePayload } from './payloads';
+import { createCreationPayload, createUpdatePayload, getChangedValues } from './payloads';
 import { RESOURCES } from './resources';
 
 /** How long an undoable delete waits in the outbox; the Undo toast is shown for less. */
 export const UNDO_DELAY_MS = 8000;
+
+/** Returns how long the outbox `entry` still waits for Undo. A clock set back ends the wait. */
+export function getHoldMs(entry, nowMs) {
+  const remainingMs = (entry.undo?.untilMs ?? 0) - nowMs;
+  return remainingMs > 0 && remainingMs <= UNDO_DELAY_MS ? remainingMs : 0;
+}
 
 export class EntityMissingError extends Error {
   constructor(resourceName, id) {
@@ -61,17 +67,23 @@ export function createEditor({ db, userId, nowMs, createId }) {
     return entity;
   }
 
-  /** Applies `values`, and queues the editable fields among them that changed. */
-  async function update(resourceName, id, values) {
+  /**
+   * Applies `values`, and queues the editable fields among them that changed, or all of them with
+   * `includesUnchanged`. `updatedAt` stays the server's: it dates the fields that were not edited.
+   */
+  async function update(resourceName, id, values, { includesUnchanged = false } = {}) {
     const resource = RESOURCES[resourceName];
     const original = await findRow(db, resource.table, id);
     if (!original) throw new EntityMissingError(resourceName, id);
 
     const entity = { ...original, ...values };
-    const payload = createUpdatePayload(resource, original, entity);
+    const payload = createUpdatePayload(
+      resource,
+      entity,
+      includesUnchanged ? values : getChangedValues(original, values),
+    );
     if (Object.keys(payload).length > 0) {
       const editedAt = await takeEditTime(db, nowMs);
-      entity.updatedAt = editedAt;
       await appendOutboxEntries(db, [
         createOutboxEntry(resourceName, entity, 'update', { payload, editedAt }),
       ]);
@@ -110,7 +122,7 @@ export function createEditor({ db, userId, nowMs, createId }) {
   /** Restores an entity whose delete is still held. Returns false when it is too late. */
   async function undoRemove(resourceName, id) {
     const entry = (await listOutboxEntriesOf(db, [id])).at(-1);
-    if (!entry?.undo || entry.undo.untilMs <= nowMs) return false;
+    if (!entry || getHoldMs(entry, nowMs) === 0) return false;
 
     const { entity, revision } = entry.undo;
     await deleteOutboxEntries(db, [entry]);

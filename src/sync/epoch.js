@@ -4,11 +4,14 @@ import { hasPermission } from '../../domain/roles';
 import { resetAllFeedCursors } from '../db/feedCursors';
 import { getLocalValue, setLocalValue } from '../db/localValues';
 import { listOutboxEntriesOf, prependOutboxEntries } from '../db/outbox';
+import { getProfile } from '../db/profile';
 import { tripSummaries } from '../db/schema/logbook';
 import { listLocalTombstones } from '../db/tombstones';
 import { listVehicleRows } from '../db/vehicles';
+import { getLastEditTime } from './editClock';
 import { createOutboxEntry } from './editor';
-import { createCreationPayload } from './payloads';
+import { applyServerDeletes } from './localEntities';
+import { createCreationPayload, createUpdatePayload } from './payloads';
 import { RESOURCES, VEHICLE_RESOURCE_NAMES } from './resources';
 
 const SERVER_IDENTITY_KEY = 'serverIdentity';
@@ -28,7 +31,30 @@ function createUploadEntries(resourceName, entities) {
   );
 }
 
-async function listUploadEntries(db, userId) {
+/** The profile has no edit time of its own. It is known to be current as of the last edit or sync. */
+async function createSettingsEntry(db) {
+  const user = await getProfile(db);
+  return createOutboxEntry('user', user, 'update', {
+    payload: createUpdatePayload(RESOURCES.user, user, user),
+    editedAt: await getLastEditTime(db),
+  });
+}
+
+/** What the server refuses stays in the "Not saved" list, where others' entries do not belong. */
+function isUploadable({ authorId }, vehicle, { userId, serverVehicles }) {
+  const serverRole = serverVehicles.find(({ id }) => id === vehicle.id)?.role;
+  return (
+    authorId === userId ||
+    hasPermission(vehicle.role, 'manage') ||
+    hasPermission(serverRole, 'write')
+  );
+}
+
+function listOwnTrips(db, userId) {
+  return db.select().from(tripSummaries).where(eq(tripSummaries.userId, userId));
+}
+
+async function listUploadEntries(db, userId, serverVehicles) {
   const vehicles = (await listVehicleRows(db)).filter(({ role }) => hasPermission(role, 'write'));
   const ownedVehicles = vehicles.filter(({ role }) => hasPermission(role, 'manage'));
   const entryLists = [createUploadEntries('vehicle', ownedVehicles)];
@@ -38,11 +64,13 @@ async function listUploadEntries(db, userId) {
     if (!endpoints.create) continue;
     for (const vehicle of vehicles) {
       const entities = await db.select().from(table).where(eq(table.vehicleId, vehicle.id));
-      entryLists.push(createUploadEntries(resourceName, entities));
+      const uploads = entities.filter((entity) =>
+        isUploadable(entity, vehicle, { userId, serverVehicles }),
+      );
+      entryLists.push(createUploadEntries(resourceName, uploads));
     }
   }
-  const ownTrips = await db.select().from(tripSummaries).where(eq(tripSummaries.userId, userId));
-  entryLists.push(createUploadEntries('tripSummary', ownTrips));
+  entryLists.push(createUploadEntries('tripSummary', await listOwnTrips(db, userId)));
   return entryLists.flat();
 }
 
@@ -61,15 +89,23 @@ async function listDeleteEntries(db, editedAt) {
 /**
  * Compares the server with the one last synced. A new `epoch` means that it was restored from a
  * backup: everything the phone holds is queued again, and every feed is then pulled from the start.
+ * A new `userId` alone means that the address's earlier account was deleted on another phone.
  */
-export async function reconcileServerIdentity(db, { epoch, userId, serverTime }) {
+export async function reconcileServerIdentity(db, userId, { epoch, serverTime, items }) {
   const previous = await getServerIdentity(db);
   if (previous?.epoch === epoch && previous.userId === userId) return;
 
   if (previous && previous.epoch !== epoch) {
     const deleteEntries = await listDeleteEntries(db, serverTime);
-    const uploadEntries = await listUploadEntries(db, previous.userId);
-    await prependOutboxEntries(db, [...deleteEntries, ...uploadEntries]);
+    const uploadEntries = await listUploadEntries(db, previous.userId, items);
+    await prependOutboxEntries(db, [
+      await createSettingsEntry(db),
+      ...deleteEntries,
+      ...uploadEntries,
+    ]);
+  } else if (previous) {
+    const tripIds = (await listOwnTrips(db, previous.userId)).map(({ id }) => id);
+    await applyServerDeletes(db, 'tripSummary', tripIds, null);
   }
   await resetAllFeedCursors(db);
   await setLocalValue(db, SERVER_IDENTITY_KEY, { epoch, userId });

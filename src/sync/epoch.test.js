@@ -1,9 +1,16 @@
 import { createDevice, syncDevices } from '../../dev/testing/devices';
 import { addRecord, addVehicle, editRecord } from '../../dev/testing/logbookFixtures';
+import { editOffline } from '../../dev/testing/networkFaults';
+import { addMemberDevice } from '../../dev/testing/sharingFixtures';
 import { spawnServer } from '../../dev/testing/spawnServer';
+import { addTrip } from '../../dev/testing/tripFixtures';
 import { listRecords } from '../db/records';
+import { getUser, updateUser } from '../services/profile';
 import { getRejectedEdits } from '../services/syncStatus';
-import { listVehicles } from '../services/vehicles';
+import { deleteTrip } from '../services/trips/tripEdits';
+import { listConfirmedTrips } from '../services/trips/tripQueries';
+import { deleteVehicle, listVehicles } from '../services/vehicles';
+import { UNDO_DELAY_MS } from './editor';
 
 let server;
 let device;
@@ -82,4 +89,66 @@ test('an account that the backup lacks is uploaded after signing in again', asyn
   const account = await newcomer.runtime.signIn(otherPhone.api.session);
   await syncDevices({ account }, otherPhone);
   expect(await listVehicles(otherPhone.account)).toHaveLength(1);
+});
+
+test('a vehicle deleted after the backup stays deleted', async () => {
+  await deleteVehicle(device.account, vehicle.id);
+  expect(await listVehicles(await restoreAndOpenNewPhone())).toEqual([]);
+});
+
+test('settings that the backup lacks are uploaded again', async () => {
+  await updateUser(device.account, { units: 'mi' });
+  expect((await getUser(await restoreAndOpenNewPhone())).units).toBe('mi');
+});
+
+test('a phone with a queued edit of one field does not undo an edit of another', async () => {
+  const staleDevice = await createDevice({ email: device.email, url: server.url });
+  await editRecord(device.account, record, { notes: 'In the backup' });
+  await syncDevices(device);
+  await device.api.post('/dev/snapshot');
+  await editOffline(staleDevice, (account) => editRecord(account, record, { amountMinor: 1 }));
+  await device.api.post('/dev/restore');
+  await syncDevices(staleDevice);
+  expect(await device.api.get(`/records/${record.id}`)).toMatchObject({
+    notes: 'In the backup',
+    amountMinor: 1,
+  });
+});
+
+test('a member whom the backup lacks keeps only their own records to retry', async () => {
+  const editor = await addMemberDevice(device, vehicle, 'editor', { url: server.url });
+  await device.api.delete(`/vehicles/${vehicle.id}/members/${editor.member.id}`);
+  await device.api.post('/dev/snapshot');
+  await device.api.post(`/vehicles/${vehicle.id}/share`, {
+    invitedEmail: editor.email,
+    role: 'editor',
+  });
+  const { id } = await addRecord(editor.account, vehicle);
+  await syncDevices(editor);
+  await device.api.post('/dev/restore');
+  await syncDevices(editor);
+  expect(await getRejectedEdits(editor.account)).toMatchObject([{ entityId: id }]);
+});
+
+describe('the trips of a vehicle deleted after the backup', () => {
+  async function deleteVehicleAndListRestoredTrips() {
+    await deleteVehicle(device.account, vehicle.id);
+    return listConfirmedTrips(await restoreAndOpenNewPhone(), {});
+  }
+
+  test('are uploaded again when the backup lacks them', async () => {
+    await addTrip(device.account, vehicle);
+    expect(await deleteVehicleAndListRestoredTrips()).toMatchObject([
+      { vehicleId: null, vehicleName: 'Renault Clio' },
+    ]);
+  });
+
+  test('stay deleted when they were deleted before it', async () => {
+    const tripId = await addTrip(device.account, vehicle);
+    await syncDevices(device);
+    await device.api.post('/dev/snapshot');
+    await deleteTrip(device.account, tripId);
+    device.adapters.clock.advance(UNDO_DELAY_MS);
+    expect(await deleteVehicleAndListRestoredTrips()).toEqual([]);
+  });
 });

@@ -2,7 +2,7 @@ import { and, eq, isNull, ne, or } from 'drizzle-orm';
 
 import { resetFeedCursor } from '../db/feedCursors';
 import { listOutboxEntriesOf } from '../db/outbox';
-import { deleteRowsIn, upsertRows } from '../db/rows';
+import { deleteRowsIn, listRowsIn, upsertRows } from '../db/rows';
 import { tripSummaries, vehicles } from '../db/schema/logbook';
 import { addTombstones, deleteVehicleTombstones } from '../db/tombstones';
 import { RESOURCES, VEHICLE_RESOURCE_NAMES } from './resources';
@@ -24,12 +24,22 @@ export async function applyServerEntities(db, resourceName, responseObjects) {
   await storeEntities(db, resourceName, [...entitiesById.values()]);
 }
 
+/** Deletes the unsynced part, such as a trip's route, of those `entityIds` that no longer exist. */
+export async function deleteOrphanedPrivateRows(db, resourceName, entityIds) {
+  const { table, privateTable } = RESOURCES[resourceName];
+  if (!privateTable) return;
+  const storedIds = new Set((await listRowsIn(db, table, table.id, entityIds)).map(({ id }) => id));
+  const orphanedIds = entityIds.filter((id) => !storedIds.has(id));
+  await deleteRowsIn(db, privateTable, privateTable.id, orphanedIds);
+}
+
 /** Removes entities that the server reports as deleted from the feed of `vehicleId`. */
 export async function applyServerDeletes(db, resourceName, entityIds, vehicleId) {
   const { table } = RESOURCES[resourceName];
   // A trip summary that moved is deleted in its old vehicle's feed and present in the new one's.
   const isInFeed = vehicleId ? eq(table.vehicleId, vehicleId) : undefined;
   await deleteRowsIn(db, table, table.id, entityIds, isInFeed);
+  await deleteOrphanedPrivateRows(db, resourceName, entityIds);
   if (!VEHICLE_RESOURCE_NAMES.includes(resourceName)) return;
   await addTombstones(
     db,
@@ -46,6 +56,7 @@ export async function removeVehicleData(db, vehicleId, userId) {
   const isOtherAuthor = or(ne(tripSummaries.userId, userId), isNull(tripSummaries.userId));
   await db.delete(tripSummaries).where(and(eq(tripSummaries.vehicleId, vehicleId), isOtherAuthor));
   await db.delete(vehicles).where(eq(vehicles.id, vehicleId));
-  await deleteVehicleTombstones(db, vehicleId);
+  // The tombstones of the vehicle itself and of trips stay, to be repeated after a server restore.
+  await deleteVehicleTombstones(db, vehicleId, VEHICLE_RESOURCE_NAMES);
   await resetFeedCursor(db, vehicleId);
 }

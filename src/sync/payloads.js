@@ -15,11 +15,9 @@ export function createCreationPayload(resource, entity) {
   return pickFields(entity, [...resource.creationFields, ...resource.editableFields]);
 }
 
-/** Returns the editable fields in which `entity` differs from `original`, with their linked ones. */
-export function createUpdatePayload(resource, original, entity) {
-  const changedFields = Object.keys(
-    getChangedValues(original, pickFields(entity, resource.editableFields)),
-  );
+/** Returns the editable fields of `entity` that `changes` names, with their linked ones. */
+export function createUpdatePayload(resource, entity, changes) {
+  const changedFields = resource.editableFields.filter((field) => field in changes);
   const linkedFields = resource.linkedFields.filter((group) =>
     group.some((field) => changedFields.includes(field)),
   );

@@ -1,11 +1,10 @@
 import { RECORD_LIMITS } from '../../domain/records';
-import { ApiError } from '../api/client';
 import { resetFeedCursor } from '../db/feedCursors';
 import { deleteOutboxEntries, listOldestOutboxEntries } from '../db/outbox';
 import { addRejectedEdit } from '../db/rejectedEdits';
 import { deleteRowsIn, findRow } from '../db/rows';
 import { deleteTombstones } from '../db/tombstones';
-import { UNDO_DELAY_MS } from './editor';
+import { getHoldMs } from './editor';
 import { applyServerDeletes, applyServerEntities, removeVehicleData } from './localEntities';
 import { RESOURCES, VEHICLE_RESOURCE_NAMES } from './resources';
 
@@ -15,12 +14,6 @@ const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 /** Tells whether repeating the request cannot succeed. */
 export function isRefusal(status) {
   return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
-}
-
-/** Returns how long `entry` still waits for Undo. A clock set back does not prolong the wait. */
-function getHoldMs(entry, nowMs) {
-  const remainingMs = (entry.undo?.untilMs ?? 0) - nowMs;
-  return remainingMs > 0 && remainingMs <= UNDO_DELAY_MS ? remainingMs : 0;
 }
 
 /** Returns the first of `entries`, with those that follow it and can share its request. */
@@ -45,7 +38,7 @@ async function sendEntry(http, entry) {
     if (entry.operation === 'create') return { data: await create(http, toBody(entry)) };
     return { data: await update(http, entry.entityId, toBody(entry)) };
   } catch (error) {
-    if (error instanceof ApiError && isRefusal(error.status)) return { error };
+    if (isRefusal(error.status)) return { error };
     throw error;
   }
 }
@@ -56,11 +49,21 @@ async function sendBatch(http, entries) {
   if (entries.length === 1) return [await sendEntry(http, entries[0])];
 
   const { createMany, removeMany } = RESOURCES[resource].endpoints;
-  if (operation === 'create') return createMany(http, entries.map(toBody));
-  return removeMany(
-    http,
-    entries.map(({ entityId }) => entityId),
-  );
+  try {
+    if (operation === 'create') return await createMany(http, entries.map(toBody));
+    return await removeMany(
+      http,
+      entries.map(({ entityId }) => entityId),
+    );
+  } catch (error) {
+    if (!isRefusal(error.status)) throw error;
+    // A batch refused as a whole, as for its size, is halved down to the entries at fault.
+    const middleIndex = Math.ceil(entries.length / 2);
+    return [
+      ...(await sendBatch(http, entries.slice(0, middleIndex))),
+      ...(await sendBatch(http, entries.slice(middleIndex))),
+    ];
+  }
 }
 
 /** Moves a refused entry to the "Not saved" list and arranges for the server's state to return. */
@@ -78,11 +81,12 @@ async function settleRefusal(db, entry, { code }) {
   const isGone = ['deleted', 'vehicle_deleted', 'not_found'].includes(code);
   if (entry.operation === 'delete' && isGone) return;
   // A create that meets a tombstone is a replay, or a recurring occurrence deleted elsewhere.
-  const isTombstoned =
+  const meetsTombstone =
     entry.operation === 'create' &&
     code === 'deleted' &&
     VEHICLE_RESOURCE_NAMES.includes(entry.resource);
-  if (isTombstoned) await applyServerDeletes(db, entry.resource, [entry.entityId], entry.vehicleId);
+  if (meetsTombstone)
+    await applyServerDeletes(db, entry.resource, [entry.entityId], entry.vehicleId);
   else await rejectEntry(db, entry, code);
 }
 

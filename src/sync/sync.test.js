@@ -1,7 +1,7 @@
 import { generateRecords } from '../../dev/demo/generateRecords.mjs';
 import { createDevice, restartDevice, syncDevices } from '../../dev/testing/devices';
 import { addRecord, addVehicle, editRecord } from '../../dev/testing/logbookFixtures';
-import { loseNextResponse, refuseNextWrite } from '../../dev/testing/networkFaults';
+import { editOffline, loseNextResponse, refuseNextWrite } from '../../dev/testing/networkFaults';
 import { DAY_MS } from '../../domain/dates';
 import { LOGBOOK_TOPIC } from '../db/openDatabase';
 import { findRecord, listRecords } from '../db/records';
@@ -32,14 +32,6 @@ beforeEach(async () => {
 
 const getRecordOn = ({ account }) => findRecord(account.db, record.id);
 const countRecordsOn = async ({ account }) => (await listRecords(account.db, vehicle.id)).length;
-
-/** Runs `edit(account)` with the device offline, and reconnects without syncing. */
-async function editOffline({ account, adapters }, edit) {
-  adapters.network.setOnline(false);
-  await edit(account);
-  await account.sync.waitUntilIdle();
-  adapters.network.setOnline(true);
-}
 
 const editRecordOffline = (device, values) =>
   editOffline(device, (account) => editRecord(account, record, values));

@@ -18,6 +18,16 @@ export function getRetryDelayMs(failureCount) {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
 }
 
+/** Returns a server failure as `serverError`, so that an entry that keeps failing stops no pull. */
+async function attemptPush(context) {
+  try {
+    return await pushOutbox(context);
+  } catch (error) {
+    if (error.status >= 500) return { serverError: error };
+    throw error;
+  }
+}
+
 async function syncOnce(context) {
   const { database, http, userId, clock } = context;
   // The list comes first: its epoch decides what has to be pushed.
@@ -26,16 +36,17 @@ async function syncOnce(context) {
   const receivedMs = clock.now();
   const clockOffsetMs = await database.write(
     async (db) => {
-      await reconcileServerIdentity(db, { epoch, userId, serverTime });
+      await reconcileServerIdentity(db, userId, vehicleList);
       return calibrateEditClock(db, serverTime, receivedMs);
     },
     { topic: BOOKKEEPING_TOPIC },
   );
 
-  const { sentCount, holdMs } = await pushOutbox(context);
-  if (sentCount > 0) vehicleList = await fetchVehicles(http);
+  const { sentCount, holdMs, serverError } = await attemptPush(context);
+  if (serverError || sentCount > 0) vehicleList = await fetchVehicles(http);
   if (vehicleList.epoch !== epoch) return syncOnce(context);
   await pullChanges(context, await fetchUser(http), vehicleList);
+  if (serverError) throw serverError;
   return { holdMs, clockOffsetMs };
 }
 

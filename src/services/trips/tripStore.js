@@ -1,4 +1,5 @@
 import { getRouteEnds } from '../../../domain/trips/route';
+import { COPIED_VEHICLE_FIELDS } from '../../../domain/trips/trips';
 import { deleteRowsIn, upsertRows } from '../../db/rows';
 import { pendingTrips, tripDetails } from '../../db/schema/trips';
 
@@ -6,7 +7,7 @@ import { pendingTrips, tripDetails } from '../../db/schema/trips';
 
 const SUMMARY_FIELDS = [
   ...['id', 'vehicleId', 'date', 'startAt', 'endAt', 'distanceKm', 'category'],
-  ...['vehicleName', 'vehiclePlate', 'vehicleType', 'vehicleFuelType', 'fiscalPower'],
+  ...COPIED_VEHICLE_FIELDS,
 ];
 
 const toSummary = (trip) => Object.fromEntries(SUMMARY_FIELDS.map((name) => [name, trip[name]]));

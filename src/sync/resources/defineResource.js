@@ -5,6 +5,7 @@ const identity = (value) => value;
  *
  * @param {object} definition
  * @param definition.table The local Drizzle table; its primary key is `id`.
+ * @param [definition.privateTable] Holds, under the same `id`, the part that stays on the phone.
  * @param definition.endpoints `create`, `update`, `remove`, and optionally their batch forms.
  * @param {string[]} definition.editableFields The fields that a create and an update send.
  * @param {string[]} [definition.creationFields] The fields that only a create sends.

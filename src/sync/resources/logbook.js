@@ -1,4 +1,5 @@
 import { RECORD_DEFAULTS } from '../../../domain/records';
+import { COPIED_VEHICLE_FIELDS } from '../../../domain/trips/trips';
 import { createEntityEndpoints } from '../../api/entities';
 import { recordEndpoints } from '../../api/records';
 import { fromApiTripSummary, tripSummaryEndpoints } from '../../api/tripSummaries';
@@ -13,6 +14,7 @@ import {
   tripSummaries,
   vehicles,
 } from '../../db/schema/logbook';
+import { tripDetails } from '../../db/schema/trips';
 import { defineResource } from './defineResource';
 
 const user = defineResource({
@@ -82,15 +84,14 @@ const recurringExpense = defineResource({
   getDefaults: () => ({ endDate: null }),
 });
 
-// The only trip fields that ever reach a request. The endpoint takes them all at once.
-const TRIP_SUMMARY_FIELDS = ['vehicleId', 'date', 'startAt', 'endAt', 'distanceKm', 'category'];
-
+// These are the only trip fields that ever reach a request.
 const tripSummary = defineResource({
   table: tripSummaries,
   endpoints: tripSummaryEndpoints,
-  creationFields: ['id'],
-  editableFields: TRIP_SUMMARY_FIELDS,
-  linkedFields: [TRIP_SUMMARY_FIELDS],
+  privateTable: tripDetails,
+  creationFields: ['id', ...COPIED_VEHICLE_FIELDS],
+  editableFields: ['vehicleId', 'date', 'startAt', 'endAt', 'distanceKm', 'category'],
+  linkedFields: [['date', 'startAt', 'endAt']],
   getDefaults: ({ userId }) => ({ userId }),
   fromApi: fromApiTripSummary,
   getFeedId: () => OWN_TRIPS_FEED_ID,
