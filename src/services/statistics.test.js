@@ -127,7 +127,7 @@ test('100.00 over 1,000 km and 300.00 over 500 km is 0.267 a km', async () => {
     { date: '2026-01-31', odometer: 2000, amountMinor: 10_000 },
     { date: '2026-02-28', odometer: 2500, amountMinor: 30_000 },
   ]);
-  const { formatCostPerDistance } = createFormatter(DEFAULT_PREFERENCES, 'en-GB');
+  const { formatCostPerDistance } = createFormatter('en-GB', DEFAULT_PREFERENCES);
   const cost = { ...costs[0].total, currency: 'EUR', distanceKm: distance.total };
   expect(formatCostPerDistance(cost)).toContain('0.267');
 });
