@@ -7,6 +7,7 @@ const MESSAGES_BY_CODE = {
   rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
   mail_unavailable: 'We couldn’t send the e-mail. Try again in a moment.',
   storage_full: 'The server is out of space. Try again later.',
+  payload_too_large: 'This is larger than the server accepts.',
   validation_failed: 'The server didn’t accept one of the values.',
   forbidden: 'You no longer have permission to do this.',
   not_found: 'This no longer exists, or you no longer have access to it.',
