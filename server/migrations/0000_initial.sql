@@ -315,6 +315,7 @@ CREATE TABLE `trip_summaries` (
 	`vehicle_fuel_type` text NOT NULL,
 	`fiscal_power` integer,
 	`updated_at` text NOT NULL,
+	`field_times` text NOT NULL,
 	`vehicle_revision` integer,
 	`user_revision` integer NOT NULL,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,

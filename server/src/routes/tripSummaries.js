@@ -14,24 +14,23 @@ import {
 import {
   deleteTripSummary,
   findAffectedVehicleId,
-  resolveCreateInput,
-  resolveUpdateInput,
+  prepareTripCreate,
+  prepareTripUpdate,
   saveTripSummary,
 } from '../services/trips/tripSummaries.js';
 
 const tripParamsSchema = z.object({ tripId: idSchema });
 
-/** Returns the `access` and `handle` of a route that saves `getInput(context, locals)`. */
-function createSaveBehavior(getInput) {
+/** Returns the `access` and `handle` of a route that saves `prepareWrite(context, locals)`. */
+function createSaveBehavior(prepareWrite) {
   return {
     access: {
       permission: 'write',
-      getVehicleId: (context, locals) =>
-        findAffectedVehicleId(context, locals.user, getInput(context, locals)),
+      getVehicleId: (context, locals) => findAffectedVehicleId(prepareWrite(context, locals)),
     },
     handle(context, locals) {
-      const writer = { user: locals.user, vehicle: locals.access?.vehicle };
-      return serializeTripSummary(saveTripSummary(context, writer, getInput(context, locals)));
+      const write = prepareWrite(context, locals);
+      return serializeTripSummary(saveTripSummary(context, write, locals.access?.vehicle));
     },
   };
 }
@@ -40,10 +39,10 @@ export const tripSummaryRoutes = [
   {
     method: 'post',
     path: '/trips/summaries',
-    summary: "Create or replace the caller's summary of a confirmed trip",
+    summary: "Create the caller's summary of a confirmed trip, or merge the fields when it exists",
     request: { body: tripSummaryInputSchema },
     response: { status: 201, schema: tripSummarySchema },
-    ...createSaveBehavior((context, { user, body }) => resolveCreateInput(context, user, body)),
+    ...createSaveBehavior((context, { user, body }) => prepareTripCreate(context, user, body)),
   },
   {
     method: 'patch',
@@ -52,7 +51,7 @@ export const tripSummaryRoutes = [
     request: { params: tripParamsSchema, body: tripSummaryUpdateSchema },
     response: { status: 200, schema: tripSummarySchema },
     ...createSaveBehavior((context, { user, params, body }) =>
-      resolveUpdateInput(context, user, params.tripId, body),
+      prepareTripUpdate(context, user, params.tripId, body),
     ),
   },
   {

@@ -63,10 +63,9 @@ test('the category of a trip whose vehicle was deleted still syncs', async () =>
 test('two phones that edit the distance and the category both keep their change', async () => {
   const { device, tripId } = await createSyncedTrip();
   const newDevice = await createDevice({ email: device.email });
-  await saveTrip(newDevice.account, tripId, { distanceKm: 13 });
-  await syncDevices(newDevice);
+  await editOffline(newDevice, (account) => saveTrip(account, tripId, { distanceKm: 13 }));
   await setTripCategory(device.account, tripId, 'business');
-  await syncDevices(device);
+  await syncDevices(device, newDevice, device);
   expect(await getTrip(device.account, tripId)).toMatchObject({
     distanceKm: 13,
     category: 'business',

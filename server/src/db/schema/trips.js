@@ -20,6 +20,7 @@ export const tripSummaries = sqliteTable(
     vehicleFuelType: text().notNull(),
     fiscalPower: integer(),
     updatedAt: text().notNull(),
+    fieldTimes: text({ mode: 'json' }).notNull(),
     // A summary appears in two feeds: its vehicle's and its author's.
     vehicleRevision: integer(),
     userRevision: integer().notNull(),

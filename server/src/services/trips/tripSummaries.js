@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
-import { toIsoTime } from '../../../../domain/dates.js';
 import { getRecordedAt } from '../../../../domain/records.js';
 import { copyVehicleFields } from '../../../../domain/trips/trips.js';
 import { runTransaction } from '../../db/queries.js';
 import { tripSummaries } from '../../db/schema/trips.js';
 import { createFieldError, createForbiddenError, createNotFoundError } from '../../errors.js';
+import { createFieldTimes, getLatestFieldInstant, mergeFields } from '../sync/fieldMerge.js';
 import { capClientTimeMs } from '../time.js';
 import { assertVehicleWritable } from '../vehicles/planLimits.js';
 import { findTripSummary, removeTripSummary, storeTripSummary } from './tripSummaryStore.js';
@@ -12,9 +12,8 @@ import { findTripSummary, removeTripSummary, storeTripSummary } from './tripSumm
 /** The fields that determine what a summary adds to a vehicle's odometer. */
 const ODOMETER_FIELDS = ['vehicleId', 'date', 'startAt', 'endAt', 'distanceKm'];
 
-function changesFields(previous, input, names) {
-  return !previous || names.some((name) => name in input && input[name] !== previous[name]);
-}
+const createDetachmentError = () =>
+  createFieldError('vehicleId', 'Null requires a detached summary or formerVehicle');
 
 /** A trip without times keeps its stored ones, or has no duration and is timed like a reading. */
 function resolveTimes({ clock }, { date, startAt, endAt }, previous) {
@@ -32,54 +31,61 @@ function findOwnTripSummary(context, user, tripId) {
   return summary;
 }
 
-/** Returns the input of a POST, whose `formerVehicle` counts for a new summary only. */
-export function resolveCreateInput(context, user, { formerVehicle, ...input }) {
-  if (!formerVehicle || input.vehicleId !== null) return input;
-  const previous = findOwnTripSummary(context, user, input.tripId);
-  return previous ? { ...input, vehicleId: previous.vehicleId } : { ...input, ...formerVehicle };
+// A "write" is `{ previous, summary, changes }`: the stored row, if any, the row after the request,
+// and the fields that differ. The access check and the save both work from it.
+
+function prepareMerge(context, previous, { editedAt, ...fields }) {
+  const { changes, fieldTimes } = mergeFields(previous, fields, capClientTimeMs(context, editedAt));
+  if (changes.vehicleId === null) throw createDetachmentError();
+  return { previous, summary: { ...previous, ...changes, fieldTimes }, changes };
 }
 
-/** Returns the input that a PATCH of `changes` amounts to. It never brings back a deleted trip. */
-export function resolveUpdateInput(context, user, tripId, changes) {
+/** Returns the write of a POST, whose `formerVehicle` counts for a new summary only. */
+export function prepareTripCreate(context, user, { tripId, formerVehicle, editedAt, ...input }) {
+  const previous = findOwnTripSummary(context, user, tripId);
+  const fields = { ...input, ...resolveTimes(context, input, previous) };
+  if (previous) {
+    if (formerVehicle && fields.vehicleId === null) delete fields.vehicleId;
+    return prepareMerge(context, previous, { ...fields, editedAt });
+  }
+  if (fields.vehicleId === null && !formerVehicle) throw createDetachmentError();
+  const fieldTimes = createFieldTimes(capClientTimeMs(context, editedAt));
+  const summary = { tripId, userId: user.id, ...formerVehicle, ...fields, fieldTimes };
+  return { previous, summary, changes: fields };
+}
+
+/** Returns the write of a PATCH, which never brings back a deleted trip. */
+export function prepareTripUpdate(context, user, tripId, input) {
   const previous = findOwnTripSummary(context, user, tripId);
   if (!previous) throw createNotFoundError('tripSummary', tripId);
-  const { vehicleId, date, startAt, endAt } = previous;
-  return { tripId, vehicleId, date, startAt, endAt, ...changes };
+  return prepareMerge(context, previous, input);
 }
 
 /**
- * Returns the vehicle whose odometer `input` affects, or null. Changing only the category needs
+ * Returns the vehicle whose odometer the write affects, or null. Changing only the category needs
  * no role, so a former member can still correct their own allowance.
  */
-export function findAffectedVehicleId(context, user, input) {
-  const previous = findOwnTripSummary(context, user, input.tripId);
-  return changesFields(previous, input, ODOMETER_FIELDS) ? input.vehicleId : null;
+export function findAffectedVehicleId({ summary, changes }) {
+  return ODOMETER_FIELDS.some((name) => name in changes) ? summary.vehicleId : null;
 }
 
-/** The last write wins for the whole summary. `vehicle` is that of `findAffectedVehicleId`. */
-export function saveTripSummary(context, { user, vehicle }, { editedAt, ...input }) {
-  const previous = findOwnTripSummary(context, user, input.tripId);
-  const updatedAt = toIsoTime(capClientTimeMs(context, editedAt));
-  if (previous && updatedAt < previous.updatedAt) return previous;
-  if (!changesFields(previous, input, [...ODOMETER_FIELDS, 'category'])) return previous;
-
-  const isDetached = previous ? previous.vehicleId === null : 'vehicleName' in input;
-  if (input.vehicleId === null && !isDetached) {
-    throw createFieldError('vehicleId', 'Null requires a detached summary or formerVehicle');
+/** Stores a write, and returns the row. `vehicle` is that of `findAffectedVehicleId`. */
+export function saveTripSummary(context, { previous, summary, changes }, vehicle) {
+  const { tripId, fieldTimes } = summary;
+  if (Object.keys(changes).length === 0) {
+    const isTrip = eq(tripSummaries.tripId, tripId);
+    context.database.update(tripSummaries).set({ fieldTimes }).where(isTrip).run();
+    return previous;
   }
-  const times = resolveTimes(context, input, previous);
-  if (times.endAt < times.startAt) throw createFieldError('endAt', 'Expected startAt or later');
+  if (summary.endAt < summary.startAt) throw createFieldError('endAt', 'Expected startAt or later');
   if (vehicle) assertVehicleWritable(context, vehicle);
 
-  const summary = {
-    ...previous,
-    ...input,
-    ...times,
+  const row = {
+    ...summary,
     ...(vehicle && copyVehicleFields(vehicle)),
-    userId: user.id,
-    updatedAt,
+    updatedAt: getLatestFieldInstant(fieldTimes),
   };
-  return runTransaction(context.database, () => storeTripSummary(context, summary, previous));
+  return runTransaction(context.database, () => storeTripSummary(context, row, previous));
 }
 
 export function deleteTripSummary(context, user, tripId) {
