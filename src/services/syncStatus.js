@@ -2,7 +2,8 @@ import { countPendingUploads } from '../db/documentUploads';
 import { countOutboxEntries } from '../db/outbox';
 import { countRejectedEdits, deleteRejectedEdits, listRejectedEdits } from '../db/rejectedEdits';
 import { findRow } from '../db/rows';
-import { deleteOrphanedPrivateRows } from '../sync/localEntities';
+import { findVehicleRow } from '../db/vehicles';
+import { deleteOrphanedPrivateRows, removeVehicleData } from '../sync/localEntities';
 import { hasPulled } from '../sync/pull';
 import { RESOURCES } from '../sync/resources';
 
@@ -59,11 +60,19 @@ export async function retryEditsBeyondPlan(account) {
   );
 }
 
+/** Deletes what a refused create keeps for its retry: a trip's route, a vehicle's documents. */
+async function deleteRetainedData(db, { resource, entityId }, userId) {
+  await deleteOrphanedPrivateRows(db, resource, [entityId]);
+  if (resource === 'vehicle' && !(await findVehicleRow(db, entityId))) {
+    await removeVehicleData(db, entityId, userId);
+  }
+}
+
 export function discardRejectedEdits(account, edits) {
   return account.database.write(async (db) => {
     await deleteRejectedEdits(db, edits);
-    for (const { resource, operation, entityId } of edits) {
-      if (operation === 'create') await deleteOrphanedPrivateRows(db, resource, [entityId]);
+    for (const edit of edits) {
+      if (edit.operation === 'create') await deleteRetainedData(db, edit, account.userId);
     }
   });
 }
