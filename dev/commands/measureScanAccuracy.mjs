@@ -12,7 +12,7 @@ import { scoreFields } from '../scans/scoreFields.mjs';
 const OUTPUT_DIRECTORY = path.resolve('output/scans');
 
 const { values: options } = parseArgs({
-  options: { seed: { type: 'string', default: '4' }, count: { type: 'string', default: '36' } },
+  options: { seed: { type: 'string', default: '5' }, count: { type: 'string', default: '36' } },
 });
 
 async function scanPhoto({ name, target, jpeg }) {

@@ -118,6 +118,10 @@ describe('odometer', () => {
   ]);
 });
 
+test('an odometer above a million km is doubtful', () => {
+  expect(isDoubtfulField(readFields('Km : 1205947').odometer)).toBe(true);
+});
+
 describe('quantity', () => {
   testValues('quantity', [
     ['is read before its unit', 'Gazole\n41,75 L x 1,799 €/L\nTotal  75,11', 41.75],

@@ -10,7 +10,7 @@ import { straightenText } from './straightenText.js';
 import { measureTextGeometry } from './textGeometry.js';
 
 const MIN_GLYPH_COUNT = 10;
-const MIN_UPRIGHT_SCORE = 0.55;
+const MIN_UPRIGHT_SCORE = 0.7;
 
 // The passes differ in scale, filtering and segmentation, so they seldom make the same mistake.
 const OCR_PASSES = [

@@ -5,6 +5,8 @@ import { getLabel } from './getLabel.js';
 import { findWholeNumbers } from './printedNumbers.js';
 
 const [MIN_READING, MAX_READING] = [100, 2_000_000];
+// Above this, OCR has more likely read a table's rule as a leading 1.
+const MAX_USUAL_KM = 1_000_000;
 const CURRENCIES_OF_MILE_COUNTRIES = ['GBP', 'USD'];
 
 // The label ends the text before the number, so "Km 59 100 Client 4021" gives one reading.
@@ -57,13 +59,9 @@ export function readOdometer(lines, currency) {
     readings[0];
   if (!reading) return [];
 
+  const value = toKm(reading.value, getDistanceUnit(reading, currency));
   // A round figure without a label is more often a service interval than a reading.
-  const unlabelledEvidence = reading.value % 500 === 0 ? DOUBTFUL_EVIDENCE : 0.7;
-  return [
-    {
-      value: toKm(reading.value, getDistanceUnit(reading, currency)),
-      evidence: reading.isLabelled ? 0.92 : unlabelledEvidence,
-      score: reading.score,
-    },
-  ];
+  const isDoubtful = value > MAX_USUAL_KM || (!reading.isLabelled && reading.value % 500 === 0);
+  const evidence = reading.isLabelled ? 0.92 : 0.7;
+  return [{ value, evidence: isDoubtful ? DOUBTFUL_EVIDENCE : evidence, score: reading.score }];
 }
