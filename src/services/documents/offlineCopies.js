@@ -1,8 +1,8 @@
 import { hasPermission } from '../../../domain/roles';
-import { listDocumentsOfVehicle } from '../../db/documents';
+import { listAllDocuments } from '../../db/documents';
 import { queueUploads } from '../../db/documentUploads';
 import { getLocalValue, setLocalValue } from '../../db/localValues';
-import { listVehicleRows } from '../../db/vehicles';
+import { findVehicleRow, listVehicleRows } from '../../db/vehicles';
 import { getServerIdentity } from '../../sync/epoch';
 import { isRefusal } from '../../sync/push';
 import { findRegistration } from './documents';
@@ -30,13 +30,13 @@ export async function downloadRegistrations(account) {
   }
 }
 
+/** Includes the documents of a vehicle that waits in the "Not saved" list, and so has no row. */
 async function listRestorableDocuments(account) {
   const restorableDocuments = [];
-  for (const { id, role } of await listVehicleRows(account.db)) {
-    if (!hasPermission(role, 'write')) continue;
-    for (const document of await listDocumentsOfVehicle(account.db, id)) {
-      if (await findOriginalUri(account, document)) restorableDocuments.push(document);
-    }
+  for (const document of await listAllDocuments(account.db)) {
+    const vehicle = await findVehicleRow(account.db, document.vehicleId);
+    if (vehicle && !hasPermission(vehicle.role, 'write')) continue;
+    if (await findOriginalUri(account, document)) restorableDocuments.push(document);
   }
   return restorableDocuments;
 }
