@@ -8,8 +8,8 @@ import { toLocalDate } from '../../../domain/dates';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FeatureList } from '../../components/FeatureList';
 import { Footer } from '../../components/Footer';
-import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -86,16 +86,7 @@ export function ChooseFileStep({ onChooseFile }) {
         </Card>
         {lastImport ? <LastImport receipt={lastImport} /> : null}
         <SectionHeader title="Import from" />
-        <Card isList>
-          {SOURCES.map(({ icon, tone, ...texts }, index) => (
-            <ListRow
-              key={texts.title}
-              {...texts}
-              leading={<IconTile icon={icon} tone={tone} />}
-              hasDivider={index > 0}
-            />
-          ))}
-        </Card>
+        <FeatureList items={SOURCES} />
       </ScrollBody>
       <Footer>
         <Button label="Choose a file" icon={FileUp} onPress={onChooseFile} />
