@@ -141,7 +141,7 @@ test('Long texts, offline and refused edits', async ({ server, openPhone }) => {
   await phone.setOnline(true);
   await phone.expectText('no longer here');
   await phone.capture('long-vehicle-gone');
-  await phone.press('Go back');
+  await phone.press('Open the Garage');
   await phone.capture('long-garage-not-saved');
   await phone.press('Review');
   await phone.capture('long-not-saved');

@@ -16,6 +16,11 @@ export function formatNumberInput(value, decimalCount, { decimalSeparator }) {
   return roundTo(value, decimalCount).toFixed(decimalCount).replace('.', decimalSeparator);
 }
 
+/** Pumps show gallons with three decimals, and other units with two. */
+export function getQuantityDecimalCount(quantityUnit) {
+  return ['usGal', 'ukGal'].includes(quantityUnit) ? 3 : 2;
+}
+
 export function formatOdometerInput(odometerKm, units) {
   return odometerKm === null ? '' : String(Math.round(fromKm(odometerKm, units)));
 }

@@ -8,18 +8,35 @@ const DEFAULT_DURATION_MS = 30 * 60_000;
 const TIME_FIELDS = ['date', 'startTime', 'endTime'];
 
 /** `trip` is null for a new one. */
-export function createTripFormValues(trip, { defaultVehicleId, formatter, nowMs }) {
+export function createTripFormValues(
+  trip,
+  { defaultVehicleId, defaultCategory, formatter, nowMs },
+) {
   const startTime = trip ? Date.parse(trip.startAt) : nowMs - DEFAULT_DURATION_MS;
   const distance = trip && fromKm(trip.distanceKm, formatter.distanceSymbol);
   return {
     vehicleId: trip?.status === 'confirmed' ? trip.vehicleId : defaultVehicleId,
-    category: trip?.category ?? 'personal',
+    category: trip?.category ?? defaultCategory,
     distanceKm: formatNumberInput(distance, 1, formatter),
     date: trip?.date ?? toLocalDate(startTime),
     startTime,
     endTime: trip ? Date.parse(trip.endAt) : nowMs,
     purpose: trip?.purpose ?? '',
     destination: trip?.destination ?? '',
+  };
+}
+
+/** Returns the form values of a new trip like `trip`, as long and ending at `nowMs`. */
+export function createTripCopyFormValues(trip, context) {
+  const { defaultVehicleId, nowMs } = context;
+  const startTime = nowMs - (Date.parse(trip.endAt) - Date.parse(trip.startAt));
+  return {
+    ...createTripFormValues(trip, context),
+    vehicleId: defaultVehicleId,
+    date: toLocalDate(startTime),
+    startTime,
+    endTime: nowMs,
+    destination: trip.destination || (trip.endLocation?.name ?? ''),
   };
 }
 

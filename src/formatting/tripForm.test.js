@@ -1,7 +1,12 @@
 import { createFormatter } from '../../domain/formatting/createFormatter';
 import { DEFAULT_PREFERENCES } from '../../domain/preferences';
 import { createResolver } from './inputs';
-import { createTripFormValues, parseTripFields, toTripChanges } from './tripForm';
+import {
+  createTripCopyFormValues,
+  createTripFormValues,
+  parseTripFields,
+  toTripChanges,
+} from './tripForm';
 
 const toMs = (localTime) => new Date(localTime).getTime();
 const toInstant = (localTime) => new Date(localTime).toISOString();
@@ -53,4 +58,21 @@ test.each([
   ['at the departure time', '2027-01-11T08:12'],
 ])('an arrival %s is refused', (_, localTime) => {
   expect(submitForm({ endTime: toMs(localTime) })).toEqual({ errorNames: ['endTime'] });
+});
+
+test('a copy keeps the trip’s details and duration, and ends now', () => {
+  const formatter = createFormatter('en-GB', DEFAULT_PREFERENCES);
+  const nowMs = toMs('2027-02-01T12:00');
+  const trip = { ...TRIP, category: 'business', endLocation: { name: 'Office' } };
+  expect(
+    createTripCopyFormValues(trip, { defaultVehicleId: 'van', formatter, nowMs }),
+  ).toMatchObject({
+    vehicleId: 'van',
+    category: 'business',
+    distanceKm: '12.3',
+    destination: 'Office',
+    date: '2027-02-01',
+    startTime: toMs('2027-02-01T11:37:38'),
+    endTime: nowMs,
+  });
 });

@@ -1,4 +1,5 @@
 import { countDaysBetween, getMonth } from '../../domain/dates';
+import { capitalizeText } from '../../domain/formatting/reminders';
 
 const WEEK_TITLES = { thisWeek: 'This week', lastWeek: 'Last week' };
 
@@ -37,7 +38,7 @@ export function formatTripEnds({ startLocation, endLocation, destination }) {
 }
 
 export function formatTripPeriod({ type, startDate }, formatter) {
-  if (type === 'month') return formatter.formatMonth(getMonth(startDate));
+  if (type === 'month') return capitalizeText(formatter.formatMonth(getMonth(startDate)));
   return (
     WEEK_TITLES[type] ?? `Earlier in ${formatter.formatCalendarDate(startDate, { month: 'long' })}`
   );
@@ -46,7 +47,7 @@ export function formatTripPeriod({ type, startDate }, formatter) {
 /** Returns a trip's `title`, its ends if known or else its day, and its `subtitle`. */
 export function describeTrip(trip, today, formatter) {
   const ends = formatTripEnds(trip);
-  const day = formatTripDay(trip.date, today, formatter, ends !== null);
+  const day = capitalizeText(formatTripDay(trip.date, today, formatter, ends !== null));
   const times = formatTripTimes(trip, formatter);
   return ends ? { title: ends, subtitle: `${day} · ${times}` } : { title: day, subtitle: times };
 }

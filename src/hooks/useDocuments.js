@@ -16,6 +16,7 @@ import { activeUploadStore } from '../services/documents/uploadQueue';
 import { useAction } from './useAction';
 import { useLocalQuery } from './useLocalQuery';
 import { useServerQuery } from './useServerQuery';
+import { useUndoableDelete } from './useUndoableDelete';
 
 /** The query's data is null when `documentId` is null or names no document. */
 export function useDocument(documentId) {
@@ -70,18 +71,11 @@ export function usePickFile(kind, onPick) {
   );
 }
 
-/** Returns the action whose `run(document)` deletes it and offers Undo. */
+/** Returns the action whose `run(documentId)` deletes the document and offers Undo. */
 export function useDeleteDocument() {
-  const account = useAccount();
-  const undo = useAction(async ({ id }) => {
-    const isRestored = await undoDeleteDocument(account, id);
-    if (!isRestored) showToast('It’s too late to undo that.', { isError: true });
-  });
-
-  return useAction(async (document) => {
-    await deleteDocument(account, document.id);
-    showToast('Document deleted.', {
-      action: { label: 'Undo', onPress: () => undo.run(document) },
-    });
+  return useUndoableDelete({
+    label: 'Document',
+    remove: deleteDocument,
+    restore: undoDeleteDocument,
   });
 }

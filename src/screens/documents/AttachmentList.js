@@ -52,7 +52,9 @@ function EditableAttachments({ documents, files, onRemoveFile }) {
   const deleteDocument = useDeleteDocument();
   const getRemoveHandler = (file) => {
     if (files.includes(file)) return onRemoveFile;
-    return vehicle && canDeleteDocument(account, vehicle, file) ? deleteDocument.run : null;
+    return vehicle && canDeleteDocument(account, vehicle, file)
+      ? ({ id }) => deleteDocument.run(id)
+      : null;
   };
   return (
     <View style={styles.frame}>

@@ -22,7 +22,7 @@ import { Thumbnail } from './Thumbnail';
 const getDefaultKind = (file) => (isPdf(file) ? 'invoice' : 'photo');
 
 /** Params: `vehicleId`, and either the picked `file` to add or the document `original` to edit. */
-export function DocumentEditorScreen({ navigation, route }) {
+export function DocumentEditorScreen({ route }) {
   const { vehicleId, file, original } = route.params;
   const account = useAccount();
   const vehicle = useVehicle(vehicleId);
@@ -37,15 +37,14 @@ export function DocumentEditorScreen({ navigation, route }) {
   });
   const kind = useWatch({ control: form.control, name: 'kind' });
   const { isDirty } = form.formState;
-  const allowLeaving = useLeaveGuard(isDirty || !original);
+  const leaveScreen = useLeaveGuard(isDirty || !original);
 
   const save = useAction(
     form.handleSubmit(async (values) => {
       await saveDocument(account, { vehicle, file, original, ...values });
       account.adapters.haptics.signalSuccess();
       showToast('Document saved.');
-      allowLeaving();
-      navigation.goBack();
+      leaveScreen();
     }),
   );
 

@@ -22,6 +22,7 @@ import { formatFileSize } from '../../formatting/documents';
 import { formatRecordTitle, joinDetails } from '../../../domain/formatting/records';
 import { useAction } from '../../hooks/useAction';
 import { useDeleteDocument, useDocument } from '../../hooks/useDocuments';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { canDeleteDocument, shareDocument } from '../../services/documents/documents';
 import { DocumentPages } from './DocumentPages';
 import { UploadBanner } from './UploadStatus';
@@ -46,14 +47,15 @@ function useMenuActions(document) {
   const navigation = useNavigation();
   const account = useAccount();
   const vehicle = useVehicle(document.vehicleId);
+  const leaveScreen = useLeaveScreen();
   const deleteDocument = useDeleteDocument();
   if (!vehicle) return [];
 
   const openEditor = () =>
     navigation.navigate('DocumentEditor', { vehicleId: vehicle.id, original: document });
-  function deleteAndLeave() {
-    navigation.goBack();
-    deleteDocument.run(document);
+  function leaveAndDelete() {
+    leaveScreen();
+    deleteDocument.run(document.id);
   }
   return [
     vehicle.access.canWrite && { icon: Pencil, label: 'Edit name and type', onPress: openEditor },
@@ -61,7 +63,7 @@ function useMenuActions(document) {
       icon: Trash,
       label: 'Delete',
       isDestructive: true,
-      onPress: deleteAndLeave,
+      onPress: leaveAndDelete,
     },
   ].filter(Boolean);
 }

@@ -3,7 +3,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 
-import { RECORD_KIND_LABELS } from '../../../domain/records';
 import { getVehicleName } from '../../../domain/vehicles';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -15,20 +14,17 @@ import { Plate } from '../../components/vehicle/Plate';
 import { VehicleBackdrop } from '../../components/vehicle/VehicleBackdrop';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
+import { getKindLabel, getMainEnergyType } from '../../formatting/energyWording';
 import { useAddRecord } from '../../hooks/useAddRecord';
 import { VehiclePhoto } from '../documents/VehiclePhoto';
 import { NextReminderBadge } from '../reminders/NextReminderBadge';
 
 const QUICK_RECORD_KINDS = ['fuel', 'expense', 'odometer'];
 
-function listQuickActions({ fuelType }) {
+function listQuickActions(vehicle) {
   return QUICK_RECORD_KINDS.map((kind) => {
-    const isCharge = kind === 'fuel' && fuelType === 'electric';
-    return {
-      kind,
-      label: isCharge ? 'Charge' : RECORD_KIND_LABELS[kind],
-      icon: getRecordIcon({ kind, energyType: isCharge ? 'electricity' : null }),
-    };
+    const draft = { kind, energyType: kind === 'fuel' ? getMainEnergyType(vehicle) : null };
+    return { kind, label: getKindLabel(draft), icon: getRecordIcon(draft) };
   });
 }
 

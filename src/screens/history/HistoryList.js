@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { capitalizeText } from '../../../domain/formatting/reminders';
 import { CardSegment } from '../../components/CardSegment';
 import { RecordRow } from '../../components/record/RecordRow';
 import { createRefreshControl, useContentPadding } from '../../components/ScrollBody';
@@ -16,7 +17,7 @@ function MonthHeader({ month, totals }) {
   const formatter = useFormatter();
   return (
     <SectionHeader
-      title={formatter.formatMonth(month)}
+      title={capitalizeText(formatter.formatMonth(month))}
       value={totals.length > 0 ? formatter.formatTotals(totals) : ''}
       style={styles.monthHeader}
     />

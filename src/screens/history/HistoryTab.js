@@ -10,6 +10,7 @@ import { AddRecordFab } from '../../components/record/AddRecordFab';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SearchField } from '../../components/SearchField';
 import { spacing } from '../../constants/theme';
+import { getEnergyWording, getMainEnergyType } from '../../formatting/energyWording';
 import { useAddRecord } from '../../hooks/useAddRecord';
 import { useHistory } from '../../hooks/useHistory';
 import { HistoryFilters, NO_FILTER } from './HistoryFilters';
@@ -18,8 +19,9 @@ import { HistoryList } from './HistoryList';
 function EmptyHistory({ vehicle }) {
   const navigation = useNavigation();
   const addRecord = useAddRecord();
+  const { fill } = getEnergyWording(getMainEnergyType(vehicle));
   const actions = vehicle.access.canWrite && {
-    action: { label: 'Log a fill-up', onPress: () => addRecord(vehicle, { kind: 'fuel' }) },
+    action: { label: `Log a ${fill}`, onPress: () => addRecord(vehicle, { kind: 'fuel' }) },
     secondaryAction: {
       label: 'Import from another app',
       onPress: () => navigation.navigate('Import', { vehicleId: vehicle.id }),

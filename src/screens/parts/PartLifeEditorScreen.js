@@ -37,7 +37,7 @@ function parseFields(formValues, part, units) {
 }
 
 /** Params: `vehicleId`, and `part` as `listPartConditions` returns it. */
-export function PartLifeEditorScreen({ navigation, route }) {
+export function PartLifeEditorScreen({ route }) {
   const { vehicleId, part } = route.params;
   const account = useAccount();
   const { units } = useUser();
@@ -45,15 +45,14 @@ export function PartLifeEditorScreen({ navigation, route }) {
     defaultValues: createFormValues(part, units),
     resolver: createResolver((formValues) => parseFields(formValues, part, units)),
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
   const save = useAction(
     form.handleSubmit(async (life) => {
       await savePartLife(account, vehicleId, { key: part.key, ...life });
       account.adapters.haptics.signalSuccess();
       showToast('Service life saved.');
-      allowLeaving();
-      navigation.goBack();
+      leaveScreen();
     }),
   );
 

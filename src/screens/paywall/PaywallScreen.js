@@ -10,6 +10,7 @@ import { colors } from '../../constants/theme';
 import { useIsPremium } from '../../context/AccountContext';
 import { useAdapters } from '../../context/RuntimeContext';
 import { showToast } from '../../feedback/toast';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useAction } from '../../hooks/useAction';
 import { useStoreSubscription } from '../../hooks/useSubscription';
 import { BenefitList } from './BenefitList';
@@ -47,8 +48,9 @@ function PremiumStatus() {
   );
 }
 
-export function PaywallScreen({ navigation, route }) {
+export function PaywallScreen({ route }) {
   const { haptics } = useAdapters();
+  const leaveScreen = useLeaveScreen();
   const isPremium = useIsPremium();
   const [wasPremium] = useState(isPremium);
 
@@ -57,8 +59,8 @@ export function PaywallScreen({ navigation, route }) {
     if (wasPremium || !isPremium) return;
     haptics.signalSuccess();
     showToast('Welcome to Kilomark Premium.');
-    if (navigation.isFocused()) navigation.goBack();
-  }, [wasPremium, isPremium, haptics, navigation]);
+    leaveScreen();
+  }, [wasPremium, isPremium, haptics, leaveScreen]);
 
   const title = TITLES_BY_REASON[route.params?.reason] ?? 'Get more from your logbook';
   return (

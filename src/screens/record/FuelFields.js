@@ -12,16 +12,13 @@ import { FormTextField } from '../../components/form/FormTextField';
 import { SwitchRow } from '../../components/SwitchRow';
 import { spacing, tones } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
+import { getEnergyWording } from '../../formatting/energyWording';
 import { useEconomySummaries } from '../../hooks/useEconomy';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { listNeighbourFills } from '../../services/economy';
 import { AmountField, OdometerField, RecordDateField, VendorField } from './commonFields';
-import { getFigureChanges } from './recordForm';
-
-const WORDING = {
-  fuel: { fill: 'fill-up', tank: 'tank', fullLabel: 'Full tank', vendorLabel: 'Station' },
-  electricity: { fill: 'charge', tank: 'charge', fullLabel: 'Full charge', vendorLabel: 'Charger' },
-};
+import { getFigureChanges } from './figureChanges';
+import { LastPriceChip } from './LastPriceChip';
 
 function EnergyTypeChips({ editor: { vehicle, formValues, setValues } }) {
   const energyTypes = [...new Set([...getEnergyTypes(vehicle.fuelType), formValues.energyType])];
@@ -60,9 +57,14 @@ function FigureFields({ editor }) {
         {...bindFigure('quantity')}
         label="Quantity"
         unit={quantitySymbol}
+        style={styles.quantity}
         confidence={confidences.quantity}
       />
-      <FormTextField {...bindFigure('unitPrice')} label="Price" unit={`/${quantitySymbol}`} />
+      <FormTextField
+        {...bindFigure('unitPrice')}
+        label={`Price/${quantitySymbol}`}
+        aria-label="Price"
+      />
     </FieldRow>
   );
 }
@@ -87,10 +89,10 @@ function EconomyPreview({ vehicle, assessment: { interval, anomaly }, wording })
 }
 
 export function FuelFields({ editor }) {
-  const { formValues, setValues, record, vehicle, shouldFocus } = editor;
+  const { formValues, setValues, record, vehicle, original, shouldFocus } = editor;
   const { energyType, date } = formValues;
   const formatter = useFormatter();
-  const wording = WORDING[energyType] ?? WORDING.fuel;
+  const wording = getEnergyWording(energyType);
   const { data: neighbourFills = [] } = useLocalQuery(
     ['neighbourFills', vehicle.id, energyType, date],
     (account) => listNeighbourFills(account, vehicle.id, { energyType, date }),
@@ -110,6 +112,7 @@ export function FuelFields({ editor }) {
         autoFocus={shouldFocus}
       />
       <FigureFields editor={editor} />
+      {energyType === 'electricity' && !original ? <LastPriceChip editor={editor} /> : null}
       <EconomyPreview vehicle={vehicle} assessment={assessment} wording={wording} />
       <View style={styles.switches}>
         <SwitchRow
@@ -131,5 +134,7 @@ export function FuelFields({ editor }) {
 }
 
 const styles = StyleSheet.create({
+  // Its unit can be as wide as its figure.
+  quantity: { ...FIELD_IN_ROW, flex: 1.15 },
   switches: { marginVertical: -spacing.sm },
 });

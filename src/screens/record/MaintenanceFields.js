@@ -7,6 +7,7 @@ import {
   TitleField,
   VendorField,
 } from './commonFields';
+import { ReminderField } from './ReminderField';
 
 export function MaintenanceFields({ editor }) {
   const { vehicle, formValues, setValues, confidences } = editor;
@@ -29,6 +30,7 @@ export function MaintenanceFields({ editor }) {
         confidence={confidences.partIds}
         onChange={(partIds) => setValues({ partIds })}
       />
+      <ReminderField editor={editor} />
       <VendorField editor={editor} label="Workshop" />
     </>
   );

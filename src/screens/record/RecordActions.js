@@ -7,10 +7,9 @@ import { RECURRENCE_LABELS } from '../../../domain/recurrence';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { colors } from '../../constants/theme';
-import { useAccount } from '../../context/AccountContext';
-import { showToast } from '../../feedback/toast';
-import { useAction } from '../../hooks/useAction';
 import { useAddRecord } from '../../hooks/useAddRecord';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
+import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 import { deleteRecord, undoDeleteRecord } from '../../services/records';
 
 /** A copy is dated today and has no odometer, which belongs to the original's day. */
@@ -34,21 +33,18 @@ function createCopyDraft(record) {
 
 export function RecordActions({ details: { record, vehicle, series, access } }) {
   const navigation = useNavigation();
-  const account = useAccount();
+  const leaveScreen = useLeaveScreen();
   const addRecord = useAddRecord();
-
-  const undo = useAction(async () => {
-    const isRestored = await undoDeleteRecord(account, record.id);
-    showToast(isRestored ? 'Record restored.' : 'It’s too late to undo this.', {
-      isError: !isRestored,
-    });
+  const remove = useUndoableDelete({
+    label: 'Record',
+    remove: deleteRecord,
+    restore: undoDeleteRecord,
   });
 
-  const remove = useAction(async () => {
-    await deleteRecord(account, record.id);
-    navigation.goBack();
-    showToast('Record deleted.', { action: { label: 'Undo', onPress: undo.run } });
-  });
+  function leaveAndDelete() {
+    leaveScreen();
+    remove.run(record.id);
+  }
 
   const rows = [
     series && {
@@ -68,7 +64,7 @@ export function RecordActions({ details: { record, vehicle, series, access } }) 
       title: 'Delete',
       titleColor: colors.primaryDark,
       trailing: null,
-      onPress: remove.run,
+      onPress: leaveAndDelete,
     },
   ].filter(Boolean);
 

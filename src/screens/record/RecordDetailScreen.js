@@ -2,13 +2,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import { FREE_RECORD_LIMIT } from '../../../domain/plans';
-import { RECORD_KIND_LABELS } from '../../../domain/records';
 import { getVehicleName } from '../../../domain/vehicles';
 import { Banner } from '../../components/Banner';
 import { MissingScreen } from '../../components/MissingScreen';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { getKindLabel } from '../../formatting/energyWording';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { getRecordDetails } from '../../services/records';
 import { AttachmentList } from '../documents/AttachmentList';
@@ -32,7 +32,7 @@ export function RecordDetailScreen({ navigation, route }) {
 
   return (
     <Screen
-      title={record ? RECORD_KIND_LABELS[record.kind] : 'Record'}
+      title={record ? getKindLabel(record) : 'Record'}
       subtitle={vehicle && getVehicleName(vehicle)}
       actions={[editAction]}
     >

@@ -3,15 +3,15 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { RECORD_KIND_LABELS } from '../../../domain/records';
+import { RECORD_KINDS } from '../../../domain/records';
 import { getVehicleName } from '../../../domain/vehicles';
 import { FormScreen } from '../../components/form/FormScreen';
 import { setFormValues } from '../../components/form/setFormValues';
-import { toOptions } from '../../components/OptionSheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAccount, useFormatter, useUser } from '../../context/AccountContext';
 import { askConfirmation } from '../../feedback/confirmation';
 import { showToast } from '../../feedback/toast';
+import { getKindLabel } from '../../formatting/energyWording';
 import { createResolver } from '../../formatting/inputs';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -20,6 +20,7 @@ import { saveRecord } from '../../services/records';
 import { listRecordWarnings } from '../../services/recordWarnings';
 import { ScanSummary } from '../documents/ScanSummary';
 import { ExpenseFields } from './ExpenseFields';
+import { getKindChanges } from './figureChanges';
 import { FuelFields } from './FuelFields';
 import { MaintenanceFields } from './MaintenanceFields';
 import { MileageFields } from './MileageFields';
@@ -30,6 +31,7 @@ import {
   readPartialRecord,
   toRecordValues,
 } from './recordForm';
+import { RecordLimitNotice } from './RecordLimitNotice';
 import { getScannedFormValues, getScannedKind } from './scannedValues';
 import { toWarningQuestion } from './warningQuestions';
 
@@ -39,6 +41,12 @@ const FIELDS_BY_KIND = {
   expense: ExpenseFields,
   odometer: MileageFields,
 };
+
+function describeSave({ kind, energyType, reminderId }, original) {
+  const label = getKindLabel({ kind, energyType });
+  const completesReminder = reminderId && reminderId !== original?.reminderId;
+  return completesReminder ? `${label} saved, and its reminder marked done.` : `${label} saved.`;
+}
 
 export function RecordEditor({ vehicle, original, initialRecord, scan }) {
   const navigation = useNavigation();
@@ -52,11 +60,16 @@ export function RecordEditor({ vehicle, original, initialRecord, scan }) {
   });
   const formValues = useWatch({ control: form.control });
   const record = readPartialRecord(formValues, vehicle.id, context);
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const setValues = (values) => setFormValues(form, values);
 
   const canChangeKind =
-    !original && !formValues.reminderId && vehicle.access.remainingRecordCount > 0;
+    !original && !initialRecord.reminderId && vehicle.access.remainingRecordCount > 0;
+
+  function changeKind(newKind) {
+    setValues(getKindChanges(form.getValues(), newKind, formatter));
+    form.clearErrors();
+  }
 
   useScanResult(scan, () => {
     setValues(getScannedFormValues(scan, formValues, context));
@@ -72,15 +85,14 @@ export function RecordEditor({ vehicle, original, initialRecord, scan }) {
       const recurrence = values.kind === 'expense' && { intervalMonths };
       await saveRecord(account, { original, values, files, ...recurrence });
       account.adapters.haptics.signalSuccess();
-      showToast(`${RECORD_KIND_LABELS[values.kind]} saved.`);
-      allowLeaving();
-      navigation.goBack();
+      showToast(describeSave(values, original));
+      leaveScreen();
     }),
   );
 
   const { kind } = formValues;
   const KindFields = FIELDS_BY_KIND[kind];
-  const title = `${original ? 'Edit' : 'Add'} ${RECORD_KIND_LABELS[kind].toLowerCase()}`;
+  const title = `${original ? 'Edit' : 'Add'} ${getKindLabel(formValues).toLowerCase()}`;
   const scanAction = kind !== 'odometer' && {
     icon: ScanLine,
     label: 'Scan invoice',
@@ -111,12 +123,16 @@ export function RecordEditor({ vehicle, original, initialRecord, scan }) {
       submit={save}
     >
       {scan ? <ScanSummary scan={scan} /> : null}
+      {original ? null : <RecordLimitNotice vehicle={vehicle} kind={kind} />}
       {canChangeKind ? (
         <SegmentedControl
           label="Kind"
-          options={toOptions(RECORD_KIND_LABELS)}
+          options={RECORD_KINDS.map((value) => ({
+            value,
+            label: getKindLabel({ ...formValues, kind: value }),
+          }))}
           value={kind}
-          onChange={(value) => setValues({ kind: value })}
+          onChange={changeKind}
         />
       ) : null}
       <KindFields editor={editor} />

@@ -1,8 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { StyleSheet } from 'react-native';
 
+import { formatRecordTitle } from '../../../domain/formatting/records';
+import { capitalizeText } from '../../../domain/formatting/reminders';
 import { getPartLabel } from '../../../domain/parts/catalog';
 import { ENERGY_TYPE_LABELS, EXPENSE_CATEGORY_LABELS } from '../../../domain/records';
+import { getQuantityUnit } from '../../../domain/units';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -12,32 +15,38 @@ import { getRecordIcon } from '../../components/record/recordIcons';
 import { StatRow, StatTile } from '../../components/StatTile';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatter, useUser } from '../../context/AccountContext';
-import { formatRecordTitle } from '../../../domain/formatting/records';
+import { getEnergyWording } from '../../formatting/energyWording';
+import { getQuantityDecimalCount } from '../../formatting/inputs';
 
-const VENDOR_LABELS = { fuel: 'Station', maintenance: 'Workshop', expense: 'Paid to' };
+const VENDOR_LABELS = { maintenance: 'Workshop', expense: 'Paid to' };
 
 function getAuthorText({ authorId, authorName }, vehicle, userId) {
   if (authorId === userId) return vehicle.isShared || vehicle.role !== 'owner' ? 'You' : null;
   return authorName ?? 'A former member';
 }
 
-function listDetails(record, formatter) {
+function listDetails(record, formatter, { volumeUnit }) {
   const { kind, odometer, quantity, energyType, amountMinor } = record;
+  const decimalCount = getQuantityDecimalCount(getQuantityUnit(energyType, volumeUnit));
+  const wording = getEnergyWording(energyType);
   return [
     {
       label: 'Odometer',
       value: kind !== 'odometer' && odometer !== null && formatter.formatDistance(odometer),
     },
     { label: 'Fuel', value: ENERGY_TYPE_LABELS[energyType] },
-    { label: 'Quantity', value: quantity && formatter.formatQuantity(quantity, energyType, 2) },
+    {
+      label: 'Quantity',
+      value: quantity && formatter.formatQuantity(quantity, energyType, decimalCount),
+    },
     {
       label: 'Price',
       value: quantity && amountMinor !== null && formatter.formatUnitPrice(record),
     },
-    { label: 'Previous fill-up', value: record.missedFill && 'Not logged' },
+    { label: `Previous ${wording.fill}`, value: record.missedFill && 'Not logged' },
     { label: 'Category', value: EXPENSE_CATEGORY_LABELS[record.category] },
     { label: 'Parts', value: record.partIds.map(getPartLabel).join(', ') },
-    { label: VENDOR_LABELS[kind] ?? 'Place', value: record.vendor },
+    { label: VENDOR_LABELS[kind] ?? wording.vendorLabel, value: record.vendor },
   ];
 }
 
@@ -51,7 +60,7 @@ export function RecordSummary({ details: { record, vehicle, interval, isUnsynced
   const user = useUser();
   const headline = formatHeadline(record, formatter);
   const rows = [
-    ...listDetails(record, formatter),
+    ...listDetails(record, formatter, user),
     { label: 'Added by', value: getAuthorText(record, vehicle, user.id) },
   ];
   return (
@@ -67,12 +76,14 @@ export function RecordSummary({ details: { record, vehicle, interval, isUnsynced
           {formatRecordTitle(record, formatter)}
         </AppText>
         <AppText variant="secondary" color={colors.textSecondary}>
-          {formatter.formatCalendarDate(record.date, {
-            weekday: 'long',
-            day: 'numeric',
-            month: 'long',
-            year: 'numeric',
-          })}
+          {capitalizeText(
+            formatter.formatCalendarDate(record.date, {
+              weekday: 'long',
+              day: 'numeric',
+              month: 'long',
+              year: 'numeric',
+            }),
+          )}
         </AppText>
         {record.amountMinor < 0 ? <Badge tone="success" label="Refund" /> : null}
         {isUnsynced ? <Badge icon={CloudOff} label="Not synced yet" /> : null}

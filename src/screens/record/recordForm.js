@@ -1,5 +1,3 @@
-import { deriveFillFigure, updateEntryOrder } from '../../../domain/fillFigures';
-import { getCurrencyDecimalCount, toMajorUnits } from '../../../domain/money';
 import { parseTypedNumber } from '../../../domain/numbers';
 import { RECORD_LIMITS } from '../../../domain/records';
 import { fromStoredQuantity, getQuantityUnit, toStoredQuantity } from '../../../domain/units';
@@ -7,54 +5,20 @@ import {
   formatAmountInput,
   formatNumberInput,
   formatOdometerInput,
+  getQuantityDecimalCount,
   parseAmountInput,
   parseOdometerInput,
   requireValue,
 } from '../../formatting/inputs';
+import { deriveFigureText, formatFigure } from './figureChanges';
 
 // `context` is `{ user, formatter, original }`, `original` being the record edited, if any.
 
-const QUANTITY_DECIMAL_COUNT = 2;
-
-function formatFigure(name, value, currency, formatter) {
-  const currencyDecimalCount = getCurrencyDecimalCount(currency);
-  const decimalCounts = {
-    amount: currencyDecimalCount,
-    quantity: QUANTITY_DECIMAL_COUNT,
-    unitPrice: currencyDecimalCount + 1,
-  };
-  return formatNumberInput(value, decimalCounts[name], formatter);
-}
-
-function formatQuantityInput({ quantity, energyType, currency }, { user, formatter }) {
+function formatQuantityInput({ quantity, energyType }, { user, formatter }) {
   if (quantity === null) return '';
-  const displayQuantity = fromStoredQuantity(
-    quantity,
-    getQuantityUnit(energyType, user.volumeUnit),
-  );
-  return formatFigure('quantity', displayQuantity, currency ?? user.currency, formatter);
-}
-
-/** Returns the text of the last figure of `entryOrder`, computed from the other two. */
-function deriveFigureText({ amount, quantity, unitPrice, currency, entryOrder }, formatter) {
-  const amountMinor = parseAmountInput(amount, currency).value ?? null;
-  const name = entryOrder.at(-1);
-  const value = deriveFillFigure(name, {
-    amount: amountMinor === null ? null : toMajorUnits(amountMinor, currency),
-    quantity: parseTypedNumber(quantity),
-    unitPrice: parseTypedNumber(unitPrice),
-  });
-  return formatFigure(name, value, currency, formatter);
-}
-
-/** Returns the form changes that follow from typing in one of a fill's three figures. */
-export function getFigureChanges(formValues, editedName, formatter) {
-  const entryOrder = updateEntryOrder(formValues.entryOrder, editedName);
-  const derivedName = entryOrder.at(-1);
-  const text = deriveFigureText({ ...formValues, entryOrder }, formatter);
-  // A figure that the user typed is only replaced by a value, never by nothing.
-  const wasDerived = derivedName === formValues.entryOrder.at(-1);
-  return text || wasDerived ? { entryOrder, [derivedName]: text } : { entryOrder };
+  const unit = getQuantityUnit(energyType, user.volumeUnit);
+  const decimalCount = getQuantityDecimalCount(unit);
+  return formatNumberInput(fromStoredQuantity(quantity, unit), decimalCount, formatter);
 }
 
 /** `record` has every record field; a `unitPrice` on it, per stored unit, prefills the price. */
@@ -95,6 +59,7 @@ export function createRecordFormValues(record, context) {
     notes: record.notes,
     partIds: record.partIds,
     reminderId: record.reminderId,
+    isReminderChosen: Boolean(context.original || record.reminderId),
     intervalMonths: record.intervalMonths ?? null,
     files: [],
   };
@@ -162,8 +127,9 @@ export function toRecordValues(parsedValues, vehicleId) {
     fullTank: isFuel ? parsedValues.fullTank : null,
     missedFill: isFuel && parsedValues.missedFill,
     category: kind === 'expense' ? (parsedValues.category ?? 'other') : null,
-    title: isMaintenance || kind === 'expense' ? parsedValues.title : '',
-    vendor: kind === 'odometer' ? '' : parsedValues.vendor.trim(),
+    // An import can give these to any kind, so a form without them leaves the stored text alone.
+    ...((isMaintenance || kind === 'expense') && { title: parsedValues.title }),
+    ...(kind !== 'odometer' && { vendor: parsedValues.vendor.trim() }),
     notes: parsedValues.notes.trim(),
     partIds: isMaintenance ? parsedValues.partIds : [],
     reminderId: isMaintenance ? parsedValues.reminderId : null,
@@ -175,5 +141,10 @@ export function readPartialRecord(formValues, vehicleId, context) {
   const results = Object.entries(parseRecordFields(formValues, context));
   const values = results.map(([name, { value }]) => [name, value ?? null]);
   const record = toRecordValues({ ...formValues, ...Object.fromEntries(values) }, vehicleId);
-  return { ...record, id: context.original?.id, title: formValues.title };
+  return {
+    ...record,
+    id: context.original?.id,
+    title: formValues.title,
+    vendor: formValues.vendor,
+  };
 }

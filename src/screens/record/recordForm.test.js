@@ -1,11 +1,12 @@
 import { createFormatter } from '../../../domain/formatting/createFormatter';
 import { DEFAULT_PREFERENCES } from '../../../domain/preferences';
 import { RECORD_DEFAULTS } from '../../../domain/records';
+import { getFigureChanges, getKindChanges, getLastPriceChanges } from './figureChanges';
 import {
   createRecordFormValues,
-  getFigureChanges,
   parseRecordFields,
   readPartialRecord,
+  toRecordValues,
 } from './recordForm';
 import { getScannedFormValues } from './scannedValues';
 
@@ -134,4 +135,49 @@ test.each([
     context,
   );
   expect(Object.keys(results).filter((name) => results[name].error)).toEqual([expectedName]);
+});
+
+describe('returning to the fuel form', () => {
+  const { formatter } = createContext();
+  const fillValues = typeFigures(Object.entries({ amount: '60', quantity: '30' }));
+
+  test('derives the price from an amount typed in another form', () => {
+    const changes = getKindChanges({ ...fillValues, amount: '45' }, 'fuel', formatter);
+    expect(changes).toMatchObject({ kind: 'fuel', unitPrice: '1.500' });
+  });
+
+  test('keeps typed figures when the derived amount is unchanged', () => {
+    const formValues = typeFigures(Object.entries({ unitPrice: '1.799', quantity: '3' }));
+    expect(getKindChanges(formValues, 'fuel', formatter)).toEqual({
+      kind: 'fuel',
+      isRefund: false,
+    });
+  });
+
+  test('clears the refund', () => {
+    expect(getKindChanges({ ...fillValues, isRefund: true }, 'fuel', formatter).isRefund).toBe(
+      false,
+    );
+  });
+});
+
+test('the last price derives the amount from the typed quantity', () => {
+  const charge = { amountMinor: 1000, currency: 'EUR', quantity: 40 };
+  const changes = getLastPriceChanges(
+    typeFigures([['quantity', '30']]),
+    charge,
+    createContext().formatter,
+  );
+  expect(changes).toMatchObject({ unitPrice: '0.250', amount: '7.50' });
+});
+
+test('gallons reopen with the three decimals of the pump', () => {
+  const record = { ...NEW_FILL, quantity: 2.934 * 4.54609 };
+  expect(createRecordFormValues(record, createContext({ user: IMPERIAL })).quantity).toBe('2.934');
+});
+
+test('a mileage reading leaves out the title and vendor that its form lacks', () => {
+  const formValues = createRecordFormValues({ ...NEW_FILL, kind: 'odometer' }, createContext());
+  const fieldNames = Object.keys(toRecordValues(formValues, 'vehicle'));
+  expect(fieldNames.filter((name) => ['title', 'vendor'].includes(name))).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { formatRecordTitle } from '../../../domain/formatting/records';
+import { getEnergyWording } from '../../formatting/energyWording';
 
 function describeReading({ odometer, date }, formatter) {
   return `${formatter.formatDistance(odometer)} on ${formatter.formatDate(date)}`;
@@ -27,10 +28,13 @@ const QUESTIONS = {
     title: 'Check the odometer',
     message: `That is ${formatter.formatDistance(odometer - reading.odometer)} more than the last reading of ${describeReading(reading, formatter)}. Is there a digit too many?`,
   }),
-  probableMissedFill: (warning, values, formatter) => ({
-    title: 'Did you miss a fill-up?',
-    message: `${describeEconomy(warning, formatter)} If one wasn’t logged, turn on “I missed a fill-up” to keep your average right.`,
-  }),
+  probableMissedFill: (warning, { energyType }, formatter) => {
+    const { fill } = getEnergyWording(energyType);
+    return {
+      title: `Did you miss a ${fill}?`,
+      message: `${describeEconomy(warning, formatter)} If one wasn’t logged, turn on “I missed a ${fill}” to keep your average right.`,
+    };
+  },
   probableTypo: (warning, values, formatter) => ({
     title: 'Check the figures',
     message: `${describeEconomy(warning, formatter)} There may be a typo in the odometer or the quantity.`,

@@ -27,7 +27,7 @@ import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { stopSeries, updateSeries } from '../../services/recurringExpenses';
 
-export function RecurringExpenseEditorScreen({ navigation, route }) {
+export function RecurringExpenseEditorScreen({ route }) {
   const { series } = route.params;
   const { currency } = series;
   const account = useAccount();
@@ -49,7 +49,7 @@ export function RecurringExpenseEditorScreen({ navigation, route }) {
     })),
   });
   const formValues = useWatch({ control: form.control });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const bindValue = (name) => ({
     value: formValues[name],
     onChange: (value) => setFormValues(form, { [name]: value }),
@@ -57,8 +57,7 @@ export function RecurringExpenseEditorScreen({ navigation, route }) {
 
   function finish(message) {
     showToast(message);
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   }
 
   const save = useAction(

@@ -17,7 +17,7 @@ import { ReminderFields } from './ReminderFields';
 import { createReminderFormValues, parseReminderFields, toReminderValues } from './reminderForm';
 
 /** Params: `vehicleId`, then `original`, the derived reminder to edit, or an optional `draft`. */
-export function ReminderEditorScreen({ navigation, route }) {
+export function ReminderEditorScreen({ route }) {
   const { vehicleId, original, draft } = route.params;
   const account = useAccount();
   const vehicle = useVehicle(vehicleId);
@@ -28,7 +28,7 @@ export function ReminderEditorScreen({ navigation, route }) {
     defaultValues: createReminderFormValues(initial, units),
     resolver: createResolver((formValues) => parseReminderFields(formValues, { initial, units })),
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
   const save = useAction(
     form.handleSubmit(async (parsedValues) => {
@@ -39,8 +39,7 @@ export function ReminderEditorScreen({ navigation, route }) {
       });
       account.adapters.haptics.signalSuccess();
       showToast('Reminder saved.');
-      allowLeaving();
-      navigation.goBack();
+      leaveScreen();
       await requestNotificationPermission(account);
     }),
   );

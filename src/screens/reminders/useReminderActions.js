@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useAccount } from '../../context/AccountContext';
 import { showToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
+import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 import {
   completeWithoutRecord,
   deleteReminder,
@@ -12,7 +12,7 @@ import {
 
 /** Returns the handlers of the two actions that take effect at once and offer Undo. */
 export function useReminderActions(vehicle, reminder) {
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const account = useAccount();
 
   const undoComplete = useAction(() => undoCompleteWithoutRecord(account, reminder.id));
@@ -22,17 +22,15 @@ export function useReminderActions(vehicle, reminder) {
     showToast('Marked done.', { action: { label: 'Undo', onPress: undoComplete.run } });
   });
 
-  const undoRemove = useAction(async () => {
-    const isRestored = await undoDeleteReminder(account, reminder.id);
-    showToast(isRestored ? 'Reminder restored.' : 'It’s too late to undo this.', {
-      isError: !isRestored,
-    });
+  const remove = useUndoableDelete({
+    label: 'Reminder',
+    remove: deleteReminder,
+    restore: undoDeleteReminder,
   });
-  const remove = useAction(async () => {
-    await deleteReminder(account, reminder.id);
-    navigation.goBack();
-    showToast('Reminder deleted.', { action: { label: 'Undo', onPress: undoRemove.run } });
-  });
+  function leaveAndDelete() {
+    leaveScreen();
+    remove.run(reminder.id);
+  }
 
-  return { onCompleteWithoutRecord: complete.run, onDelete: remove.run };
+  return { onCompleteWithoutRecord: complete.run, onDelete: leaveAndDelete };
 }

@@ -33,7 +33,7 @@ export function InvitationCodeScreen({ navigation }) {
     form.handleSubmit(async ({ code }) => {
       const { type } = await redeemInvitationCode(account, code);
       showToast(SUCCESS_MESSAGES[type]);
-      navigation.popTo('Main', { screen: 'Garage' });
+      if (navigation.isFocused()) navigation.popTo('Main', { screen: 'Garage' });
     }),
     {
       onError: (error) => form.setError('code', { message: describeError(error, ERROR_MESSAGES) }),

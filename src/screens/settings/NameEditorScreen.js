@@ -8,17 +8,16 @@ import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { updateUser } from '../../services/profile';
 
-export function NameEditorScreen({ navigation }) {
+export function NameEditorScreen() {
   const account = useAccount();
   const user = useUser();
   const form = useForm({ defaultValues: { displayName: user.displayName } });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
   const save = useAction(
     form.handleSubmit(async ({ displayName }) => {
       await updateUser(account, { displayName: displayName.trim() });
-      allowLeaving();
-      navigation.goBack();
+      leaveScreen();
     }),
   );
 

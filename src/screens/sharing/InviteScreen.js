@@ -17,20 +17,19 @@ import { ROLE_TEXTS } from './sharingTexts';
 
 const MEMBER_ROLES = ['viewer', 'editor'];
 
-export function InviteScreen({ navigation, route }) {
+export function InviteScreen({ route }) {
   const { vehicleId } = route.params;
   const account = useAccount();
   const vehicle = useVehicle(vehicleId);
   const form = useForm({ defaultValues: { email: '', role: 'viewer' } });
   const selectedRole = useWatch({ control: form.control, name: 'role' });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
   const invite = useAction(
     form.handleSubmit(async (invitation) => {
       await inviteMember(account, vehicleId, invitation);
       showToast('Invitation sent.');
-      allowLeaving();
-      navigation.goBack();
+      leaveScreen();
     }),
     { onError: (error) => setRecipientError(form, error) },
   );

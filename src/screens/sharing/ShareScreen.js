@@ -72,11 +72,13 @@ export function ShareScreen({ navigation, route }) {
       });
       if (!isConfirmed) return;
       await leaveVehicle(account, vehicleId);
-      navigation.popToTop();
+      if (navigation.isFocused()) navigation.popToTop();
       showToast(`You left ${name}.`);
     },
     { errorMessages: SHARING_ERROR_MESSAGES },
   );
+  // The vehicle is removed from the phone a moment before `leave` closes this screen.
+  if (!vehicle && leave.isRunning) return <Screen title="Members" />;
   if (!vehicle) return <MissingScreen subject="vehicle" />;
 
   const { canManage } = vehicle.access;

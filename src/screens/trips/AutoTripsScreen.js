@@ -8,9 +8,8 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FeatureList } from '../../components/FeatureList';
 import { Footer } from '../../components/Footer';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { AutoTripsSetting } from './AutoTripsSetting';
@@ -18,11 +17,11 @@ import { colors } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { showToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useAutoTrips } from './useAutoTrips';
 import { enableAutoTrips, setAutoTrips } from '../../services/trips/autoTrips';
 import { RoutePreview } from './RoutePreview';
 import { ACCESS_PROBLEM_MESSAGES, ALWAYS_OPTION } from './tripMessages';
-import { useLeaveScreen } from './useLeaveScreen';
 
 const ILLUSTRATION_ROUTE = [0, 1, 4, 3.5, 6, 5.5, 2, 3, 7, 8].map((lat, index) => [lat, index * 3]);
 
@@ -116,16 +115,7 @@ export function AutoTripsScreen() {
             closed or not in use.
           </AppText>
         </Card>
-        <Card isList>
-          {BENEFITS.map(({ icon, tone, ...texts }, index) => (
-            <ListRow
-              key={texts.title}
-              {...texts}
-              leading={<IconTile icon={icon} tone={tone} />}
-              hasDivider={index > 0}
-            />
-          ))}
-        </Card>
+        <FeatureList items={BENEFITS} />
       </ScrollBody>
       {status?.accessProblem ? (
         <PermissionFooter status={status} isBlocked={isBlocked} onDone={leaveScreen} />

@@ -18,11 +18,11 @@ import { colors, spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
 import { formatTripDistance } from '../../formatting/trips';
 import { usePendingTrips } from '../../hooks/useTrips';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { CATEGORY_OPTIONS } from './CategoryControl';
 import { TripRow } from './TripRow';
 import { useConfirmTrips } from './useTripActions';
 import { VehicleButtons } from './VehicleButtons';
-import { useLeaveScreen } from './useLeaveScreen';
 
 const BULK_CATEGORY_OPTIONS = [{ value: null, label: 'As shown' }, ...CATEGORY_OPTIONS];
 

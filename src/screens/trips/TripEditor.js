@@ -15,9 +15,11 @@ import { setFormValues } from '../../components/form/setFormValues';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { toVehicleOptions } from '../../components/vehicle/vehicleOptions';
 import { useAccount, useFormatter, useToday, useVehicles } from '../../context/AccountContext';
+import { describeError } from '../../feedback/errorMessages';
 import { showToast } from '../../feedback/toast';
 import { createResolver } from '../../formatting/inputs';
 import {
+  createTripCopyFormValues,
   createTripFormValues,
   parseTripFields,
   resolveTripTimes,
@@ -31,19 +33,21 @@ import { CATEGORY_OPTIONS } from './CategoryControl';
 import { PurposeField } from './PurposeField';
 import { TimeField } from './TimeField';
 import { TRIP_ERROR_MESSAGES } from './tripMessages';
-import { useLeaveScreen } from './useLeaveScreen';
 
-function useTripForm(trip, writableVehicles) {
+function useTripForm({ trip, copiedTrip, defaultCategory, writableVehicles }) {
   const account = useAccount();
-  const leaveScreen = useLeaveScreen();
   const formatter = useFormatter();
   const getContext = () => ({ formatter, nowMs: account.adapters.clock.now() });
   const [defaultValues] = useState(() => {
-    const [defaultVehicle] = listQuickVehicles(writableVehicles, trip?.vehicleId);
-    return createTripFormValues(trip, {
+    const [defaultVehicle] = listQuickVehicles(writableVehicles, (trip ?? copiedTrip)?.vehicleId);
+    const context = {
       ...getContext(),
+      defaultCategory,
       defaultVehicleId: defaultVehicle?.id ?? null,
-    });
+    };
+    return copiedTrip
+      ? createTripCopyFormValues(copiedTrip, context)
+      : createTripFormValues(trip, context);
   });
   // A pending trip's vehicle is only a suggestion, so saving it always counts as a change.
   const storedValues = trip && {
@@ -57,19 +61,23 @@ function useTripForm(trip, writableVehicles) {
       parseTripFields(formValues, storedValues, getContext()),
     ),
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
 
   async function saveValues(values) {
     await saveTrip(account, trip?.id ?? null, toTripChanges(values, storedValues));
     account.adapters.haptics.signalSuccess();
     showToast('Trip saved.');
-    allowLeaving();
     leaveScreen();
   }
-  return {
-    form,
-    save: useAction(form.handleSubmit(saveValues), { errorMessages: TRIP_ERROR_MESSAGES }),
-  };
+
+  function showError(error) {
+    const message = describeError(error, TRIP_ERROR_MESSAGES);
+    if (error.code === 'trip_overlap') form.setError('endTime', { message });
+    // The keyboard can cover the time fields.
+    showToast(message, { isError: true });
+  }
+
+  return { form, save: useAction(form.handleSubmit(saveValues), { onError: showError }) };
 }
 
 function TimeFields({ form, formValues, bindValue }) {
@@ -95,11 +103,12 @@ function TimeFields({ form, formValues, bindValue }) {
   );
 }
 
-/** Edits `trip`, or adds one by hand when it is null. */
-export function TripEditor({ trip, writableVehicles }) {
+/** Edits `trip`, or adds one by hand when it is null, starting from `copiedTrip` if given. */
+export function TripEditor(props) {
+  const { trip, copiedTrip, writableVehicles } = props;
   const formatter = useFormatter();
   const vehicles = useVehicles();
-  const { form, save } = useTripForm(trip, writableVehicles);
+  const { form, save } = useTripForm(props);
   const formValues = useWatch({ control: form.control });
   const bindValue = (name) => ({
     value: formValues[name],
@@ -127,7 +136,7 @@ export function TripEditor({ trip, writableVehicles }) {
             label="Distance"
             unit={formatter.distanceSymbol}
             inputMode="decimal"
-            autoFocus={!trip}
+            autoFocus={!trip && !copiedTrip}
           />
           {writableVehicles.length > 0 ? (
             <SelectField

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
 import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 
@@ -13,6 +15,7 @@ import { TRIP_ERROR_MESSAGES } from './tripMessages';
 
 /** The other props are Sheet's. */
 export function TripMenu({ trip, mergeCandidates: { previous, next }, onDelete, ...sheetProps }) {
+  const navigation = useNavigation();
   const account = useAccount();
   const formatter = useFormatter();
   const vehicles = useVehicles();
@@ -43,6 +46,12 @@ export function TripMenu({ trip, mergeCandidates: { previous, next }, onDelete, 
   }
 
   const actions = [
+    trip.status === 'confirmed' && {
+      label: 'Duplicate',
+      subtitle: 'The same trip, on another day or at another time',
+      icon: Copy,
+      onPress: () => navigation.navigate('TripEditor', { copiedTrip: trip }),
+    },
     createMergeAction('Merge with the previous trip', previous),
     createMergeAction('Merge with the next trip', next),
     { label: 'Delete trip', icon: Trash, isDestructive: true, onPress: onDelete },

@@ -18,6 +18,7 @@ import { colors } from '../../constants/theme';
 import { useFormatter, useToday, useVehicle } from '../../context/AccountContext';
 import { formatTripDuration, formatTripTimes } from '../../formatting/trips';
 import { useTrip } from '../../hooks/useTrips';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { CategoryControl } from './CategoryControl';
 import { RoutePreview } from './RoutePreview';
 import { TripEnds } from './TripEnds';
@@ -25,7 +26,6 @@ import { TripHeadline } from './TripHeadline';
 import { TripMenu } from './TripMenu';
 import { useConfirmTrips, useDeleteTrip } from './useTripActions';
 import { VehicleButtons } from './VehicleButtons';
-import { useLeaveScreen } from './useLeaveScreen';
 
 function TripDetails({ trip, onEdit }) {
   const formatter = useFormatter();
@@ -63,7 +63,7 @@ function TripDetails({ trip, onEdit }) {
       ) : null}
       {trip.route ? null : (
         <Banner icon={Smartphone} tone="neutral">
-          There is no route here: routes stay on the phone that recorded them.
+          There is no route here: this trip was added by hand, or recorded on another phone.
         </Banner>
       )}
     </ScrollBody>
@@ -89,13 +89,14 @@ function ConfirmFooter({ trip, onReject }) {
 export function TripScreen({ navigation, route }) {
   const { tripId } = route.params;
   const query = useTrip(tripId);
+  const leaveScreen = useLeaveScreen();
   const remove = useDeleteTrip();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (query.data === null) return <MissingScreen subject="trip" />;
 
   const openEditor = () => navigation.navigate('TripEditor', { tripId });
-  function deleteAndLeave() {
-    navigation.goBack();
+  function leaveAndDelete() {
+    leaveScreen();
     remove.run(tripId);
   }
 
@@ -111,18 +112,12 @@ export function TripScreen({ navigation, route }) {
         {({ trip, mergeCandidates }) => (
           <>
             <TripDetails trip={trip} onEdit={openEditor} />
-            {isPending ? (
-              <ConfirmFooter
-                trip={trip}
-
-                onReject={deleteAndLeave}
-              />
-            ) : null}
+            {isPending ? <ConfirmFooter trip={trip} onReject={leaveAndDelete} /> : null}
             <TripMenu
               isOpen={isMenuOpen}
               trip={trip}
               mergeCandidates={mergeCandidates}
-              onDelete={deleteAndLeave}
+              onDelete={leaveAndDelete}
               onClose={() => setIsMenuOpen(false)}
             />
           </>

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 export const TRIP_ERROR_MESSAGES = {
-  trip_overlap: 'You already have a trip during this time.',
+  trip_overlap: 'You already have a trip then. Change the times.',
   not_mergeable: 'These two trips can no longer be merged.',
   reading_between: 'You entered the mileage between these trips, so they have to stay separate.',
 };

@@ -4,6 +4,7 @@ import { useAccount, useFormatter } from '../../context/AccountContext';
 import { showToast } from '../../feedback/toast';
 import { formatTripDistance } from '../../formatting/trips';
 import { useAction } from '../../hooks/useAction';
+import { useUndoableDelete } from '../../hooks/useUndoableDelete';
 import { confirmTrips, deleteTrip, undoDeleteTrip } from '../../services/trips/tripEdits';
 
 /** `run(trips, { vehicle, category })` confirms the trips, then calls `onConfirmed`. */
@@ -25,12 +26,9 @@ export function useConfirmTrips(onConfirmed) {
 
 /** `run(tripId)` deletes the trip and offers Undo. */
 export function useDeleteTrip() {
-  const account = useAccount();
-  const undo = useAction(async (trip) => {
-    if (!(await undoDeleteTrip(account, trip))) showToast('It’s too late to undo this.');
-  });
-  return useAction(async (tripId) => {
-    const trip = await deleteTrip(account, tripId);
-    showToast('Trip deleted.', { action: { label: 'Undo', onPress: () => undo.run(trip) } });
+  return useUndoableDelete({
+    label: 'Trip',
+    remove: deleteTrip,
+    restore: (account, tripId, trip) => undoDeleteTrip(account, trip),
   });
 }

@@ -15,6 +15,7 @@ import { ListRow } from '../../components/ListRow';
 import { Skeleton } from '../../components/Skeleton';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatter, useUser } from '../../context/AccountContext';
+import { getEnergyWording, getMainEnergyType } from '../../formatting/energyWording';
 import { useEconomySummaries } from '../../hooks/useEconomy';
 import { TrendLine } from './TrendLine';
 
@@ -25,7 +26,7 @@ function LastTankBadge({ energyType, average, economy }) {
   const { formatEconomyValue } = useFormatter();
   const { economyUnit } = useUser();
   const text = formatEconomyValue(economy, energyType);
-  const label = `${energyType === 'electricity' ? 'Last charge' : 'Last tank'} ${text}`;
+  const label = `Last ${getEnergyWording(energyType).tank} ${text}`;
   if (text === formatEconomyValue(average, energyType)) return <Badge icon={Equal} label={label} />;
 
   const isHigher =
@@ -77,13 +78,13 @@ export function EconomyCards({ vehicle }) {
   const summaries = useEconomySummaries(vehicle.id);
   if (!summaries) return <Skeleton rowCount={2} />;
   if (summaries.length === 0) {
-    const fills = vehicle.fuelType === 'electric' ? 'full charges' : 'full tanks';
+    const { tank } = getEnergyWording(getMainEnergyType(vehicle));
     return (
       <Card isList>
         <ListRow
           leading={<IconTile icon={Gauge} tone="fuel" />}
           title="Average consumption"
-          subtitle={`It appears after two ${fills} with their odometer.`}
+          subtitle={`It appears after two full ${tank}s with their odometer.`}
         />
       </Card>
     );

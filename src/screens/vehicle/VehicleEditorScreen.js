@@ -15,7 +15,12 @@ import { saveVehicle } from '../../services/vehicles';
 import { ScanSummary } from '../documents/ScanSummary';
 import { VehiclePhotoField } from '../documents/VehiclePhotoField';
 import { VehicleFields } from './VehicleFields';
-import { createVehicleFormValues, getScannedFormValues, parseVehicleFields } from './vehicleForm';
+import {
+  createVehicleFormValues,
+  describeReplacedValues,
+  getScannedFormValues,
+  parseVehicleFields,
+} from './vehicleForm';
 
 function PhotoField({ form }) {
   const [type, photoDocId, photoFile] = useWatch({
@@ -43,15 +48,14 @@ export function VehicleEditorScreen({ navigation, route }) {
     defaultValues: createVehicleFormValues(original, units),
     resolver: createResolver((formValues) => parseVehicleFields(formValues, { original, units })),
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
-  useScanResult(scan, () => setFormValues(form, getScannedFormValues(scan)));
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+  useScanResult(scan, () => setFormValues(form, getScannedFormValues(scan, form.getValues())));
 
   const save = useAction(
     form.handleSubmit(async ({ photoFile, registrationFile, ...values }) => {
       await saveVehicle(account, { original, values, photoFile, registrationFile });
       account.adapters.haptics.signalSuccess();
-      allowLeaving();
-      navigation.goBack();
+      leaveScreen();
     }),
   );
 
@@ -60,7 +64,12 @@ export function VehicleEditorScreen({ navigation, route }) {
   const title = original ? 'Edit vehicle' : 'Add vehicle';
 
   return (
-    <FormScreen title={scan ? 'Review' : title} subtitle={scan && title} submit={save}>
+    <FormScreen
+      title={scan ? 'Review' : title}
+      subtitle={scan && title}
+      actions={[scan && { icon: ScanLine, label: 'Scan again', onPress: openScan }]}
+      submit={save}
+    >
       {scan ? <ScanSummary scan={scan} /> : <PhotoField form={form} />}
       {scan ? null : (
         <Button
@@ -71,7 +80,12 @@ export function VehicleEditorScreen({ navigation, route }) {
           onPress={openScan}
         />
       )}
-      <VehicleFields form={form} isNew={!original} confidences={scan?.confidences} />
+      <VehicleFields
+        form={form}
+        isNew={!original}
+        confidences={scan?.confidences}
+        hints={scan && original && describeReplacedValues(scan, original)}
+      />
       {scan ? <PhotoField form={form} /> : null}
     </FormScreen>
   );

@@ -12,11 +12,17 @@ const { maxNameLength, maxPlateLength } = VEHICLE_LIMITS;
 const NAME_INPUT = { maxLength: maxNameLength, autoCapitalize: 'words', autoCorrect: false };
 const CODE_INPUT = { autoCapitalize: 'characters', autoCorrect: false };
 
-/** `confidences` holds the confidence of each scanned field, by name. */
-export function VehicleFields({ form, isNew, confidences }) {
+/** After a scan, `confidences` and `hints` hold the confidence and hint of its fields, by name. */
+export function VehicleFields({ form, isNew, confidences, hints }) {
   const { distanceSymbol } = useFormatter();
   const [type, fuelType] = useWatch({ control: form.control, name: ['type', 'fuelType'] });
-  const bindField = (name, nextName) => ({ form, name, nextName, confidence: confidences?.[name] });
+  const bindField = (name, nextName) => ({
+    form,
+    name,
+    nextName,
+    confidence: confidences?.[name],
+    hint: hints?.[name],
+  });
 
   return (
     <>
@@ -33,6 +39,7 @@ export function VehicleFields({ form, isNew, confidences }) {
           options={toOptions(FUEL_TYPE_LABELS)}
           value={fuelType}
           confidence={confidences?.fuelType}
+          hint={hints?.fuelType}
           onChange={(value) => setFormValues(form, { fuelType: value })}
           style={FIELD_IN_ROW}
         />
@@ -81,13 +88,16 @@ export function VehicleFields({ form, isNew, confidences }) {
         {...CODE_INPUT}
         label="VIN"
         placeholder="Optional"
-        hint="17 characters; field E of the registration."
+        hint={hints?.vin ?? '17 characters; field E of the registration.'}
       />
       <FormTextField
         {...bindField('fiscalPower')}
         label="Fiscal power"
         placeholder="Optional"
-        hint="Field P.6 of a French registration. It sets your mileage allowance."
+        hint={
+          hints?.fiscalPower ??
+          'Field P.6 of a French registration. It sets your mileage allowance.'
+        }
         unit="CV"
         inputMode="numeric"
       />

@@ -13,10 +13,12 @@ import { useAccount } from '../../context/AccountContext';
 import { askConfirmation } from '../../feedback/confirmation';
 import { showToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { deleteVehicle } from '../../services/vehicles';
 
 export function VehicleMenu({ vehicle, isOpen, onClose }) {
   const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const account = useAccount();
   const { canEdit, canManage, canWrite } = vehicle.access;
   const name = getVehicleName(vehicle);
@@ -30,8 +32,9 @@ export function VehicleMenu({ vehicle, isOpen, onClose }) {
       confirmLabel: 'Delete vehicle',
     });
     if (!isConfirmed) return;
+    // Leaving first keeps the screen from rendering its vehicle as missing.
+    leaveScreen();
     await deleteVehicle(account, vehicle.id);
-    navigation.goBack();
     showToast(`${name} deleted.`);
   });
 

@@ -1,4 +1,10 @@
-import { isValidVin, normalizeVin, VEHICLE_LIMITS } from '../../../domain/vehicles';
+import { foldText } from '../../../domain/text';
+import {
+  FUEL_TYPE_LABELS,
+  isValidVin,
+  normalizeVin,
+  VEHICLE_LIMITS,
+} from '../../../domain/vehicles';
 import {
   formatOdometerInput,
   parseIntegerInput,
@@ -50,9 +56,24 @@ export function createVehicleFormValues(vehicle, units) {
   };
 }
 
-export function getScannedFormValues({ file, values }) {
-  const texts = Object.entries(values).map(([name, value]) => [name, toText(value)]);
+/** A registration is printed in capitals, so text that differs only by case keeps its spelling. */
+export function getScannedFormValues({ file, values }, formValues) {
+  const texts = Object.entries(values)
+    .map(([name, value]) => [name, toText(value)])
+    .filter(([name, text]) => foldText(text) !== foldText(formValues[name]));
   return { ...Object.fromEntries(texts), registrationFile: file };
+}
+
+/** Returns a hint, by field name, for each value of the `original` vehicle that `scan` replaces. */
+export function describeReplacedValues({ values }, original) {
+  const hints = Object.entries(values)
+    .map(([name, value]) => ({ name, text: toText(value), savedText: toText(original[name]) }))
+    .filter(({ text, savedText }) => savedText && foldText(text) !== foldText(savedText))
+    .map(({ name, savedText }) => [
+      name,
+      `Was: ${name === 'fuelType' ? FUEL_TYPE_LABELS[savedText] : savedText}`,
+    ]);
+  return Object.fromEntries(hints);
 }
 
 function parseVin(text) {
