@@ -49,6 +49,8 @@ function checkPermissions() {
   assert.deepEqual(permissions.sort(), ANDROID_PERMISSIONS);
   const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(usageKeys.sort(), IOS_USAGE_KEYS);
+  assert.deepEqual(Object.keys(ios.entitlements), ['com.apple.developer.applesignin']);
+  assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['location']);
   console.log('The permissions are the expected ones.');
 }
 

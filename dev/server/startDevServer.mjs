@@ -26,6 +26,9 @@ const CORS_HEADERS = new Map([
   ['Access-Control-Max-Age', '7200'],
 ]);
 
+// Each logger adds a listener to the process, and a test run starts many servers.
+const errorLogger = createLogger('error');
+
 function createRequestListener(app, handleDevRequest) {
   return (request, response) => {
     response.setHeaders(CORS_HEADERS);
@@ -45,7 +48,7 @@ export async function startDevServer({
   dataDirectory,
   printsMail = false,
   clock = systemClock,
-  logger = createLogger('error'),
+  logger = errorLogger,
   ...overrides
 } = {}) {
   const directory = dataDirectory ?? (await mkdtemp(join(tmpdir(), 'kilomark-')));

@@ -9,10 +9,7 @@ async function listServerRecords(api, vehicle) {
   return items.filter(({ deleted }) => !deleted).map(({ data }) => data);
 }
 
-test('check 1: a first car at 50,000 km is one card in the Garage', async ({
-  server,
-  openPhone,
-}) => {
+test('a first car at 50,000 km is one card in the Garage', async ({ server, openPhone }) => {
   const phone = await openPhone(await server.signIn());
   await phone.press('Add your first vehicle');
   await phone.fill({ Make: 'Renault', Model: 'Clio', Odometer: '50000' });
@@ -20,7 +17,7 @@ test('check 1: a first car at 50,000 km is one card in the Garage', async ({
   await expect(phone.getButton(/^Renault Clio 50,000 km/)).toHaveCount(1);
 });
 
-test('check 3: a fill below the odometer is saved only after confirmation', async ({
+test('a fill below the odometer is saved only after confirmation', async ({
   server,
   openPhone,
 }) => {

@@ -4,7 +4,7 @@ import { createVehicle, expect, test } from '../support/fixtures.mjs';
 const listPresented = ({ page }) =>
   page.evaluate(() => globalThis.kilomark.adapters.notifications.store.getState().presented);
 
-test('A record within 1,000 km makes a reminder due and sends a notification that opens it', async ({
+test('a record within 1,000 km makes a reminder due and sends a notification that opens it', async ({
   server,
   openPhone,
 }) => {
@@ -63,7 +63,7 @@ test('Mark done, offline, adds the service and reschedules from it', async ({
   await phone.expectText('€129.00');
 });
 
-test('The 3D model loads with its tab, draws on demand, and opens a tapped part', async ({
+test('the 3D model loads with its tab, draws on demand, and opens a tapped part', async ({
   server,
   openPhone,
 }) => {
