@@ -11,8 +11,8 @@ export function listHistoryItems(pages) {
     const isFirst = month !== getMonthAt(index - 1);
     const isLast = month !== getMonthAt(index + 1);
     const item = { type: 'record', key: record.id, record, isFirst, isLast };
-    return isFirst
-      ? [{ type: 'month', key: month, month, totals: monthTotals[month] }, item]
-      : [item];
+    // A sync can delete a month's records between the page's read of them and of their totals.
+    const totals = monthTotals[month] ?? [];
+    return isFirst ? [{ type: 'month', key: month, month, totals }, item] : [item];
   });
 }
