@@ -1,6 +1,6 @@
 import { addDays, getLocalDayStartMs, toIsoTime } from '../../domain/dates.js';
 import { roundTo } from '../../domain/numbers.js';
-import { createRandom } from '../scans/random.mjs';
+import { createRandom } from '../random.mjs';
 
 export const HISTORY_DAY_COUNT = 730;
 const MORNING_MS = 9 * 3_600_000;
@@ -23,13 +23,13 @@ function createFills(profile, today, random) {
   let previousDaysAgo = HISTORY_DAY_COUNT;
   let missingQuantity = 0;
   for (let index = Math.floor(HISTORY_DAY_COUNT / daysPerFill) - 1; index >= 0; index -= 1) {
-    const daysAgo = index * daysPerFill + 1 + (index === 0 ? 0 : random.integer(0, 3));
+    const daysAgo = index * daysPerFill + 1 + (index === 0 ? 0 : random.getInteger(0, 3));
     const distanceKm = getOdometer(profile, daysAgo) - getOdometer(profile, previousDaysAgo);
     const seasonFactor = 1 + 0.05 * Math.cos((2 * Math.PI * daysAgo) / 365);
-    missingQuantity += (distanceKm * economy * seasonFactor * random.number(0.95, 1.05)) / 100;
+    missingQuantity += (distanceKm * economy * seasonFactor * random.getNumber(0.95, 1.05)) / 100;
     const fullTank = index % 11 !== 2;
     const quantity = roundTo(missingQuantity * (fullTank ? 1 : 0.7), 2);
-    const price = unitPrice * (1 + 0.05 * Math.sin(daysAgo / 90)) * random.number(0.98, 1.02);
+    const price = unitPrice * (1 + 0.05 * Math.sin(daysAgo / 90)) * random.getNumber(0.98, 1.02);
     fills.push(
       createRecord(today, daysAgo, {
         kind: 'fuel',
@@ -38,7 +38,7 @@ function createFills(profile, today, random) {
         quantity,
         energyType,
         fullTank,
-        vendor: random.pick(stations),
+        vendor: random.pickItem(stations),
       }),
     );
     missingQuantity -= quantity;
@@ -55,9 +55,9 @@ const OCCASIONAL_EXPENSES = [
 
 function createExpenses(today, random) {
   const expenses = [];
-  for (let daysAgo = 6; daysAgo < HISTORY_DAY_COUNT; daysAgo += random.integer(12, 30)) {
-    const { minAmount, maxAmount, ...fields } = random.pick(OCCASIONAL_EXPENSES);
-    const amountMinor = random.integer(minAmount / 10, maxAmount / 10) * 10;
+  for (let daysAgo = 6; daysAgo < HISTORY_DAY_COUNT; daysAgo += random.getInteger(12, 30)) {
+    const { minAmount, maxAmount, ...fields } = random.pickItem(OCCASIONAL_EXPENSES);
+    const amountMinor = random.getInteger(minAmount / 10, maxAmount / 10) * 10;
     expenses.push(createRecord(today, daysAgo, { kind: 'expense', amountMinor, ...fields }));
   }
   return expenses;

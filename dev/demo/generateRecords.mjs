@@ -1,7 +1,7 @@
 import { addDays, getLocalDayEndMs, toIsoTime } from '../../domain/dates.js';
 import { roundTo } from '../../domain/numbers.js';
 import { EXPENSE_CATEGORIES } from '../../domain/records.js';
-import { createRandom } from '../scans/random.mjs';
+import { createRandom } from '../random.mjs';
 
 const RECORDS_PER_DAY = 2;
 
@@ -12,24 +12,24 @@ export function generateRecords({ recordCount, endDate, seed = 1 }) {
   return Array.from({ length: recordCount }, (_, index) => {
     const date = addDays(endDate, -Math.floor((recordCount - 1 - index) / RECORDS_PER_DAY));
     const common = { date, recordedAt: toIsoTime(getLocalDayEndMs(date)), currency: 'EUR' };
-    const amountMinor = random.integer(500, 9000);
+    const amountMinor = random.getInteger(500, 9000);
     if (index % 2 === 1) {
-      const category = random.pick(EXPENSE_CATEGORIES);
+      const category = random.pickItem(EXPENSE_CATEGORIES);
       return index % 20 === 1
         ? { ...common, kind: 'maintenance', amountMinor, odometer, title: `Service ${index}` }
         : { ...common, kind: 'expense', amountMinor, category, notes: `Receipt ${index}` };
     }
-    const distanceKm = random.integer(300, 500);
+    const distanceKm = random.getInteger(300, 500);
     odometer += distanceKm;
     return {
       ...common,
       kind: 'fuel',
       amountMinor,
       odometer,
-      quantity: roundTo((distanceKm * random.number(5.5, 6.5)) / 100, 2),
+      quantity: roundTo((distanceKm * random.getNumber(5.5, 6.5)) / 100, 2),
       energyType: 'petrol',
       fullTank: true,
-      vendor: `Station ${random.integer(1, 12)}`,
+      vendor: `Station ${random.getInteger(1, 12)}`,
     };
   });
 }

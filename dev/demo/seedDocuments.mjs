@@ -2,7 +2,7 @@ import { toMajorUnits } from '../../domain/money.js';
 import { createTextPdf } from '../scans/createTextPdf.mjs';
 import { generateRegistration } from '../scans/generateRegistration.mjs';
 import { printDate, printNumber } from '../scans/printFormats.mjs';
-import { createRandom } from '../scans/random.mjs';
+import { createRandom } from '../random.mjs';
 import { sharp } from '../scans/sharp.mjs';
 
 const printEuros = (amountMinor) => `${printNumber(toMajorUnits(amountMinor, 'EUR'), 'fr-FR')} €`;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addDays, getLocalDayStartMs, toIsoTime } from '../../domain/dates.js';
 import { roundTo } from '../../domain/numbers.js';
-import { createRandom } from '../scans/random.mjs';
+import { createRandom } from '../random.mjs';
 
 // The phone records the latest week itself, since routes cannot come from a server.
 const FIRST_DAYS_AGO = 9;
@@ -17,8 +17,8 @@ export async function seedTrips(api, { vehicles, today }) {
   for (let daysAgo = FIRST_DAYS_AGO; daysAgo <= LAST_DAYS_AGO; daysAgo += DAYS_PER_TRIP) {
     const date = addDays(today, -daysAgo);
     const isBusiness = daysAgo % 3 !== 0;
-    const distanceKm = roundTo(isBusiness ? random.number(30, 130) : random.number(4, 40), 1);
-    const startMs = getLocalDayStartMs(date) + Math.round(random.number(10, 16) * HOUR_MS);
+    const distanceKm = roundTo(isBusiness ? random.getNumber(30, 130) : random.getNumber(4, 40), 1);
+    const startMs = getLocalDayStartMs(date) + Math.round(random.getNumber(10, 16) * HOUR_MS);
     await api.post('/trips/summaries', {
       tripId: randomUUID(),
       vehicleId: vehicles[daysAgo % 5 === 0 ? 1 : 0].id,

@@ -1,10 +1,6 @@
 import Papa from 'papaparse';
-import {
-  createPhoneNumber,
-  createRandom,
-  formatAddress,
-  listLocations,
-} from './syntheticValues.mjs';
+import { createRandom } from '../random.mjs';
+import { createPhoneNumber, formatAddress, listLocations } from './syntheticValues.mjs';
 
 const OPERATORS = ['Ampéria', 'Voltéo', 'Watt Ville', 'Borne Bleue'];
 const POINT_MODELS = [

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { createRandom, listLocations } from './syntheticValues.mjs';
+import { createRandom } from '../random.mjs';
+import { listLocations } from './syntheticValues.mjs';
 
 const HOUR_MS = 3_600_000;
 const BRANDS = ['Azur', 'Octane', 'Routéo', 'Hexagone', 'Cap Sud'];

@@ -26,22 +26,6 @@ const DISTRICTS = [
   'du Belvédère',
 ];
 
-/** Returns a seeded generator (Park–Miller), so that every run produces the same data. */
-export function createRandom(seed) {
-  let state = seed;
-  function getNumber(min = 0, max = 1) {
-    state = (state * 48271) % 2147483647;
-    return min + (state / 2147483647) * (max - min);
-  }
-  return {
-    getNumber,
-    getInteger: (min, max) => Math.floor(getNumber(min, max + 1)),
-    getBoolean: (probability) => getNumber() < probability,
-    pickItem: (items) => items[Math.floor(getNumber(0, items.length))],
-    pickSubset: (items, probability) => items.filter(() => getNumber() < probability),
-  };
-}
-
 /** Lists `countPerCity` fictional addresses in each of `cities`, denser towards the centre. */
 export function listLocations(random, cities, countPerCity) {
   return cities.flatMap((city) =>

@@ -115,22 +115,22 @@ const SALE_RANGES = {
 
 function generateSale(random, { locale, quantityUnit, taxRate }) {
   const { quantities, prices, decimalCount } = SALE_RANGES[quantityUnit];
-  const quantity = Number(random.number(...quantities).toFixed(decimalCount));
-  const price = Number(random.number(...prices).toFixed(3));
+  const quantity = Number(random.getNumber(...quantities).toFixed(decimalCount));
+  const price = Number(random.getNumber(...prices).toFixed(3));
   const amountMinor = Math.round(quantity * price * 100);
   const netMinor = Math.round(amountMinor / (1 + taxRate));
   const tenderedMinor = Math.ceil(amountMinor / 2000) * 2000;
   const date = generateDate(random);
   // French tills print either decimal separator.
-  const numberLocale = random.chance(0.3) ? 'en-GB' : locale;
+  const numberLocale = random.getBoolean(0.3) ? 'en-GB' : locale;
   const printAmount = (minorUnits) => printNumber(minorUnits / 100, numberLocale);
   const printed = {
-    date: printDate(date, locale, random.pick(['numeric', 'short'])).replaceAll(
+    date: printDate(date, locale, random.pickItem(['numeric', 'short'])).replaceAll(
       '/',
-      random.pick(['/', '/', '-']),
+      random.pickItem(['/', '/', '-']),
     ),
-    time: `${random.integer(10, 23)}:${random.integer(10, 59)}`,
-    reference: random.text(DIGITS, 4),
+    time: `${random.getInteger(10, 23)}:${random.getInteger(10, 59)}`,
+    reference: random.getText(DIGITS, 4),
     quantity: printNumber(quantity, numberLocale, decimalCount),
     price: printNumber(price, numberLocale, 3),
     total: printAmount(amountMinor),
@@ -144,17 +144,17 @@ function generateSale(random, { locale, quantityUnit, taxRate }) {
 
 /** Returns `{ target, svg, expectedFields }` of a fictitious fuel or charging receipt. */
 export function generateFuelReceipt(random) {
-  const format = random.pick(FORMATS);
-  const vendor = random.pick(format.vendors);
+  const format = random.pickItem(FORMATS);
+  const vendor = random.pickItem(format.vendors);
   const { printed, ...saleFields } = generateSale(random, format);
   const page = createSvgPage(PAGE_WIDTH, {
-    font: random.pick(MONOSPACE_FONTS),
-    size: random.integer(23, 26),
-    color: random.pick(['#1a1a1a', '#444', '#5c5c66']),
+    font: random.pickItem(MONOSPACE_FONTS),
+    size: random.getInteger(23, 26),
+    color: random.pickItem(['#1a1a1a', '#444', '#5c5c66']),
   });
 
   page.drawText(vendor, PAGE_WIDTH / 2, 90, { anchor: 'middle', isBold: true, size: 32 });
-  const separator = [random.pick(['-', '*', ' ']).repeat(32)];
+  const separator = [random.pickItem(['-', '*', ' ']).repeat(32)];
   const rows = [...format.address.map((line) => [line]), separator, ...format.listRows(printed)];
   rows.forEach(([text, rightText], index) => {
     const y = 140 + index * ROW_HEIGHT;

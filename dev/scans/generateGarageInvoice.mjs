@@ -11,14 +11,16 @@ const COLUMN_RIGHTS = [780, 960, RIGHT - 10];
 const ROW_HEIGHT = 40;
 
 function generateContent(random) {
-  const locale = random.pick(['fr-FR', 'fr-FR', 'fr-FR', 'en-GB', 'en-US']);
+  const locale = random.pickItem(['fr-FR', 'fr-FR', 'fr-FR', 'en-GB', 'en-US']);
   const texts = INVOICE_TEXTS[locale];
-  const items = random.sample(texts.work, random.integer(2, 7)).map(([description, partKeys]) => ({
-    description,
-    partKeys,
-    count: random.pick([1, 1, 1, 2, 4]),
-    priceMinor: random.integer(600, 21000),
-  }));
+  const items = random
+    .pickItems(texts.work, random.getInteger(2, 7))
+    .map(([description, partKeys]) => ({
+      description,
+      partKeys,
+      count: random.pickItem([1, 1, 1, 2, 4]),
+      priceMinor: random.getInteger(600, 21000),
+    }));
   const netMinor = sumBy(items, ({ count, priceMinor }) => count * priceMinor);
   return {
     locale,
@@ -26,26 +28,26 @@ function generateContent(random) {
     items,
     netMinor,
     taxMinor: Math.round(netMinor * texts.taxRate),
-    vendor: random.pick(texts.vendors),
+    vendor: random.pickItem(texts.vendors),
     date: generateDate(random),
-    odometer: random.integer(8000, 240_000),
+    odometer: random.getInteger(8000, 240_000),
   };
 }
 
 function drawHeader(page, random, { texts, vendor }) {
-  const [x, anchor] = random.pick([
+  const [x, anchor] = random.pickItem([
     [LEFT, 'start'],
     [LEFT, 'start'],
     [PAGE_WIDTH / 2, 'middle'],
   ]);
-  const color = random.pick(['#1a1a1a', '#17407a', '#9a1c1c']);
-  const hasBanner = random.chance(0.25);
+  const color = random.pickItem(['#1a1a1a', '#17407a', '#9a1c1c']);
+  const hasBanner = random.getBoolean(0.25);
   if (hasBanner)
     page.drawBox(LEFT - 20, 80, anchor === 'start' ? 700 : RIGHT - LEFT + 40, 70, { fill: color });
-  const vendorStyle = { size: random.integer(28, 40), isBold: true, anchor };
+  const vendorStyle = { size: random.getInteger(28, 40), isBold: true, anchor };
   page.drawText(vendor, x, 130, { ...vendorStyle, color: hasBanner ? 'white' : color });
   texts.address.forEach((line, index) => page.drawText(line, x, 175 + index * 32, { anchor }));
-  const title = `${texts.title} ${random.integer(2000, 99_000)}`;
+  const title = `${texts.title} ${random.getInteger(2000, 99_000)}`;
   page.drawText(title, RIGHT, anchor === 'start' ? 135 : 300, { size: 32, anchor: 'end' });
   [texts.customerLabel, ...texts.customer].forEach((line, index) =>
     page.drawText(line, 800, 350 + index * 32),
@@ -53,16 +55,19 @@ function drawHeader(page, random, { texts, vendor }) {
 }
 
 function drawDetails(page, random, { locale, texts, date, odometer }) {
-  const dateStyle = random.pick(['numeric', 'numeric', 'short', 'long', 'medium', 'iso']);
-  const reading = random.chance(0.5) ? odometer : printNumber(odometer, locale, 0);
+  const dateStyle = random.pickItem(['numeric', 'numeric', 'short', 'long', 'medium', 'iso']);
+  const reading = random.getBoolean(0.5) ? odometer : printNumber(odometer, locale, 0);
   const details = [
-    [random.pick(texts.dateLabels), printDate(date, locale, dateStyle)],
+    [random.pickItem(texts.dateLabels), printDate(date, locale, dateStyle)],
     [texts.dueLabel, printDate(addDays(date, 30), locale, dateStyle)],
-    [texts.firstUseLabel, printDate(addDays(date, -random.integer(400, 4000)), locale)],
-    [random.pick(texts.odometerLabels), `${reading} ${random.pick(['', texts.odometerUnit])}`],
+    [texts.firstUseLabel, printDate(addDays(date, -random.getInteger(400, 4000)), locale)],
+    [
+      random.pickItem(texts.odometerLabels),
+      `${reading} ${random.pickItem(['', texts.odometerUnit])}`,
+    ],
   ];
-  const isTable = random.chance(0.35);
-  random.sample(details, details.length).forEach(([label, value], index) => {
+  const isTable = random.getBoolean(0.35);
+  random.pickItems(details, details.length).forEach(([label, value], index) => {
     if (!isTable) return page.drawText(`${label} ${value}`, LEFT, 360 + index * 36);
     const x = LEFT + index * 265;
     page.drawBox(x, 480, 265, 80, { stroke: '#777' });
@@ -80,7 +85,7 @@ function drawItems(page, random, { locale, texts, items }) {
     printNumber(priceMinor / 100, locale),
     printNumber((count * priceMinor) / 100, locale),
   ]);
-  const stroke = random.pick(['none', '#888']);
+  const stroke = random.pickItem(['none', '#888']);
   [texts.columns, ...rows].forEach(([description, ...values], index) => {
     const y = 670 + index * ROW_HEIGHT;
     const isBold = index === 0;
@@ -102,11 +107,11 @@ function drawTotals(page, random, { locale, texts, netMinor, taxMinor }, top) {
       .toLocaleString(locale, { style: 'currency', currency: texts.currency })
       .replace(/\s/g, ' ');
   const totals = [
-    [random.pick(texts.netLabels), netMinor],
+    [random.pickItem(texts.netLabels), netMinor],
     [texts.taxLabel, taxMinor],
-    [random.pick(texts.totalLabels), netMinor + taxMinor],
+    [random.pickItem(texts.totalLabels), netMinor + taxMinor],
   ];
-  const isTable = random.chance(0.3);
+  const isTable = random.getBoolean(0.3);
   totals.forEach(([label, amountMinor], index) => {
     const isBold = index === 2;
     const x = isTable ? 690 + index * 225 : RIGHT - 10;
@@ -114,7 +119,7 @@ function drawTotals(page, random, { locale, texts, netMinor, taxMinor }, top) {
     page.drawText(label, isTable ? x : 900, y, { isBold, anchor: 'end' });
     page.drawText(printAmount(amountMinor), x, isTable ? y + 38 : y, { isBold, anchor: 'end' });
   });
-  if (random.chance(0.4)) page.drawText(texts.paymentLabel, LEFT, top + 170);
+  if (random.getBoolean(0.4)) page.drawText(texts.paymentLabel, LEFT, top + 170);
 }
 
 /** Returns `{ target, svg, expectedFields }` of a fictitious garage invoice. */
@@ -122,8 +127,8 @@ export function generateGarageInvoice(random) {
   const content = generateContent(random);
   const { locale, texts, odometer } = content;
   const page = createSvgPage(PAGE_WIDTH, {
-    font: random.pick(PRINT_FONTS),
-    size: random.integer(21, 24),
+    font: random.pickItem(PRINT_FONTS),
+    size: random.getInteger(21, 24),
   });
   drawHeader(page, random, content);
   drawDetails(page, random, content);

@@ -2,7 +2,7 @@ import { generateFuelReceipt } from './generateFuelReceipt.mjs';
 import { generateGarageInvoice } from './generateGarageInvoice.mjs';
 import { generateRegistration } from './generateRegistration.mjs';
 import { photographPage } from './photographPage.mjs';
-import { createRandom } from './random.mjs';
+import { createRandom } from '../random.mjs';
 
 const GENERATORS = [
   ['invoice', generateGarageInvoice],

@@ -20,15 +20,15 @@ const MODELS = [
 ];
 
 function generateVehicle(random) {
-  const [make, vinPrefix, model, fuelType] = random.pick(MODELS);
+  const [make, vinPrefix, model, fuelType] = random.pickItem(MODELS);
   return {
     make,
     model,
     fuelType,
     plate: generatePlate(random),
-    vin: vinPrefix + random.text(VIN_CHARACTERS, 8) + random.text(DIGITS, 6),
-    fiscalPower: random.integer(3, 12),
-    firstRegistrationDate: addDays('2009-06-01', random.integer(0, 5500)),
+    vin: vinPrefix + random.getText(VIN_CHARACTERS, 8) + random.getText(DIGITS, 6),
+    fiscalPower: random.getInteger(3, 12),
+    firstRegistrationDate: addDays('2009-06-01', random.getInteger(0, 5500)),
   };
 }
 
@@ -48,7 +48,7 @@ function listZoneLines({ plate, vin, firstRegistrationDate, make, model }, formN
 
 /** A row is a list of `[x, code, value]`, in the order of the French certificate. */
 function listFieldRows(random, vehicle) {
-  const issueDate = addDays(vehicle.firstRegistrationDate, random.integer(0, 900));
+  const issueDate = addDays(vehicle.firstRegistrationDate, random.getInteger(0, 900));
   const spread = (...fields) => fields.map((field, index) => [50 + index * 230, ...field]);
   return [
     [
@@ -59,8 +59,8 @@ function listFieldRows(random, vehicle) {
     spread(['C.4a', 'EST LE PROPRIETAIRE DU VEHICULE']),
     spread(['C.3', '8 RUE DES LILAS 69003 LYON']),
     spread(['D.1', vehicle.make]),
-    spread(['D.2', random.text(VIN_CHARACTERS, 8)]),
-    [[480, 'D.2.1', `M10${random.text(VIN_CHARACTERS, 12)}`]],
+    spread(['D.2', random.getText(VIN_CHARACTERS, 8)]),
+    [[480, 'D.2.1', `M10${random.getText(VIN_CHARACTERS, 12)}`]],
     [
       [50, 'D.3', vehicle.model],
       [480, 'E.', vehicle.vin],
@@ -68,8 +68,8 @@ function listFieldRows(random, vehicle) {
     spread(['F.1', 1650], ['F.2', 1650], ['F.3', 2550]),
     spread(['J', 'M1'], ['J.1', 'VP'], ['J.2', 'AB'], ['J.3', 'CI']),
     spread(
-      ['P.1', random.integer(900, 2000)],
-      ['P.2', random.integer(50, 130)],
+      ['P.1', random.getInteger(900, 2000)],
+      ['P.2', random.getInteger(50, 130)],
       ['P.3', FUEL_CODES[vehicle.fuelType]],
       ['P.6', vehicle.fiscalPower],
     ),
@@ -81,7 +81,7 @@ function listFieldRows(random, vehicle) {
 
 function drawSecurityPattern(page, random) {
   page.drawBox(330, 0, 340, 1340, { fill: '#f3d9b8' });
-  const amplitude = random.integer(20, 70);
+  const amplitude = random.getInteger(20, 70);
   for (let y = 0; y < 1300; y += 12) {
     page.drawCurve(`M0 ${y} Q250 ${y - amplitude} 500 ${y} T1000 ${y}`, '#d2cdb8');
   }
@@ -90,7 +90,7 @@ function drawSecurityPattern(page, random) {
 
 /** Returns `{ target, svg, expectedFields }` of a fictitious French registration certificate. */
 export function generateRegistration(random, vehicle = generateVehicle(random)) {
-  const page = createSvgPage(PAGE_WIDTH, { font: random.pick(MONOSPACE_FONTS), size: 26 });
+  const page = createSvgPage(PAGE_WIDTH, { font: random.pickItem(MONOSPACE_FONTS), size: 26 });
   const labelStyle = { font: PRINT_FONTS[0], size: 21, isBold: true, isItalic: true };
   const headingStyle = { font: PRINT_FONTS[0], size: 32, isBold: true };
   drawSecurityPattern(page, random);
@@ -105,8 +105,8 @@ export function generateRegistration(random, vehicle = generateVehicle(random)) 
   });
 
   // The detachable coupon carries the machine-readable zone, and is missing from some photos.
-  const hasCoupon = random.chance(0.7);
-  const formNumber = `${vehicle.firstRegistrationDate.slice(0, 4)}AS${random.text(DIGITS, 5)}`;
+  const hasCoupon = random.getBoolean(0.7);
+  const formNumber = `${vehicle.firstRegistrationDate.slice(0, 4)}AS${random.getText(DIGITS, 5)}`;
   [vehicle.plate, formNumber, vehicle.vin, vehicle.make].forEach((text, index) =>
     page.drawText(text, 50, 1160 + index * 42),
   );

@@ -5,11 +5,11 @@ const [PHOTO_WIDTH, PHOTO_HEIGHT] = [1500, 2000];
 
 /** Returns the map from a photo pixel, relative to the centre, to a pixel of `page`. */
 function createProjection(random, page) {
-  const angle = (random.number(2, 12) * random.pick([-1, 1]) * Math.PI) / 180;
+  const angle = (random.getNumber(2, 12) * random.pickItem([-1, 1]) * Math.PI) / 180;
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const coverage = random.number(0.72, 0.88);
+  const coverage = random.getNumber(0.72, 0.88);
   const scale = Math.max(page.width / PHOTO_WIDTH, page.height / PHOTO_HEIGHT) / coverage;
-  const [keystoneX, keystoneY] = [random.number(-7e-5, 7e-5), random.number(-9e-5, 9e-5)];
+  const [keystoneX, keystoneY] = [random.getNumber(-7e-5, 7e-5), random.getNumber(-9e-5, 9e-5)];
   return (x, y) => {
     const depthScale = scale / (1 + keystoneX * x + keystoneY * y);
     return [
@@ -21,10 +21,10 @@ function createProjection(random, page) {
 
 /** Returns the share of light at a pixel: a shadow with a soft edge, and darker corners. */
 function createLighting(random) {
-  const direction = random.number(0, 2 * Math.PI);
+  const direction = random.getNumber(0, 2 * Math.PI);
   const [cos, sin] = [Math.cos(direction), Math.sin(direction)];
-  const [offsetPx, softnessPx] = [random.number(-300, 300), random.number(10, 120)];
-  const [darkness, exposure] = [random.number(0.3, 0.6), random.number(0.75, 1)];
+  const [offsetPx, softnessPx] = [random.getNumber(-300, 300), random.getNumber(10, 120)];
+  const [darkness, exposure] = [random.getNumber(0.3, 0.6), random.getNumber(0.75, 1)];
   return (x, y) => {
     const shadow = 1 / (1 + Math.exp((offsetPx - x * cos - y * sin) / softnessPx));
     return exposure * (1 - darkness * shadow) * (1 - 1.2e-7 * (x * x + y * y));
@@ -36,7 +36,7 @@ export async function photographPage(random, svg) {
   const page = await toGrayImage(sharp(Buffer.from(svg), { density: 108 }).greyscale());
   const projectPixel = createProjection(random, page);
   const getLight = createLighting(random);
-  const tableLevel = random.integer(40, 190);
+  const tableLevel = random.getInteger(40, 190);
 
   const pixels = new Uint8ClampedArray(PHOTO_WIDTH * PHOTO_HEIGHT);
   for (let index = 0; index < pixels.length; index += 1) {
@@ -48,13 +48,13 @@ export async function photographPage(random, svg) {
   }
 
   const photo = { pixels, width: PHOTO_WIDTH, height: PHOTO_HEIGHT };
-  const blurred = await toGrayImage(toPipeline(photo).blur(random.number(0.8, 1.8)));
+  const blurred = await toGrayImage(toPipeline(photo).blur(random.getNumber(0.8, 1.8)));
   const noisyPixels = Uint8ClampedArray.from(
     blurred.pixels,
-    (value) => value + random.number(-7, 7),
+    (value) => value + random.getNumber(-7, 7),
   );
   return toPipeline({ ...photo, pixels: noisyPixels })
-    .rotate(random.pick([0, 0, 0, 0, 0, 90, 180, 270]))
-    .jpeg({ quality: random.integer(55, 85) })
+    .rotate(random.pickItem([0, 0, 0, 0, 0, 90, 180, 270]))
+    .jpeg({ quality: random.getInteger(55, 85) })
     .toBuffer();
 }

@@ -26,10 +26,10 @@ export function printNumber(value, locale, decimalCount = 2) {
 }
 
 export function generateDate(random) {
-  return addDays('2022-01-01', random.integer(0, 1400));
+  return addDays('2022-01-01', random.getInteger(0, 1400));
 }
 
 export function generatePlate(random) {
-  const parts = [random.text(PLATE_LETTERS, 2), random.integer(100, 999)];
-  return [...parts, random.text(PLATE_LETTERS, 2)].join('-');
+  const parts = [random.getText(PLATE_LETTERS, 2), random.getInteger(100, 999)];
+  return [...parts, random.getText(PLATE_LETTERS, 2)].join('-');
 }

@@ -6,7 +6,7 @@ export const DOCUMENT_KIND_LABELS = {
 };
 export const DOCUMENT_KINDS = Object.keys(DOCUMENT_KIND_LABELS);
 
-export const PDF_MIME = 'application/pdf';
+const PDF_MIME = 'application/pdf';
 export const FILE_EXTENSIONS_BY_MIME = {
   'image/jpeg': 'jpg',
   'image/png': 'png',

@@ -1,5 +1,5 @@
 /** The fields that a scan of each target can return, each as `{ value, confidence }`. */
-export const SCAN_FIELD_NAMES = {
+const SCAN_FIELD_NAMES = {
   registration: ['plate', 'make', 'model', 'year', 'vin', 'fuelType', 'fiscalPower'],
   invoice: ['date', 'amountMinor', 'currency', 'vendor', 'odometer', 'quantity', 'partKeys'],
 };

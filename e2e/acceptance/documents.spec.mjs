@@ -6,7 +6,7 @@ import {
 import { createTextPdf } from '../../dev/scans/createTextPdf.mjs';
 import { generateRegistration } from '../../dev/scans/generateRegistration.mjs';
 import { photographPage } from '../../dev/scans/photographPage.mjs';
-import { createRandom } from '../../dev/scans/random.mjs';
+import { createRandom } from '../../dev/random.mjs';
 import { chooseFile, getPageImage } from '../support/documents.mjs';
 import { createVehicle, expect, test } from '../support/fixtures.mjs';
 

@@ -99,3 +99,23 @@ test('the 3D model loads with its tab, draws on demand, and opens a tapped part'
   await phone.expectText('of its life used');
   await expect(page.getByRole('heading', { name: 'Engine oil' })).toBeVisible();
 });
+
+test('a service that names a reminder completes it', async ({ server, openPhone }) => {
+  const api = await server.signIn();
+  const { id: vehicleId } = await createVehicle(api);
+  await api.post('/reminders', {
+    vehicleId,
+    title: 'Oil change',
+    partId: 'engine_oil',
+    dueOdometer: 50_500,
+    intervalKm: 15_000,
+  });
+  const phone = await openPhone(api);
+  await phone.openVehicle('Renault Clio');
+  await phone.press('Add record');
+  await phone.press(/^Maintenance/);
+  await phone.fill({ 'What was done': 'Oil change and wipers', Odometer: '50400' });
+  await phone.getButton('Completes the reminder: Oil change').waitFor();
+  await phone.press('Save');
+  await phone.expectText(/Due at 65,400/);
+});

@@ -1,7 +1,7 @@
 import { generateFuelReceipt } from '../../dev/scans/generateFuelReceipt.mjs';
 import { generateGarageInvoice } from '../../dev/scans/generateGarageInvoice.mjs';
 import { generateRegistration } from '../../dev/scans/generateRegistration.mjs';
-import { createRandom } from '../../dev/scans/random.mjs';
+import { createRandom } from '../../dev/random.mjs';
 import { sharp } from '../../dev/scans/sharp.mjs';
 import { createFakeExtractor } from '../../dev/server/fakeExtractor.mjs';
 import { chooseFile, getPageImage } from '../support/documents.mjs';

@@ -12,7 +12,9 @@ function selectReadings(db, vehicleId, ...conditions) {
 }
 
 const hasOdometer = isNotNull(odometer);
-// The unary plus keeps SQLite off the odometer index where a date range is far more selective.
+// A unary plus keeps SQLite off a column's index. The highest reading is found by descending the
+// odometer index, and the readings of a date range through the date index.
+const unindexedDate = sql`+${date}`;
 const unindexedOdometer = sql`+${odometer}`;
 const hasUnindexedOdometer = sql`${unindexedOdometer} is not null`;
 
@@ -34,7 +36,7 @@ export async function listNeighbourReadings(db, vehicleId, candidateDate, exclud
     db,
     vehicleId,
     isOtherRecord,
-    lte(date, candidateDate),
+    lte(unindexedDate, candidateDate),
   );
   const later = await selectReadings(
     db,
@@ -56,7 +58,7 @@ export async function listReadingsAround(db, vehicleId, startDate, endDate) {
   const selectByDate = (...conditions) =>
     selectReadings(db, vehicleId, hasUnindexedOdometer, ...conditions);
   return [
-    ...(await selectHighestReading(db, vehicleId, lt(date, startDate))),
+    ...(await selectHighestReading(db, vehicleId, lt(unindexedDate, startDate))),
     ...(await selectByDate(gte(date, startDate), lte(date, endDate))),
     ...(await selectByDate(gt(date, endDate)).orderBy(date).limit(LATER_READING_COUNT)),
   ];

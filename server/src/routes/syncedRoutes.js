@@ -15,7 +15,7 @@ export function getUpdateFields(params, { id = params.id, ...fields }) {
 }
 
 /** The `access` of a route whose `:id` parameter is the id of an entity of `resource`. */
-export function createEntityAccess(resource, permission) {
+function createEntityAccess(resource, permission) {
   return {
     permission,
     getVehicleId: (context, { params }) => getEntity(context, resource, params.id).vehicleId,

@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createTextPdf } from '../../../dev/scans/createTextPdf.mjs';
 import { generateFuelReceipt } from '../../../dev/scans/generateFuelReceipt.mjs';
 import { photographPage } from '../../../dev/scans/photographPage.mjs';
-import { createRandom } from '../../../dev/scans/random.mjs';
+import { createRandom } from '../../../dev/random.mjs';
 import { createExtractor } from '../../src/adapters/extractor.js';
 import { TODAY } from './transcripts.js';
 

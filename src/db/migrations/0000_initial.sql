@@ -63,7 +63,7 @@ CREATE TABLE `records` (
 --> statement-breakpoint
 CREATE INDEX `records_by_date` ON `records` (`vehicle_id`,`date`);--> statement-breakpoint
 CREATE INDEX `records_by_kind` ON `records` (`vehicle_id`,`kind`,`date`);--> statement-breakpoint
-CREATE INDEX `records_by_odometer` ON `records` (`vehicle_id`,`odometer`,`recorded_at`);--> statement-breakpoint
+CREATE INDEX `records_by_odometer` ON `records` (`vehicle_id`,`odometer`,`recorded_at`,`date`);--> statement-breakpoint
 CREATE INDEX `service_records` ON `records` (`vehicle_id`) WHERE (reminder_id is not null or part_ids <> '[]');--> statement-breakpoint
 CREATE TABLE `recurring_expenses` (
 	`id` text PRIMARY KEY NOT NULL,

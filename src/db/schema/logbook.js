@@ -80,7 +80,7 @@ export const records = sqliteTable(
   (table) => [
     index('records_by_date').on(table.vehicleId, table.date),
     index('records_by_kind').on(table.vehicleId, table.kind, table.date),
-    index('records_by_odometer').on(table.vehicleId, table.odometer, table.recordedAt),
+    index('records_by_odometer').on(table.vehicleId, table.odometer, table.recordedAt, table.date),
     index('service_records').on(table.vehicleId).where(IS_SERVICE_RECORD),
   ],
 );

@@ -13,7 +13,7 @@ export const toBullet = (text) => `• ${text}`;
 
 export const joinWords = (...parts) => parts.filter(Boolean).join(' ');
 
-export function joinList(items, conjunction = 'and') {
+function joinList(items, conjunction = 'and') {
   return items.length < 2
     ? items.join('')
     : `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;

@@ -21,7 +21,7 @@ const xmlParser = new XMLParser({
 const toExactField = (value, isValid) => (isValid ? { value, confidence: 1 } : null);
 
 /** Returns the invoice fields in the Cross Industry Invoice `xml`; none for other XML. */
-export function parseFacturX(xml) {
+function parseFacturX(xml) {
   const invoice = xmlParser.parse(xml).CrossIndustryInvoice;
   const header = invoice?.ExchangedDocument;
   const transaction = invoice?.SupplyChainTradeTransaction;

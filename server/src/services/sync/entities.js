@@ -109,7 +109,7 @@ export function updateEntity(context, resource, access, { id, ...input }) {
 }
 
 /** Deletes `row` and leaves its tombstone, without checks. Call in a transaction. */
-export function removeEntity(context, resource, row) {
+function removeEntity(context, resource, row) {
   resource.deleteQuery(context.database).run({ id: row.id });
   addTombstone(context, { resource: resource.name, id: row.id, vehicleId: row.vehicleId });
   resource.onDelete?.(context, row);
