@@ -10,6 +10,7 @@ test('Trips of the demo account', async ({ server, openPhone }) => {
   await phone.capture('trips-permission');
   await phone.press('Continue');
   await phone.expectText('Home → Office');
+  await phone.page.getByRole('alert').waitFor({ state: 'detached' });
   await phone.capture('trips');
   await phone.press('Other…');
   await phone.capture('trips-other-vehicle');

@@ -1,7 +1,7 @@
 import { createDevice, createOfflineDevice, syncDevices } from '../../dev/testing/devices';
 import { addVehicle, createRecordValues, editRecord } from '../../dev/testing/logbookFixtures';
 import { editOffline } from '../../dev/testing/networkFaults';
-import { addMonths, toLocalDate } from '../../domain/dates';
+import { addDays, addMonths, toLocalDate } from '../../domain/dates';
 import { FREE_RECORD_LIMIT } from '../../domain/plans';
 import { listRecords } from '../db/records';
 import { deleteRecord, saveRecord } from './records';
@@ -110,6 +110,14 @@ describe('on two phones', () => {
       await addDueOccurrences(account);
     });
     expect((await syncAndList()).at(-1).amountMinor).toBe(3500);
+  });
+
+  test('a phone that missed a new schedule adds no payment on the old date', async () => {
+    const [series] = await listSeries(first.account, vehicle.id, toLocalDate(Date.now()));
+    const nextDate = addDays(series.nextDate, 10);
+    await updateSeries(first.account, series, { ...series, nextDate });
+    second.adapters.clock.setTime(`${series.nextDate}T12:00`);
+    expect((await syncAndList()).map(({ date }) => date)).not.toContain(series.nextDate);
   });
 
   test('generating an occurrence does not undo its delete on the other phone', async () => {

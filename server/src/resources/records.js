@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { DAY_MS } from '../../../domain/dates.js';
 import { getRecordedAt, RECORD_DEFAULTS } from '../../../domain/records.js';
+import { listOccurrenceDates } from '../../../domain/recurrence.js';
 import { getEnergyTypes } from '../../../domain/vehicles.js';
 import { records } from '../db/schema/records.js';
 import { ApiError, createFieldError } from '../errors.js';
@@ -39,18 +41,30 @@ function validateRecord({ kind, odometer, amountMinor, currency }, previous) {
   }
 }
 
-/** Refuses an occurrence that a phone generated before it learned that the series had ended. */
-function assertSeriesActive(context, { seriesId, date }) {
+/** Tells whether a phone generated `record` from a schedule that `series` had already left. */
+function isFromFormerSchedule({ date, updatedAt }, series) {
+  // Phones backdate the edit time of what they generate, so that a user's edit wins over it.
+  const isGenerated = updatedAt < series.createdAt;
+  // A day is added because the time zone in which the user rescheduled is unknown.
+  const isAfterRescheduling = Date.parse(date) > series.fieldTimes.startDate + DAY_MS;
+  return isGenerated && isAfterRescheduling && listOccurrenceDates(series, date).at(-1) !== date;
+}
+
+/** Refuses an occurrence that a phone generated before it learned that the series had changed. */
+function assertOccurrenceDue(context, record) {
+  const { seriesId, date } = record;
   assertNotDeleted(context, recurringExpenseResource, seriesId);
-  const endDate = findEntity(context, recurringExpenseResource, seriesId)?.endDate;
-  if (endDate && date > endDate) {
-    throw new ApiError(410, 'deleted', `recurringExpense ${seriesId} ended before ${date}`);
+  const series = findEntity(context, recurringExpenseResource, seriesId);
+  if (!series) return;
+  const hasEnded = series.endDate !== null && date > series.endDate;
+  if (hasEnded || isFromFormerSchedule(record, series)) {
+    throw new ApiError(410, 'deleted', `recurringExpense ${seriesId} has no occurrence on ${date}`);
   }
 }
 
 function checkWrite(context, { entity, previous, access }) {
   validateRecord(entity, previous);
-  if (!previous && entity.seriesId) assertSeriesActive(context, entity);
+  if (!previous && entity.seriesId) assertOccurrenceDue(context, entity);
   assertRecordWithinLimit(context, access.vehicle, entity, { isNew: !previous });
 }
 

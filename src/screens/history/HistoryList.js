@@ -18,7 +18,7 @@ function MonthHeader({ month, totals }) {
   return (
     <SectionHeader
       title={capitalizeText(formatter.formatMonth(month))}
-      value={totals.length > 0 ? formatter.formatTotals(totals) : ''}
+      value={totals.length > 0 ? formatter.formatTotals(totals, ' · ') : ''}
       style={styles.monthHeader}
     />
   );
