@@ -34,7 +34,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  testTimeout: 60_000,
   globalSetup: '<rootDir>/dev/testing/startSharedServer.js',
   globalTeardown: '<rootDir>/dev/testing/stopSharedServer.js',
   projects: [

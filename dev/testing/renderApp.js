@@ -9,6 +9,6 @@ export async function renderApp({ prepare, ...deviceOptions } = {}) {
   const device = await createOfflineDevice({ adapters: createViewStandIns(), ...deviceOptions });
   await prepare?.(device);
   render(<App runtime={device.runtime} />);
-  await screen.findByRole('button', { name: 'Add vehicle' }, { timeout: 10_000 });
+  await screen.findByRole('button', { name: 'Add vehicle' });
   return device;
 }

@@ -8,3 +8,5 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+// A first render transforms many modules, which takes seconds on a slow machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });

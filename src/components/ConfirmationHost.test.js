@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import { askConfirmation, useConfirmationStore } from '../feedback/confirmation';
 import { ConfirmationHost } from './ConfirmationHost';
@@ -18,7 +24,7 @@ test('the modal stays open between consecutive questions, and closes after the l
 
   fireEvent.press(screen.getByText('Continue'));
   fireEvent.press(await screen.findByText('Save'));
-  await waitFor(() => expect(screen.queryByText('Second question')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('Second question'));
 
   unsubscribe();
   expect(titles).toEqual(['First question', 'Second question', undefined]);
