@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, gte, isNotNull, lt, lte, ne, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, gte, isNotNull, lt, lte, ne, sql } from 'drizzle-orm';
 
 import { records } from './schema/logbook';
 
@@ -62,4 +62,13 @@ export async function listReadingsAround(db, vehicleId, startDate, endDate) {
     ...(await selectByDate(gte(date, startDate), lte(date, endDate))),
     ...(await selectByDate(gt(date, endDate)).orderBy(date).limit(LATER_READING_COUNT)),
   ];
+}
+
+/** Lists the last reading up to `sampleDate`, and the first one after it. */
+export async function listNearestReadings(db, vehicleId, sampleDate) {
+  const selectNearest = (compare, order) =>
+    selectReadings(db, vehicleId, hasUnindexedOdometer, compare(date, sampleDate))
+      .orderBy(order(date), order(recordedAt))
+      .limit(1);
+  return [...(await selectNearest(lte, desc)), ...(await selectNearest(gt, asc))];
 }

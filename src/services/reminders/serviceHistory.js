@@ -1,11 +1,8 @@
+import { toLocalDate } from '../../../domain/dates';
 import { findHighestReading, getInitialReading } from '../../../domain/odometer';
 import { createServiceHistory, listSampleInstants } from '../../../domain/reminders/history';
-import { listHighestReading } from '../../db/readings';
-import {
-  listCompletionRecords,
-  listLatestPartRecords,
-  listReadingsAround,
-} from '../../db/serviceRecords';
+import { listHighestReading, listNearestReadings } from '../../db/readings';
+import { listCompletionRecords, listLatestPartRecords } from '../../db/serviceRecords';
 import { listTripDistancesSince } from '../../db/tripSummaries';
 
 async function loadServiceHistory(db, vehicle, listServiceRecords) {
@@ -21,7 +18,7 @@ async function loadServiceHistory(db, vehicle, listServiceRecords) {
   };
   const sampledReadings = [initialReading];
   for (const instant of listSampleInstants(sources)) {
-    sampledReadings.push(...(await listReadingsAround(db, vehicle.id, instant)));
+    sampledReadings.push(...(await listNearestReadings(db, vehicle.id, toLocalDate(instant))));
   }
   return createServiceHistory(sources, sampledReadings);
 }
