@@ -11,8 +11,8 @@ function persistStore(key, store) {
 }
 
 /** Stand-ins for what a browser lacks. SQLite and the locale are the real adapters. */
-export function createAdapters({ apiUrl, isOnline }) {
-  const standIns = createStandIns({ apiUrl, isOnline });
+export function createAdapters(settings) {
+  const standIns = createStandIns(settings);
   persistStore('location', standIns.location.store);
   persistStore('notifications', standIns.notifications.store);
   addEventListener('online', () => standIns.network.setOnline(true));

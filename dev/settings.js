@@ -7,6 +7,8 @@ const serverHost = globalThis.location?.hostname ?? Constants.expoConfig.hostUri
 export const devSettings = {
   apiUrl:
     process.env.EXPO_PUBLIC_API_URL ?? `http://${serverHost}:${process.env.EXPO_PUBLIC_API_PORT}`,
+  termsUrl: process.env.EXPO_PUBLIC_TERMS_URL ?? 'https://kilomark.example/terms',
+  privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL ?? 'https://kilomark.example/privacy',
   isOnline: true,
   showsControlPanel: true,
   ...globalThis.kilomarkSettings,

@@ -16,7 +16,7 @@ import { createSecureStoreStandIn } from './secureStore';
 const LOCALE = { languageTag: 'en-GB', regionCode: 'IE', currencyCode: 'EUR' };
 
 /** The stand-ins that import no React Native, and so also run in Node. `sqlite` is the caller's. */
-export function createStandIns({ apiUrl, isOnline }) {
+export function createStandIns({ apiUrl, termsUrl, privacyUrl, isOnline }) {
   return {
     ...createNetworkStandIn({ apiUrl, isOnline }),
     appState: createAppStateStandIn(),
@@ -27,6 +27,7 @@ export function createStandIns({ apiUrl, isOnline }) {
     haptics: { signalSuccess: async () => {} },
     ids: { createId: () => createId() },
     imagePicker: createImagePickerStandIn(),
+    legalUrls: { terms: termsUrl, privacy: privacyUrl },
     linking: createLinkingStandIn(),
     locale: { getLocale: () => LOCALE },
     location: createLocationStandIn(),

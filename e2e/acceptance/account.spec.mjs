@@ -20,6 +20,13 @@ test('a free user with one vehicle gets the Paywall, and a purchase lifts the li
 
   await phone.press('Add vehicle');
   await phone.expectText('Make room for more vehicles');
+  await phone.expectText('Renews automatically each year');
+  await phone.press('Terms of use');
+  await phone.press('Privacy policy');
+  expect(await phone.page.evaluate(() => globalThis.kilomark.adapters.linking.openedUrls)).toEqual([
+    'https://kilomark.example/terms',
+    'https://kilomark.example/privacy',
+  ]);
 
   await setPurchaseOutcome(phone, 'decline');
   await phone.press(/^Subscribe/);

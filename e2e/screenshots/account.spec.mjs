@@ -19,6 +19,8 @@ test('Paywall', async ({ server, openPhone }) => {
   await phone.press('Add vehicle');
   await phone.expectText('Annual');
   await phone.capture('paywall');
+  await phone.scroll();
+  await phone.capture('paywall-terms');
   await phone.press(/^Monthly/, 'radio');
   await phone.press(/^Subscribe/);
   await phone.capture('paywall-declined');

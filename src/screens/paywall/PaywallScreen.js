@@ -11,13 +11,14 @@ import { useIsPremium } from '../../context/AccountContext';
 import { useAdapters } from '../../context/RuntimeContext';
 import { showToast } from '../../feedback/toast';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
-import { useAction } from '../../hooks/useAction';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useStoreSubscription } from '../../hooks/useSubscription';
 import { BenefitList } from './BenefitList';
 import { PERIOD_LABELS } from './billingTexts';
 import { PaywallHero } from './PaywallHero';
 import { PremiumOffer } from './PremiumOffer';
 import { RestoreButton } from './RestoreButton';
+import { SubscriptionTerms } from './SubscriptionTerms';
 
 const TITLES_BY_REASON = {
   vehicleLimit: 'Make room for more vehicles',
@@ -25,9 +26,8 @@ const TITLES_BY_REASON = {
 };
 
 function PremiumStatus() {
-  const { linking } = useAdapters();
+  const openLink = useOpenLink();
   const subscription = useStoreSubscription();
-  const openStore = useAction(() => linking.openUrl(subscription.managementUrl));
   return (
     <ScrollBody>
       <PaywallHero title="You have Premium" />
@@ -37,13 +37,14 @@ function PremiumStatus() {
             title={`${PERIOD_LABELS[subscription.period].title} plan`}
             subtitle="Change or cancel it in the store"
             trailing={<ExternalLink color={colors.textSecondary} size={20} />}
-            onPress={() => openStore.run()}
+            onPress={() => openLink(subscription.managementUrl)}
           />
         </Card>
       ) : null}
       <SectionHeader title="Included" />
       <BenefitList />
       <RestoreButton />
+      <SubscriptionTerms showsRenewalTerms={Boolean(subscription?.willRenew)} />
     </ScrollBody>
   );
 }

@@ -17,6 +17,7 @@ import { BILLING_ERROR_MESSAGES, PERIOD_LABELS } from './billingTexts';
 import { PaywallHero } from './PaywallHero';
 import { PlanChoices } from './PlanChoices';
 import { RestoreButton } from './RestoreButton';
+import { SubscriptionTerms } from './SubscriptionTerms';
 
 function PurchaseFooter({ plan }) {
   const account = useAccount();
@@ -32,6 +33,7 @@ function PurchaseFooter({ plan }) {
     { onError: setError },
   );
 
+  const { interval } = PERIOD_LABELS[plan.period];
   const price = formatMoney(plan.amountMinor, plan.currency);
   return (
     <Footer>
@@ -41,13 +43,13 @@ function PurchaseFooter({ plan }) {
         </Banner>
       ) : null}
       <Button
-        label={`Subscribe for ${price} a ${PERIOD_LABELS[plan.period].interval}`}
+        label={`Subscribe for ${price} a ${interval}`}
         disabled={isPaid}
         isLoading={purchase.isRunning}
         onPress={() => purchase.run()}
       />
       <AppText variant="caption" color={colors.textSecondary} align="center">
-        Renews until you cancel it in the store. If it ends, nothing is deleted.
+        {`Renews automatically each ${interval} until you cancel.`}
       </AppText>
     </Footer>
   );
@@ -64,6 +66,7 @@ export function PremiumOffer({ title }) {
         <PlanChoices query={query} selectedPlan={plan} onSelect={({ id }) => setPlanId(id)} />
         <BenefitList />
         <RestoreButton />
+        <SubscriptionTerms showsRenewalTerms={Boolean(plan)} />
       </ScrollBody>
       {plan ? <PurchaseFooter plan={plan} /> : null}
     </>

@@ -1,5 +1,6 @@
 import Crown from 'lucide-react-native/icons/crown';
 import Download from 'lucide-react-native/icons/download';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Upload from 'lucide-react-native/icons/upload';
 
@@ -10,7 +11,9 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
+import { colors } from '../../constants/theme';
 import { useIsPremium, useUser } from '../../context/AccountContext';
+import { useLegalLinks } from '../../hooks/useLegalLinks';
 import { AssistantConsentSetting } from '../assistant/AssistantConsentSetting';
 import { usePlanDescription } from '../paywall/usePlanDescription';
 import { AutoTripsSetting } from '../trips/AutoTripsSetting';
@@ -24,6 +27,18 @@ function Section({ title, children }) {
       <Card isList>{children}</Card>
     </>
   );
+}
+
+function LegalRows() {
+  return useLegalLinks().map(({ label, open }, index) => (
+    <ListRow
+      key={label}
+      title={label}
+      trailing={<ExternalLink color={colors.textSecondary} size={20} />}
+      hasDivider={index > 0}
+      onPress={open}
+    />
+  ));
 }
 
 export function SettingsScreen({ navigation }) {
@@ -79,6 +94,9 @@ export function SettingsScreen({ navigation }) {
             hasDivider
             onPress={() => navigation.navigate('InvitationCode')}
           />
+        </Section>
+        <Section title="About Kilomark">
+          <LegalRows />
         </Section>
         <Section title="Account">
           <SignOutRow />
