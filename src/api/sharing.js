@@ -5,8 +5,9 @@ export async function fetchMembers(http, vehicleId) {
   return (await http.get(`/vehicles/${vehicleId}/members`)).data.items;
 }
 
+/** @returns {Promise<Member>} An address that was a member before keeps its `id`. */
 export async function postInvitation(http, vehicleId, { invitedEmail, role }) {
-  await http.post(`/vehicles/${vehicleId}/share`, { invitedEmail, role });
+  return (await http.post(`/vehicles/${vehicleId}/share`, { invitedEmail, role })).data;
 }
 
 export async function patchMember(http, { vehicleId, id }, { role }) {

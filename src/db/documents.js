@@ -21,10 +21,6 @@ export async function findDocument(db, documentId) {
   return (await selectDocuments(db, eq(documents.id, documentId)).get()) ?? null;
 }
 
-export function listAllDocuments(db) {
-  return selectDocuments(db);
-}
-
 export function listDocumentsOfVehicle(db, vehicleId, kind) {
   const isOfKind = kind ? eq(documents.kind, kind) : undefined;
   return selectDocuments(db, and(eq(documents.vehicleId, vehicleId), isOfKind));

@@ -1,4 +1,4 @@
-import { asc, count } from 'drizzle-orm';
+import { and, asc, count, eq } from 'drizzle-orm';
 
 import { deleteRowsIn, listRowsIn } from './rows';
 import { rejectedEdits } from './schema/sync';
@@ -19,6 +19,11 @@ export async function listRejectedEntityIds(db, entityIds) {
 export async function countRejectedEdits(db) {
   const { editCount } = await db.select({ editCount: count() }).from(rejectedEdits).get();
   return editCount;
+}
+
+export async function deleteRejectedCreate(db, entityId) {
+  const isMatch = and(eq(rejectedEdits.entityId, entityId), eq(rejectedEdits.operation, 'create'));
+  await db.delete(rejectedEdits).where(isMatch);
 }
 
 export function deleteRejectedEdits(db, edits) {

@@ -9,9 +9,12 @@ export async function addTombstones(db, rows) {
   }
 }
 
+export function listTombstonesOf(db, entityIds) {
+  return listRowsIn(db, tombstones, tombstones.entityId, entityIds);
+}
+
 export async function listTombstonedIds(db, entityIds) {
-  const rows = await listRowsIn(db, tombstones, tombstones.entityId, entityIds);
-  return rows.map(({ entityId }) => entityId);
+  return (await listTombstonesOf(db, entityIds)).map(({ entityId }) => entityId);
 }
 
 export function listLocalTombstones(db) {

@@ -4,6 +4,7 @@ import { deleteProfile, getProfile } from '../db/profile';
 import { createEditor } from '../sync/editor';
 import { storeEntities } from '../sync/localEntities';
 import { createSyncEngine } from '../sync/syncEngine';
+import { queueStoredFiles } from './documents/uploadQueue';
 import { deriveId } from './ids';
 
 /** The key follows the address, which survives a server restore that loses the user's id. */
@@ -25,7 +26,9 @@ export async function openAccount(adapters, { token, user }) {
   await database.write((db) => ensureProfile(db, user));
 
   const http = createHttpClient(adapters.transport, token);
-  const sync = createSyncEngine({ database, http, userId, clock }, adapters);
+  const queueFileUploads = (db, documents) =>
+    queueStoredFiles({ adapters, storageKey }, db, documents);
+  const sync = createSyncEngine({ database, http, userId, clock, queueFileUploads }, adapters);
 
   /** Runs `task(editor)` in one transaction, then starts a sync without waiting for it. */
   async function edit(task) {

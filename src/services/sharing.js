@@ -10,6 +10,7 @@ import {
 import { fetchTransfers, postTransfer, postTransferDecision } from '../api/transfers';
 import { countPendingUploads } from '../db/documentUploads';
 import { countOutboxEntries, hasQueuedCreate } from '../db/outbox';
+import { addRevocation, deleteRevocation } from '../sync/revocations';
 
 class UnsentChangesError extends Error {
   constructor() {
@@ -57,7 +58,10 @@ export async function listMembers(account, vehicleId) {
 /** Inviting a pending address again sends its e-mail again. */
 export function inviteMember(account, vehicleId, { email, role }) {
   const invitation = { invitedEmail: normalizeEmail(email), role };
-  return changeAccess(account, (http) => postInvitation(http, vehicleId, invitation));
+  return changeAccess(account, async (http) => {
+    const { id } = await postInvitation(http, vehicleId, invitation);
+    await account.database.write((db) => deleteRevocation(db, id));
+  });
 }
 
 export function changeMemberRole(account, member, role) {
@@ -65,7 +69,10 @@ export function changeMemberRole(account, member, role) {
 }
 
 export function removeMember(account, member) {
-  return changeAccess(account, (http) => deleteMember(http, member));
+  return changeAccess(account, async (http) => {
+    await deleteMember(http, member);
+    await account.database.write((db) => addRevocation(db, member));
+  });
 }
 
 export function leaveVehicle(account, vehicleId) {

@@ -1,4 +1,4 @@
-import { countPendingUploads } from '../db/documentUploads';
+import { countPendingUploads, deleteUpload, listUploads } from '../db/documentUploads';
 import { countOutboxEntries } from '../db/outbox';
 import { countRejectedEdits, deleteRejectedEdits, listRejectedEdits } from '../db/rejectedEdits';
 import { findRow } from '../db/rows';
@@ -24,7 +24,8 @@ export function getRejectedEdits(account) {
 /** Returns false, and changes nothing, when the edit's entity no longer exists. */
 async function reapplyEdit(editor, { resource, operation, entityId, payload, entity }) {
   if (operation === 'create') {
-    await editor.create(resource, { ...entity, ...payload });
+    // A document's upload is still queued, and runs after the next sync.
+    if (resource !== 'document') await editor.create(resource, { ...entity, ...payload });
     return true;
   }
   if (!(await findRow(editor.db, RESOURCES[resource].table, entityId))) return false;
@@ -60,6 +61,15 @@ export async function retryEditsBeyondPlan(account) {
   );
 }
 
+/** Deletes the uploads that waited, without a vehicle to show them, for one of `entityIds`. */
+async function deleteWaitingUploads(db, entityIds) {
+  for (const { id, document } of await listUploads(db)) {
+    const { vehicleId, recordId } = document;
+    const isWaiting = [id, vehicleId, recordId].some((entityId) => entityIds.includes(entityId));
+    if (isWaiting && !(await findVehicleRow(db, vehicleId))) await deleteUpload(db, id);
+  }
+}
+
 /** Deletes what a refused create keeps for its retry: a trip's route, a vehicle's documents. */
 async function deleteRetainedData(db, { resource, entityId }, userId) {
   await deleteOrphanedPrivateRows(db, resource, [entityId]);
@@ -71,8 +81,11 @@ async function deleteRetainedData(db, { resource, entityId }, userId) {
 export function discardRejectedEdits(account, edits) {
   return account.database.write(async (db) => {
     await deleteRejectedEdits(db, edits);
-    for (const edit of edits) {
-      if (edit.operation === 'create') await deleteRetainedData(db, edit, account.userId);
-    }
+    const creates = edits.filter(({ operation }) => operation === 'create');
+    for (const edit of creates) await deleteRetainedData(db, edit, account.userId);
+    await deleteWaitingUploads(
+      db,
+      creates.map(({ entityId }) => entityId),
+    );
   });
 }

@@ -55,7 +55,7 @@ export function createEditor({ db, userId, nowMs, createId }) {
     );
     const createEntry = (entity) =>
       createOutboxEntry(resourceName, entity, 'create', {
-        payload: createCreationPayload(resource, entity),
+        payload: createCreationPayload(resource, entity, userId),
         editedAt,
       });
     await appendOutboxEntries(db, entities.map(createEntry));
@@ -114,7 +114,7 @@ export function createEditor({ db, userId, nowMs, createId }) {
     await deleteRowsIn(db, table, table.id, ids);
     await addTombstones(
       db,
-      entries.map((entry) => ({ ...entry, isLocal: true })),
+      entries.map((entry) => ({ ...entry, isLocal: true, deletedAt: editedAt })),
     );
     await appendOutboxEntries(db, entries);
   }

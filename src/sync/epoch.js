@@ -3,32 +3,40 @@ import { eq } from 'drizzle-orm';
 import { hasPermission } from '../../domain/roles';
 import { resetAllFeedCursors } from '../db/feedCursors';
 import { getLocalValue, setLocalValue } from '../db/localValues';
-import { listOutboxEntriesOf, prependOutboxEntries } from '../db/outbox';
+import { prependOutboxEntries } from '../db/outbox';
 import { getProfile } from '../db/profile';
 import { tripSummaries } from '../db/schema/logbook';
-import { listLocalTombstones } from '../db/tombstones';
 import { listVehicleRows } from '../db/vehicles';
 import { getLastEditTime } from './editClock';
 import { createOutboxEntry } from './editor';
 import { applyServerDeletes } from './localEntities';
 import { createCreationPayload, createUpdatePayload } from './payloads';
+import { listDeleteEntries } from './repeatedDeletes';
 import { RESOURCES, VEHICLE_RESOURCE_NAMES } from './resources';
 
 const SERVER_IDENTITY_KEY = 'serverIdentity';
 
 /** Returns `{ epoch, userId }` as of the last sync, or null before the first one. */
-export function getServerIdentity(db) {
+function getServerIdentity(db) {
   return getLocalValue(db, SERVER_IDENTITY_KEY);
 }
 
-/** A create merges into an existing entity by edit time, so it is safe to send for every row. */
-function createUploadEntries(resourceName, entities) {
-  return entities.map((entity) =>
-    createOutboxEntry(resourceName, entity, 'create', {
-      payload: createCreationPayload(RESOURCES[resourceName], entity),
-      editedAt: entity.updatedAt,
-    }),
-  );
+/** Tells whether the server was restored from a backup since the last sync. */
+export async function isServerRestored(db, epoch) {
+  const previous = await getServerIdentity(db);
+  return previous !== null && previous.epoch !== epoch;
+}
+
+/**
+ * A create merges into an existing entity by edit time, so it is safe to send for every row.
+ * A document is created by the upload of its file, so its fields travel as an update.
+ */
+function createUploadEntry(resourceName, entity, userId) {
+  const resource = RESOURCES[resourceName];
+  return createOutboxEntry(resourceName, entity, resource.endpoints.create ? 'create' : 'update', {
+    payload: createCreationPayload(resource, entity, userId),
+    editedAt: entity.updatedAt,
+  });
 }
 
 /** The profile has no edit time of its own. It is known to be current as of the last edit or sync. */
@@ -54,36 +62,49 @@ function listOwnTrips(db, userId) {
   return db.select().from(tripSummaries).where(eq(tripSummaries.userId, userId));
 }
 
-async function listUploadEntries(db, userId, serverVehicles) {
+/** Returns the entities to upload by resource name, each resource after those it refers to. */
+async function listUploadableEntities(db, { userId, previousUserId, serverVehicles }) {
   const vehicles = (await listVehicleRows(db)).filter(({ role }) => hasPermission(role, 'write'));
-  const ownedVehicles = vehicles.filter(({ role }) => hasPermission(role, 'manage'));
-  const entryLists = [createUploadEntries('vehicle', ownedVehicles)];
-
+  const entitiesByResource = {
+    vehicle: vehicles.filter(({ role }) => hasPermission(role, 'manage')),
+  };
   for (const resourceName of VEHICLE_RESOURCE_NAMES) {
-    const { table, endpoints } = RESOURCES[resourceName];
-    if (!endpoints.create) continue;
+    const { table } = RESOURCES[resourceName];
+    const entityLists = [];
     for (const vehicle of vehicles) {
       const entities = await db.select().from(table).where(eq(table.vehicleId, vehicle.id));
-      const uploads = entities.filter((entity) =>
-        isUploadable(entity, vehicle, { userId, serverVehicles }),
+      entityLists.push(
+        entities.filter((entity) => isUploadable(entity, vehicle, { userId, serverVehicles })),
       );
-      entryLists.push(createUploadEntries(resourceName, uploads));
     }
+    entitiesByResource[resourceName] = entityLists.flat();
   }
-  entryLists.push(createUploadEntries('tripSummary', await listOwnTrips(db, userId)));
-  return entryLists.flat();
+  return { ...entitiesByResource, tripSummary: await listOwnTrips(db, previousUserId) };
 }
 
-async function listDeleteEntries(db, editedAt) {
-  const tombstones = await listLocalTombstones(db);
-  const queuedEntries = await listOutboxEntriesOf(
-    db,
-    tombstones.map(({ entityId }) => entityId),
-  );
-  const queuedIds = new Set(queuedEntries.map(({ entityId }) => entityId));
-  return tombstones
-    .filter(({ entityId }) => !queuedIds.has(entityId))
-    .map((tombstone) => ({ ...tombstone, operation: 'delete', payload: {}, editedAt }));
+/** An account that the backup lacks has a new id after its next sign-in. */
+async function replaceAuthorId(db, previousUserId, userId) {
+  for (const resourceName of VEHICLE_RESOURCE_NAMES) {
+    const { table } = RESOURCES[resourceName];
+    await db.update(table).set({ authorId: userId }).where(eq(table.authorId, previousUserId));
+  }
+}
+
+async function queueEverything(db, { userId, queueFileUploads }, previousUserId, vehicleList) {
+  if (previousUserId !== userId) await replaceAuthorId(db, previousUserId, userId);
+  const entitiesByResource = await listUploadableEntities(db, {
+    userId,
+    previousUserId,
+    serverVehicles: vehicleList.items,
+  });
+  await prependOutboxEntries(db, [
+    await createSettingsEntry(db),
+    ...(await listDeleteEntries(db, vehicleList.serverTime)),
+    ...Object.entries(entitiesByResource).flatMap(([resourceName, entities]) =>
+      entities.map((entity) => createUploadEntry(resourceName, entity, userId)),
+    ),
+  ]);
+  await queueFileUploads(db, entitiesByResource.document);
 }
 
 /**
@@ -91,18 +112,14 @@ async function listDeleteEntries(db, editedAt) {
  * backup: everything the phone holds is queued again, and every feed is then pulled from the start.
  * A new `userId` alone means that the address's earlier account was deleted on another phone.
  */
-export async function reconcileServerIdentity(db, userId, { epoch, serverTime, items }) {
+export async function reconcileServerIdentity(db, context, vehicleList) {
+  const { userId } = context;
+  const { epoch } = vehicleList;
   const previous = await getServerIdentity(db);
   if (previous?.epoch === epoch && previous.userId === userId) return;
 
   if (previous && previous.epoch !== epoch) {
-    const deleteEntries = await listDeleteEntries(db, serverTime);
-    const uploadEntries = await listUploadEntries(db, previous.userId, items);
-    await prependOutboxEntries(db, [
-      await createSettingsEntry(db),
-      ...deleteEntries,
-      ...uploadEntries,
-    ]);
+    await queueEverything(db, context, previous.userId, vehicleList);
   } else if (previous) {
     const tripIds = (await listOwnTrips(db, previous.userId)).map(({ id }) => id);
     await applyServerDeletes(db, 'tripSummary', tripIds, null);

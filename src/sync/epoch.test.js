@@ -6,6 +6,8 @@ import { spawnServer } from '../../dev/testing/spawnServer';
 import { addTrip } from '../../dev/testing/tripFixtures';
 import { listRecords } from '../db/records';
 import { getUser, updateUser } from '../services/profile';
+import { acceptConsent, withdrawConsent } from '../services/assistant';
+import { inviteMember, removeMember } from '../services/sharing';
 import { getRejectedEdits } from '../services/syncStatus';
 import { deleteTrip } from '../services/trips/tripEdits';
 import { listConfirmedTrips } from '../services/trips/tripQueries';
@@ -91,6 +93,18 @@ test('an account that the backup lacks is uploaded after signing in again', asyn
   expect(await listVehicles(otherPhone.account)).toHaveLength(1);
 });
 
+test('the records of an account that the backup lacks keep it as their author', async () => {
+  const newcomer = await createDevice({ url: server.url });
+  const { id } = await addRecord(newcomer.account, await addVehicle(newcomer.account));
+  await syncDevices(newcomer);
+  await device.api.post('/dev/restore');
+  await newcomer.runtime.signOut();
+
+  const { api } = await createDevice({ email: newcomer.email, url: server.url });
+  await syncDevices({ account: await newcomer.runtime.signIn(api.session) });
+  expect(await api.get(`/records/${id}`)).toMatchObject({ authorId: api.user.id });
+});
+
 test('a vehicle deleted after the backup stays deleted', async () => {
   await deleteVehicle(device.account, vehicle.id);
   expect(await listVehicles(await restoreAndOpenNewPhone())).toEqual([]);
@@ -150,5 +164,92 @@ describe('the trips of a vehicle deleted after the backup', () => {
     await deleteTrip(device.account, tripId);
     device.adapters.clock.advance(UNDO_DELAY_MS);
     expect(await deleteVehicleAndListRestoredTrips()).toEqual([]);
+  });
+});
+
+describe('a phone that missed a delete does not bring back', () => {
+  let staleDevice;
+
+  beforeEach(async () => {
+    staleDevice = await createDevice({ email: device.email, url: server.url });
+    await device.api.post('/dev/snapshot');
+  });
+
+  /** Returns the account as a new phone sees it after both phones have met the restored server. */
+  async function deleteAndUploadFromStalePhone(deleteEntity) {
+    await syncDevices(device, staleDevice);
+    await deleteEntity();
+    device.adapters.clock.advance(UNDO_DELAY_MS);
+    await restoreAndOpenNewPhone();
+    await syncDevices(staleDevice, device);
+    return (await createDevice({ email: device.email, url: server.url })).account;
+  }
+
+  test('a record that the backup lacks', async () => {
+    const { id } = await addRecord(device.account, vehicle);
+    const { db } = await deleteAndUploadFromStalePhone(() =>
+      device.account.edit((editor) => editor.remove('record', id)),
+    );
+    expect(await listRecords(db, vehicle.id)).toMatchObject([{ id: record.id }]);
+  });
+
+  test('a trip', async () => {
+    const tripId = await addTrip(device.account, vehicle);
+    const account = await deleteAndUploadFromStalePhone(() => deleteTrip(device.account, tripId));
+    expect(await listConfirmedTrips(account, {})).toEqual([]);
+  });
+
+  test('a vehicle that the backup lacks', async () => {
+    const { id } = await addVehicle(device.account);
+    const account = await deleteAndUploadFromStalePhone(() => deleteVehicle(device.account, id));
+    expect(await listVehicles(account)).toMatchObject([{ id: vehicle.id }]);
+  });
+});
+
+describe('with a member in the backup', () => {
+  let editor;
+
+  beforeEach(async () => {
+    editor = await addMemberDevice(device, vehicle, 'editor', { url: server.url });
+    await device.api.post('/dev/snapshot');
+  });
+
+  test("the member's record keeps its author when the owner uploads it", async () => {
+    const { id } = await addRecord(editor.account, vehicle);
+    await syncDevices(editor);
+    await restoreAndOpenNewPhone();
+    expect(await device.api.get(`/records/${id}`)).toMatchObject({
+      authorId: editor.account.userId,
+      authorName: editor.member.name,
+    });
+  });
+
+  test('a revocation made after the backup is repeated', async () => {
+    await removeMember(device.account, editor.member);
+    await restoreAndOpenNewPhone();
+    expect((await editor.api.get('/vehicles')).items).toEqual([]);
+  });
+
+  test('a member who was invited again after a revocation keeps access', async () => {
+    await removeMember(device.account, editor.member);
+    await inviteMember(device.account, vehicle.id, { email: editor.email, role: 'editor' });
+    await restoreAndOpenNewPhone();
+    expect((await editor.api.get('/vehicles')).items).toHaveLength(1);
+  });
+});
+
+describe('an AI consent in the backup', () => {
+  beforeEach(async () => {
+    await acceptConsent(device.account);
+    await device.api.post('/dev/snapshot');
+  });
+
+  test('is withdrawn again when it was withdrawn after the backup', async () => {
+    await withdrawConsent(device.account);
+    expect((await getUser(await restoreAndOpenNewPhone())).aiConsentAt).toBeNull();
+  });
+
+  test('otherwise stays', async () => {
+    expect((await getUser(await restoreAndOpenNewPhone())).aiConsentAt).not.toBeNull();
   });
 });

@@ -11,8 +11,11 @@ export function getChangedValues(original, values) {
   return pickFields(values, changedFields);
 }
 
-export function createCreationPayload(resource, entity) {
-  return pickFields(entity, [...resource.creationFields, ...resource.editableFields]);
+/** The author is named only when it is not `userId`, as in an upload after a server restore. */
+export function createCreationPayload(resource, entity, userId) {
+  const authorFields = entity.authorId === userId ? [] : ['authorId'];
+  const { creationFields, editableFields } = resource;
+  return pickFields(entity, [...creationFields, ...authorFields, ...editableFields]);
 }
 
 /** Returns the editable fields of `entity` that `changes` names, with their linked ones. */

@@ -5,6 +5,7 @@ import { getLocalValue, setLocalValue } from '../db/localValues';
 import { hasQueuedCreate } from '../db/outbox';
 import { findVehicleRow, listVehicleRows } from '../db/vehicles';
 import { applyServerDeletes, applyServerEntities, removeVehicleData } from './localEntities';
+import { repeatUndoneDeletes } from './repeatedDeletes';
 import { RESOURCES } from './resources';
 
 const HAS_PULLED_KEY = 'hasPulled';
@@ -20,10 +21,16 @@ async function applyVehicleList(db, userId, serverVehicles) {
     const isStale = !accessibleIds.has(id) && !(await hasQueuedCreate(db, id));
     if (isStale) await removeVehicleData(db, id, userId);
   }
+  await repeatUndoneDeletes(db, serverVehicles);
   await applyServerEntities(db, 'vehicle', serverVehicles);
 }
 
 async function applyChanges(db, changes, vehicleId) {
+  const writes = changes.filter(({ deleted }) => !deleted);
+  await repeatUndoneDeletes(
+    db,
+    writes.map(({ id, data }) => ({ id, updatedAt: data.updatedAt })),
+  );
   for (const resourceName of Object.keys(RESOURCES)) {
     const resourceChanges = changes.filter(({ resource }) => resource === resourceName);
     const deletedIds = resourceChanges.filter(({ deleted }) => deleted).map(({ id }) => id);

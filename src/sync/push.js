@@ -80,6 +80,8 @@ async function rejectEntry(db, entry, errorCode) {
 async function settleRefusal(db, entry, { code }) {
   const isGone = ['deleted', 'vehicle_deleted', 'not_found'].includes(code);
   if (entry.operation === 'delete' && isGone) return;
+  // After a restore, the upload of a document that the server lacks carries the same values.
+  if (entry.resource === 'document' && code === 'not_found') return;
   // A create that meets a tombstone is a replay, or a recurring occurrence deleted elsewhere.
   const meetsTombstone =
     entry.operation === 'create' &&

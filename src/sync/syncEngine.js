@@ -3,10 +3,12 @@ import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/client';
 import { fetchUser } from '../api/user';
 import { fetchVehicles } from '../api/vehicles';
+import { countOutboxEntries } from '../db/outbox';
 import { calibrateEditClock } from './editClock';
-import { reconcileServerIdentity } from './epoch';
+import { isServerRestored, reconcileServerIdentity } from './epoch';
 import { pullChanges } from './pull';
 import { pushOutbox } from './push';
+import { repeatRevocations } from './revocations';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300_000;
@@ -29,14 +31,15 @@ async function attemptPush(context) {
 }
 
 async function syncOnce(context) {
-  const { database, http, userId, clock } = context;
+  const { database, http, clock } = context;
   // The list comes first: its epoch decides what has to be pushed.
   let vehicleList = await fetchVehicles(http);
   const { epoch, serverTime } = vehicleList;
   const receivedMs = clock.now();
+  if (await isServerRestored(database.reader, epoch)) await repeatRevocations(context);
   const clockOffsetMs = await database.write(
     async (db) => {
-      await reconcileServerIdentity(db, userId, vehicleList);
+      await reconcileServerIdentity(db, context, vehicleList);
       return calibrateEditClock(db, serverTime, receivedMs);
     },
     { topic: BOOKKEEPING_TOPIC },
@@ -80,6 +83,8 @@ export function createSyncEngine(context, { network, appState }) {
       const completedCount = store.getState().completedCount + 1;
       store.setState({ errorCode: null, completedCount, clockOffsetMs });
       if (holdMs > 0) scheduleSync(holdMs);
+      // The pull can queue a delete that a restore undid.
+      else if ((await countOutboxEntries(context.database.reader)) > 0) isRequested = true;
     } catch (error) {
       if (!(error instanceof ApiError)) console.error('Sync failed', error);
       failureCount += 1;

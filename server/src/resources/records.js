@@ -12,12 +12,12 @@ import { getPublicName } from '../services/users.js';
 import { assertRecordWithinLimit } from '../services/vehicles/planLimits.js';
 import { recurringExpenseResource } from './recurringExpenses.js';
 
-function completeFields({ clock }, { fields, previous, access }) {
+function completeFields({ clock }, { fields, previous, author, access }) {
   const impliedFields = {};
   if (fields.date && fields.date !== previous?.date && !fields.recordedAt) {
     impliedFields.recordedAt = getRecordedAt(fields.date, clock.now());
   }
-  if (!previous) impliedFields.authorName = getPublicName(access.user);
+  if (!previous) impliedFields.authorName = author && getPublicName(author);
   if (!previous && fields.kind === 'fuel' && !fields.energyType) {
     impliedFields.energyType = getEnergyTypes(access.vehicle.fuelType)[0];
   }

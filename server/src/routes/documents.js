@@ -4,7 +4,7 @@ import { createNotFoundError } from '../errors.js';
 import { getUserKey, HOUR_MS } from '../middleware/limitRate.js';
 import { receiveUpload } from '../middleware/receiveUpload.js';
 import { documentResource } from '../resources/documents.js';
-import { idParamsSchema, idSchema, instantSchema } from '../schemas/values.js';
+import { authorIdSchema, idParamsSchema, idSchema, instantSchema } from '../schemas/values.js';
 import {
   deleteDocument,
   findDocument,
@@ -22,6 +22,7 @@ const uploadFieldsSchema = z.strictObject({
   kind: fields.kind,
   vehicleId: idSchema.optional(),
   recordId: idSchema.optional(),
+  authorId: authorIdSchema,
   fileName: fields.fileName.optional().meta({ description: "Defaults to the file part's name." }),
   createdAt: instantSchema.optional(),
 });

@@ -41,3 +41,7 @@ export function createListSchema(itemSchema) {
 export function makeFieldsOptional(shape, names = Object.keys(shape)) {
   return { ...shape, ...Object.fromEntries(names.map((name) => [name, shape[name].optional()])) };
 }
+
+export const authorIdSchema = idSchema.nullish().meta({
+  description: 'Defaults to the caller. A user who never had access to the vehicle becomes null.',
+});

@@ -58,7 +58,7 @@ describe('create', () => {
     ['currency', { currency: null }],
     ['odometer', { kind: 'odometer', amountMinor: null }],
     ['amountMinor', { kind: 'odometer', odometer: 1 }],
-    ['authorId', { authorId: randomUUID() }],
+    ['authorName', { authorName: 'Owner' }],
   ])('an invalid %s is named and nothing is stored', async (field, fields) => {
     const { owner, vehicle } = await startServerWithVehicle();
     expect(await owner.post('/records', buildRecord(vehicle, fields))).toMatchObject(
@@ -179,5 +179,19 @@ describe('occurrences of a recurring expense', () => {
     await addRecord(owner, vehicle, occurrence);
     await owner.patch(`/records/${occurrence.id}`, { amountMinor: 999 });
     expect((await addRecord(owner, vehicle, occurrence)).amountMinor).toBe(999);
+  });
+});
+
+describe('the author of a create', () => {
+  test('is the member whom authorId names', async () => {
+    const { server, owner, vehicle } = await startServerWithVehicle();
+    const { user } = addMember(server, vehicle, 'editor');
+    expect((await addRecord(owner, vehicle, { authorId: user.id })).authorId).toBe(user.id);
+  });
+
+  test('is null when authorId names a user without access to the vehicle', async () => {
+    const { server, owner, vehicle } = await startServerWithVehicle();
+    const record = await addRecord(owner, vehicle, { authorId: server.signIn().user.id });
+    expect(record).toMatchObject({ authorId: null, authorName: null });
   });
 });

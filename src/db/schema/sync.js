@@ -36,6 +36,8 @@ export const tombstones = sqliteTable('tombstones', {
   vehicleId: text(),
   /** True when this phone made the delete, which it then repeats after a server restore. */
   isLocal: integer({ mode: 'boolean' }).notNull(),
+  /** The edit time of a local delete. */
+  deletedAt: text(),
 });
 
 /** The revision up to which each change feed was pulled. */

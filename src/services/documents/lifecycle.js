@@ -1,12 +1,11 @@
 import { ApiError } from '../../api/client';
 import { getRetryDelayMs } from '../../sync/syncEngine';
 import { removeAllFiles, removeUnusedFiles } from './localFiles';
-import { downloadRegistrations, queueUploadsAfterRestore } from './offlineCopies';
+import { downloadRegistrations } from './offlineCopies';
 import { uploadPendingDocuments } from './uploadQueue';
 
 /** Uploads what is queued and downloads what has to open offline. Call after a sync. */
 export async function transferDocuments(account, signal) {
-  await queueUploadsAfterRestore(account);
   try {
     await uploadPendingDocuments(account, signal);
   } finally {

@@ -1,15 +1,9 @@
-import { hasPermission } from '../../../domain/roles';
-import { listAllDocuments } from '../../db/documents';
-import { queueUploads } from '../../db/documentUploads';
-import { getLocalValue, setLocalValue } from '../../db/localValues';
-import { findVehicleRow, listVehicleRows } from '../../db/vehicles';
-import { getServerIdentity } from '../../sync/epoch';
+import { listVehicleRows } from '../../db/vehicles';
 import { isRefusal } from '../../sync/push';
 import { findRegistration } from './documents';
-import { findOriginalUri, getImageUri, getOriginalUri } from './localFiles';
+import { getImageUri, getOriginalUri } from './localFiles';
 
 const MAX_OFFLINE_PAGE_COUNT = 10;
-const UPLOADED_EPOCH_KEY = 'documentsEpoch';
 
 async function downloadForOfflineUse(account, document) {
   if (document.pageCount === null) await getOriginalUri(account, document);
@@ -28,36 +22,4 @@ export async function downloadRegistrations(account) {
       if (!isRefusal(error.status)) throw error;
     });
   }
-}
-
-/** Includes the documents of a vehicle that waits in the "Not saved" list, and so has no row. */
-async function listRestorableDocuments(account) {
-  const restorableDocuments = [];
-  for (const document of await listAllDocuments(account.db)) {
-    const vehicle = await findVehicleRow(account.db, document.vehicleId);
-    if (vehicle && !hasPermission(vehicle.role, 'write')) continue;
-    if (await findOriginalUri(account, document)) restorableDocuments.push(document);
-  }
-  return restorableDocuments;
-}
-
-/** After the server was restored from a backup, queues every file that the phone holds. */
-export async function queueUploadsAfterRestore(account) {
-  const { epoch } = await getServerIdentity(account.db);
-  const uploadedEpoch = await getLocalValue(account.db, UPLOADED_EPOCH_KEY);
-  if (uploadedEpoch === epoch) return;
-
-  const documents = uploadedEpoch === null ? [] : await listRestorableDocuments(account);
-  await account.database.write(async (db) => {
-    await queueUploads(
-      db,
-      documents.map((document) => ({
-        id: document.id,
-        document,
-        isFileSent: false,
-        errorCode: null,
-      })),
-    );
-    await setLocalValue(db, UPLOADED_EPOCH_KEY, epoch);
-  });
 }

@@ -3,15 +3,21 @@ import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../../api/client';
 import { documentEndpoints, uploadDocument } from '../../api/documents';
 import { findDocument } from '../../db/documents';
-import { deleteUpload, listUploads, setUploadErrorCode } from '../../db/documentUploads';
+import {
+  deleteUpload,
+  listUploads,
+  queueUploads,
+  setUploadErrorCode,
+} from '../../db/documentUploads';
 import { hasQueuedCreate, listOutboxEntriesOf } from '../../db/outbox';
-import { listRejectedEdits } from '../../db/rejectedEdits';
+import { addRejectedEdit, deleteRejectedCreate, listRejectedEdits } from '../../db/rejectedEdits';
 import { listTombstonedIds } from '../../db/tombstones';
 import { findVehicleRow } from '../../db/vehicles';
+import { createOutboxEntry } from '../../sync/editor';
 import { applyServerDeletes, applyServerEntities, storeEntities } from '../../sync/localEntities';
 import { getChangedValues } from '../../sync/payloads';
 import { isRefusal } from '../../sync/push';
-import { createFilePart, markFileSaved } from './localFiles';
+import { createFilePart, findOriginalUri, markFileSaved } from './localFiles';
 
 /** The upload in progress: its `documentId`, and its `progress` from 0 to 1. */
 export const activeUploadStore = createStore(() => ({ documentId: null, progress: 0 }));
@@ -19,6 +25,27 @@ export const activeUploadStore = createStore(() => ({ documentId: null, progress
 const pickEditableValues = ({ kind, recordId, fileName }) => ({ kind, recordId, fileName });
 const isTombstoned = async (db, id) => (await listTombstonedIds(db, [id])).length > 0;
 const hasQueuedEdit = async (db, id) => (await listOutboxEntriesOf(db, [id])).length > 0;
+
+/** Queues, in the transaction `db`, the upload of each of `documents` whose file is on the phone. */
+export async function queueStoredFiles(account, db, documents) {
+  for (const document of documents) {
+    if (!(await findOriginalUri(account, document))) continue;
+    await queueUploads(db, [{ id: document.id, document, isFileSent: false, errorCode: null }]);
+  }
+}
+
+/** Lists the document of a lost vehicle as not saved, unless it waits for its vehicle or record. */
+async function rejectUpload(db, document) {
+  const { id, vehicleId, recordId, updatedAt } = document;
+  const isListed = ({ operation, entityId }) =>
+    operation === 'create' && [id, vehicleId, recordId].includes(entityId);
+  if ((await listRejectedEdits(db)).some(isListed)) return;
+  const entry = createOutboxEntry('document', document, 'create', {
+    payload: {},
+    editedAt: updatedAt,
+  });
+  await addRejectedEdit(db, { ...entry, errorCode: 'not_found', entity: document });
+}
 
 /** Returns the document to send now, or null. Drops an upload that has lost its purpose. */
 async function prepareUpload(db, { id, document: addedDocument, errorCode }) {
@@ -29,9 +56,8 @@ async function prepareUpload(db, { id, document: addedDocument, errorCode }) {
     return null;
   }
   if (!(await findVehicleRow(db, vehicleId))) {
-    // The user can still retry a vehicle or a record that is in the "Not saved" list.
-    const canReturn = (await listRejectedEdits(db)).some((edit) => edit.vehicleId === vehicleId);
-    if (!canReturn) await deleteUpload(db, id);
+    if (await isTombstoned(db, vehicleId)) await deleteUpload(db, id);
+    else await rejectUpload(db, addedDocument);
     return null;
   }
   if (!(await findDocument(db, id))) await storeEntities(db, 'document', [addedDocument]);
@@ -40,7 +66,7 @@ async function prepareUpload(db, { id, document: addedDocument, errorCode }) {
 }
 
 async function sendDocument(account, document, { isFileSent, signal }) {
-  const { id, vehicleId, createdAt } = document;
+  const { id, vehicleId, authorId, createdAt } = document;
   const values = { vehicleId, ...pickEditableValues(document) };
   if (isFileSent) {
     try {
@@ -51,7 +77,7 @@ async function sendDocument(account, document, { isFileSent, signal }) {
     }
   }
   return uploadDocument(account.http, {
-    fields: { id, createdAt, ...values },
+    fields: { id, authorId, createdAt, ...values },
     filePart: await createFilePart(account, document),
     onProgress: (progress) => activeUploadStore.setState({ progress }),
     signal,
@@ -63,6 +89,7 @@ async function settleUpload(editor, sentDocument, serverDocument) {
   const { db } = editor;
   const { id, vehicleId } = sentDocument;
   await deleteUpload(db, id);
+  await deleteRejectedCreate(db, id);
   if (!(await findVehicleRow(db, vehicleId))) return;
 
   const currentDocument = (await findDocument(db, id)) ?? sentDocument;

@@ -5,6 +5,7 @@ import { defineResource } from './defineResource';
 const document = defineResource({
   table: documents,
   endpoints: documentEndpoints,
+  creationFields: ['vehicleId'],
   editableFields: ['kind', 'recordId', 'fileName'],
 });
 

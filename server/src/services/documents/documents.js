@@ -8,6 +8,7 @@ import { deleteEntity, findEntity, getEntity, updateEntity } from '../sync/entit
 import { allocateRevision } from '../sync/revisions.js';
 import { assertVehicleWritable } from '../vehicles/planLimits.js';
 import { deleteDocumentsWhere } from './cleanup.js';
+import { assertStorageAvailable } from './storageLimit.js';
 
 export const findDocument = (context, id) => findEntity(context, documentResource, id);
 export const getDocument = (context, id) => getEntity(context, documentResource, id);
@@ -20,10 +21,11 @@ export function getGuardingVehicleId(document, user) {
   return document.vehicleId;
 }
 
-function attachDocument(context, id, vehicle) {
+function attachDocument(context, document, vehicle) {
   assertVehicleWritable(context, vehicle);
+  assertStorageAvailable(context, vehicle.ownerId, document);
   const values = { vehicleId: vehicle.id, revision: allocateRevision(context, vehicle.id) };
-  context.database.update(documents).set(values).where(eq(documents.id, id)).run();
+  context.database.update(documents).set(values).where(eq(documents.id, document.id)).run();
 }
 
 /** Merges `fields` into the document, and attaches it to the vehicle of `access` if it has none. */
@@ -33,7 +35,8 @@ export function updateDocument(context, access, { id, vehicleId, ...fields }) {
     throw createFieldError('vehicleId', `Cannot change from ${access.vehicle.id} to ${vehicleId}`);
   }
   return runTransaction(context.database, () => {
-    if (getDocument(context, id).vehicleId === null) attachDocument(context, id, access.vehicle);
+    const document = getDocument(context, id);
+    if (document.vehicleId === null) attachDocument(context, document, access.vehicle);
     return updateEntity(context, documentResource, access, { id, ...fields });
   });
 }

@@ -8,6 +8,7 @@ import { runTransaction } from '../../db/queries.js';
 import { ApiError, createFieldError } from '../../errors.js';
 import { documentResource } from '../../resources/documents.js';
 import { purgeDeletedFiles } from '../fileDeletions.js';
+import { findAuthor } from '../sync/authors.js';
 import { assertNotDeleted, buildEntity, insertEntity } from '../sync/entities.js';
 import { createFieldTimes } from '../sync/fieldMerge.js';
 import { getCurrentInstant } from '../time.js';
@@ -15,6 +16,7 @@ import { authorizeVehicle } from '../vehicles/access.js';
 import { assertVehicleWritable } from '../vehicles/planLimits.js';
 import { scheduleDocumentFileDeletion } from './cleanup.js';
 import { findDocument, getGuardingVehicleId, updateDocument } from './documents.js';
+import { assertStorageAvailable } from './storageLimit.js';
 
 /** Returns the document that an earlier upload of `id` stored, attached to `vehicleId` if given. */
 function findReplayedUpload(context, user, { id, vehicleId, kind, recordId, fileName }) {
@@ -32,10 +34,14 @@ function findReplayedUpload(context, user, { id, vehicleId, kind, recordId, file
   return updateDocument(context, access, { id, kind, recordId, fileName });
 }
 
-function assertCanAddDocument(context, user, { id, vehicleId }) {
+/** Returns the caller's access to the document's vehicle, or null when it has no vehicle. */
+function authorizeUpload(context, user, document) {
+  const { id, vehicleId } = document;
   assertNotDeleted(context, documentResource, id);
-  if (vehicleId === null) return;
-  assertVehicleWritable(context, authorizeVehicle(context, user, vehicleId, 'write').vehicle);
+  const access = vehicleId && authorizeVehicle(context, user, vehicleId, 'write');
+  if (access) assertVehicleWritable(context, access.vehicle);
+  assertStorageAvailable(context, access ? access.vehicle.ownerId : user.id, document);
+  return access;
 }
 
 /** Stores the file without its metadata, and its thumbnail. Returns their columns. */
@@ -64,10 +70,12 @@ async function storeFiles({ fileProcessor, fileStore }, { path, mime, size }) {
 
 function insertDocument(context, user, values) {
   // The vehicle or the caller's role may have changed while the file was being processed.
-  assertCanAddDocument(context, user, values);
+  const access = authorizeUpload(context, user, values);
+  const author = access ? findAuthor(context, access, values.authorId) : user;
+  const authorId = author?.id ?? null;
   const uploadedAt = getCurrentInstant(context);
   const entity = {
-    ...buildEntity(context, documentResource, { ...values, authorId: user.id, uploadedAt }),
+    ...buildEntity(context, documentResource, { ...values, authorId, uploadedAt }),
     // Any edit is newer than the uploaded values, even one made while the file was in transit.
     fieldTimes: createFieldTimes(0),
   };
@@ -87,7 +95,7 @@ export async function storeUpload(context, user, { file, body }) {
   };
   const replayedDocument = findReplayedUpload(context, user, values);
   if (replayedDocument) return replayedDocument;
-  assertCanAddDocument(context, user, values);
+  authorizeUpload(context, user, { ...values, sizeBytes: file.size });
 
   const storedFiles = await storeFiles(context, file);
   let document;

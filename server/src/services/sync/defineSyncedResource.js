@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineInsert, defineQuery, matchPlaceholder } from '../../db/queries.js';
 import { pickSchemaFields } from '../../schemas/serialize.js';
 import {
+  authorIdSchema,
   editedAtSchema,
   idSchema,
   instantSchema,
@@ -19,8 +20,8 @@ import { defineChangesQuery } from './pagination.js';
  * @property {object} fields The zod shape of the fields that clients write.
  * @property {object} [defaults] The value of each field that a create may leave out.
  * @property {object} [readOnlyFields] The zod shape of the response's columns that the server sets.
- * @property {Function} [completeFields] `(context, { fields, previous, access })` returns the
- *   fields to write, with those that follow from them. `previous` is undefined on an insert.
+ * @property {Function} [completeFields] `(context, { fields, previous, author, access })` returns
+ *   the fields to write, with those that follow from them. An insert has `author`, not `previous`.
  * @property {Function} [checkWrite] `(context, { entity, previous, access })` throws to refuse an
  *   insert, or a merge that changes a value. `entity` is the row as it would be stored.
  * @property {Function} [onDelete] `(context, row)`
@@ -42,6 +43,7 @@ function createSchemas({ name, fields, defaults, readOnlyFields }) {
     createSchema: z.strictObject({
       id: idSchema.optional(),
       vehicleId: idSchema,
+      authorId: authorIdSchema,
       ...makeFieldsOptional(fields, Object.keys(defaults)),
       createdAt: instantSchema.optional(),
       editedAt: editedAtSchema,

@@ -6,6 +6,7 @@ import { matchPlaceholder, runTransaction } from '../../db/queries.js';
 import { createDeletedError, createForbiddenError, createNotFoundError } from '../../errors.js';
 import { capClientTimeMs } from '../time.js';
 import { assertVehicleWritable } from '../vehicles/planLimits.js';
+import { findAuthor } from './authors.js';
 import { createFieldTimes, getLatestFieldInstant, mergeFields } from './fieldMerge.js';
 import { addTombstone, allocateRevision, hasTombstone } from './revisions.js';
 
@@ -83,19 +84,20 @@ function mergeEntity(context, resource, access, previous, { editedAt, ...inputFi
 
 /** Inserts an entity, or merges the fields when its id exists, so that a replay changes nothing. */
 export function createEntity(context, resource, access, input) {
-  const { id = randomUUID(), vehicleId, createdAt, editedAt, ...fields } = input;
+  const { id = randomUUID(), vehicleId, authorId, createdAt, editedAt, ...fields } = input;
   return runTransaction(context.database, () => {
     const previous = findEntity(context, resource, id);
     if (previous) return mergeEntity(context, resource, access, previous, { ...fields, editedAt });
 
     assertNotDeleted(context, resource, id);
+    const author = findAuthor(context, access, authorId);
     const entity = buildEntity(context, resource, {
       id,
       vehicleId: access.vehicle.id,
-      authorId: access.user.id,
+      authorId: author?.id ?? null,
       createdAt,
       editedAt,
-      ...completeFields(context, resource, { fields, access }),
+      ...completeFields(context, resource, { fields, author, access }),
     });
     checkWrite(context, resource, { entity, access });
     return insertEntity(context, resource, entity);

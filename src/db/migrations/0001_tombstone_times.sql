@@ -1,0 +1,1 @@
+ALTER TABLE `tombstones` ADD `deleted_at` text;
