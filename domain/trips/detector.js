@@ -1,7 +1,8 @@
 import { roundTo } from '../numbers.js';
-import { isJump, isPossibleJump, isUnreachable, toFix } from './fixes.js';
+import { isCoarse, isJump, isPossibleJump, isUnreachable, toFix } from './fixes.js';
 import { applyCircuity, estimateDeparture, extendLeadIn, showsDriving } from './leadIn.js';
 import { createOpenTrip, extendOpenTrip, isBraking, isPaused } from './openTrip.js';
+import { isProbing, startsProbe } from './probe.js';
 import { measureSegment } from './segments.js';
 import * as thresholds from './thresholds.js';
 
@@ -14,6 +15,8 @@ export const INITIAL_DETECTOR_STATE = {
   lastFix: null,
   // A possible jump that waits for the next fix.
   suspectFix: null,
+  // The coarse fix that started the last probe.
+  probeFix: null,
   // The fix at which the next segment starts.
   anchorFix: null,
   leadIn: [],
@@ -38,7 +41,7 @@ function endTrip({ state, trips }) {
     const distanceKm = roundTo(trip.distanceKm, 3);
     trips.push({ start: toPoint(trip.start), end: toPoint(trip.end), distanceKm });
   }
-  Object.assign(state, { trip: null, manualStartMs: null });
+  Object.assign(state, { trip: null, manualStartMs: null, probeFix: null });
 }
 
 /** Ends the trip if it has not moved for `timeoutMs` at `timeMs`. */
@@ -110,6 +113,10 @@ function acceptFix(result, fix) {
 
 function addFix(result, fix) {
   const { state } = result;
+  if (isCoarse(fix)) {
+    if (startsProbe(state, fix)) state.probeFix = fix;
+    return;
+  }
   const { suspectFix } = state;
   state.suspectFix = null;
   if (suspectFix && !isJump(state.lastFix, suspectFix, fix)) acceptFix(result, suspectFix);
@@ -163,9 +170,13 @@ export function stopTrip(state) {
   return runTransition(state, endTrip);
 }
 
-/** Whether a trip or a candidate is open, and needs accurate fixes. */
 export function isRecording(state) {
   return state.trip !== null || isManual(state);
+}
+
+/** Whether a trip or a candidate is open, or coarse fixes have just shown a move. */
+export function needsAccurateFixes(state) {
+  return isRecording(state) || isProbing(state);
 }
 
 /** Returns `{ startMs, distanceKm, isManual }` of the started trip, or null. */

@@ -13,7 +13,7 @@ import {
   advanceClock,
   getLiveTrip,
   INITIAL_DETECTOR_STATE,
-  isRecording,
+  needsAccurateFixes,
   startManualTrip,
   stopTrip,
 } from './detector.js';
@@ -61,12 +61,18 @@ describe('start rule', () => {
     expect(detectDistances([...ride.flat(), PARKING])).toEqual([]);
   });
 
+  test('ignores a town cyclist whose stops fall into gaps in the fixes', () => {
+    const gap = [createStop(30, NO_SIGNAL), createMove(0.2, 22, NO_SIGNAL)];
+    const ride = Array(10).fill([createMove(0.4, 22), ...gap]);
+    expect(detectDistances([...ride.flat(), PARKING])).toEqual([]);
+  });
+
   test('ignores a walk', () => {
     expect(detectDistances([createMove(4, 5), PARKING])).toEqual([]);
   });
 
   test('asks for accurate fixes before the trip has started', () => {
-    expect(isRecording(detect(generate([createMove(0.3, 40)])).state)).toBe(true);
+    expect(needsAccurateFixes(detect(generate([createMove(0.3, 40)])).state)).toBe(true);
   });
 
   test('discards a trip under 1 km', () => {

@@ -11,14 +11,14 @@ import {
 
 const KMH_PER_METRE_PER_SECOND = 3.6;
 
-/** Converts a location of expo-location. Returns null if its position is invalid or inaccurate. */
+/** Converts a location of expo-location. Returns null if its position is invalid. */
 export function toFix({ timestamp, coords: { latitude, longitude, accuracy, speed } }) {
   const isValid =
     [latitude, longitude].every(Number.isFinite) &&
     Math.abs(latitude) <= 90 &&
     Math.abs(longitude) <= 180;
   // iOS marks an invalid position with a negative accuracy; Android reports an unknown one as 0.
-  if (!isValid || accuracy < 0 || accuracy / 1000 > MAX_ACCURACY_KM) return null;
+  if (!isValid || accuracy < 0) return null;
   return {
     lat: latitude,
     lng: longitude,
@@ -28,6 +28,8 @@ export function toFix({ timestamp, coords: { latitude, longitude, accuracy, spee
     speedKmh: speed > 0 ? speed * KMH_PER_METRE_PER_SECOND : null,
   };
 }
+
+export const isCoarse = (fix) => fix.accuracyKm > MAX_ACCURACY_KM;
 
 export function isPossibleJump(previousFix, fix) {
   return previousFix !== null && getDistanceKm(previousFix, fix) > JUMP_DISTANCE_KM;

@@ -18,6 +18,10 @@ import {
 const isSlow = ({ speedKmh, averageSpeedKmh }) =>
   Math.min(speedKmh, averageSpeedKmh) <= MAX_WALKING_SPEED_KMH;
 
+/** Whether a segment ends at a late first fix, so that the movement in it was not observed. */
+const isLate = ({ from, to, distanceKm }) =>
+  to.timeMs - from.timeMs >= PAUSE_DURATION_MS && distanceKm >= MIN_DEPARTURE_KM;
+
 /** Whether a segment goes back to where `leadIn` started, as drift does. */
 function turnsBack(leadIn, { from, to }) {
   const origin = leadIn[0]?.from;
@@ -29,10 +33,10 @@ export function extendLeadIn(leadIn, segment) {
   const isUnobserved =
     isSlow(segment) || segment.to.timeMs - segment.from.timeMs > SIGNAL_LOSS_TIMEOUT_MS;
   if (isUnobserved && segment.distanceKm > MAX_LATE_FIX_KM) return [];
-  // What precedes a slow segment was a walk or a wait; what precedes a reversal was drift.
-  if (isSlow(segment) || turnsBack(leadIn, segment)) return [segment];
-  const oldestMs = segment.from.timeMs - MAX_LEAD_IN_MS;
-  return [...leadIn.filter(({ to }) => to.timeMs > oldestMs), segment];
+  if (turnsBack(leadIn, segment)) return [segment];
+  const recentSegments = leadIn.filter(({ to }) => to.timeMs > segment.to.timeMs - MAX_LEAD_IN_MS);
+  // What precedes a slow segment was a walk or a wait, but a late first fix can come at a red light.
+  return [...(isSlow(segment) ? recentSegments.filter(isLate) : recentSegments), segment];
 }
 
 /**
@@ -61,7 +65,6 @@ export function estimateDeparture(leadIn) {
 
 /** Lengthens a segment that ends at a late first fix, since its streets were not recorded. */
 export function applyCircuity(segment) {
-  const { from, to, distanceKm } = segment;
-  const isLate = to.timeMs - from.timeMs >= PAUSE_DURATION_MS && distanceKm >= MIN_DEPARTURE_KM;
-  return isLate ? { ...segment, distanceKm: distanceKm * STREET_CIRCUITY } : segment;
+  if (!isLate(segment)) return segment;
+  return { ...segment, distanceKm: segment.distanceKm * STREET_CIRCUITY };
 }

@@ -3,8 +3,12 @@ const MINUTE_MS = 60 * SECOND_MS;
 
 // Fixes
 
-/** A less accurate fix comes from a cell tower, and can be several streets away. */
+/** A less accurate fix is coarse: it comes from a cell tower, and can be several streets away. */
 export const MAX_ACCURACY_KM = 0.3;
+/** Satellites get this long to confirm a move that only coarse fixes show. */
+export const PROBE_DURATION_MS = MINUTE_MS;
+/** Bounds the battery use of a stationary phone that alternates between cell towers. */
+export const MIN_PROBE_INTERVAL_MS = 5 * MINUTE_MS;
 /** The accuracy assumed of a fix that reports none: a satellite fix under open sky. */
 export const DEFAULT_ACCURACY_KM = 0.01;
 /** A fix farther than this from the previous one is accepted only if the next one agrees. */
