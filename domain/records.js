@@ -39,6 +39,7 @@ export const RECORD_LIMITS = {
   maxVendorLength: 200,
   maxNotesLength: 5000,
   maxPartCount: 50,
+  maxReminderCount: 50,
   maxBatchSize: 500,
 };
 
@@ -57,7 +58,7 @@ export const RECORD_DEFAULTS = {
   notes: '',
   partIds: [],
   seriesId: null,
-  reminderId: null,
+  reminderIds: [],
 };
 
 /** Returns the time of a reading: `nowMs` when `date` is today, else the end of that local date. */

@@ -9,7 +9,7 @@ export function buildService(overrides) {
     id: 'service-1',
     date: '2026-04-10',
     odometer: 61_200,
-    reminderId: 'reminder-1',
+    reminderIds: ['reminder-1'],
     partIds: [],
     ...overrides,
   };

@@ -5,13 +5,13 @@ import { getUsageWindow, measureRecentUsage } from './usage.js';
 
 // Reminders and parts need a vehicle's odometer at a few instants only, so the app and the server
 // load the readings on either side of those instants instead of the whole logbook.
-// `serviceRecords` are the records with a reminderId or partIds, `reading` is the highest reading,
+// `serviceRecords` are the records with reminderIds or partIds, `reading` is the highest reading,
 // and `trips` are the trips after it.
 
 function listLatestRecords(serviceRecords) {
   const latestRecords = new Map();
   for (const record of serviceRecords) {
-    for (const subject of [record.reminderId, ...record.partIds].filter(Boolean)) {
+    for (const subject of [...record.reminderIds, ...record.partIds]) {
       const latest = latestRecords.get(subject);
       if (!latest || record.recordedAt > latest.recordedAt) latestRecords.set(subject, record);
     }
@@ -29,12 +29,12 @@ export function listSampleInstants({ serviceRecords, reading, trips }) {
 }
 
 function toService(record, timeline) {
-  const { id, date, reminderId, partIds } = record;
+  const { id, date, reminderIds, partIds } = record;
   const isOdometerEstimated = record.odometer === null;
   const odometer = isOdometerEstimated
     ? Math.round(estimateOdometerAt(timeline, Date.parse(record.recordedAt)))
     : record.odometer;
-  return { id, date, odometer, isOdometerEstimated, reminderId, partIds };
+  return { id, date, odometer, isOdometerEstimated, reminderIds, partIds };
 }
 
 /** Returns the `{ services, odometer, usage }` from which reminders and parts are derived. */

@@ -6,7 +6,7 @@ const getInstant = (dayIndex) => toIsoTime(Date.UTC(2025, 0, 1, 12) + dayIndex *
 const buildReading = (dayIndex, odometer) => ({ odometer, recordedAt: getInstant(dayIndex) });
 const buildRecord = (dayIndex) => ({
   ...buildReading(dayIndex, null),
-  reminderId: null,
+  reminderIds: [],
   partIds: ['wipers'],
 });
 

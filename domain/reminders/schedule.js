@@ -65,7 +65,7 @@ export function isRepeating({ intervalMonths, intervalKm }) {
 }
 
 function listOwnServices(reminder, services) {
-  return services.filter(({ reminderId }) => reminderId === reminder.id);
+  return services.filter(({ reminderIds }) => reminderIds.includes(reminder.id));
 }
 
 /**

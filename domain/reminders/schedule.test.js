@@ -48,7 +48,7 @@ describe('deriveSchedule', () => {
   });
 
   test("ignores another reminder's services", () => {
-    expect(deriveSchedule(oilChange, [buildService({ reminderId: 'other' })])).toMatchObject({
+    expect(deriveSchedule(oilChange, [buildService({ reminderIds: ['other'] })])).toMatchObject({
       dueDate: '2026-05-01',
       dueOdometer: 60_000,
     });

@@ -1,5 +1,5 @@
 // A "service" is a record that completed a reminder or serviced a part, reduced to
-// `{ id, date, odometer, isOdometerEstimated, reminderId, partIds }` by `createServiceHistory`.
+// `{ id, date, odometer, isOdometerEstimated, reminderIds, partIds }` by `createServiceHistory`.
 
 export function sortServices(services) {
   return [...services].sort((a, b) => {

@@ -54,7 +54,7 @@ test('reminders are listed overdue, due, upcoming, then done', () => {
     buildReminder({ id: 'due', dueDate: '2027-02-01' }),
     buildReminder({ id: 'overdue', dueOdometer: 58_000 }),
   ];
-  const services = [buildService({ reminderId: 'done' })];
+  const services = [buildService({ reminderIds: ['done'] })];
   const ids = deriveReminders(reminders, { ...context, services }).map(({ id }) => id);
   expect(ids).toEqual(['overdue', 'due', 'upcoming', 'later', 'done']);
 });

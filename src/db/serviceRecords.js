@@ -1,18 +1,18 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { IS_SERVICE_RECORD, records } from './schema/logbook';
 
-const { id, date, recordedAt, odometer, reminderId, partIds } = records;
+const { id, date, recordedAt, odometer, reminderIds, partIds } = records;
 
 function selectServiceRecords(db, vehicleId, condition) {
   return db
-    .select({ id, date, recordedAt, odometer, reminderId, partIds })
+    .select({ id, date, recordedAt, odometer, reminderIds, partIds })
     .from(records)
     .where(and(eq(records.vehicleId, vehicleId), IS_SERVICE_RECORD, condition));
 }
 
 export function listCompletionRecords(db, vehicleId) {
-  return selectServiceRecords(db, vehicleId, isNotNull(reminderId));
+  return selectServiceRecords(db, vehicleId, sql`${reminderIds} <> '[]'`);
 }
 
 /** Lists the service records of each date on which a part was last serviced. */

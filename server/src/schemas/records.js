@@ -38,5 +38,5 @@ export const recordFields = {
   ...descriptionFields,
   partIds: z.array(z.string().min(1).max(MAX_PART_KEY_LENGTH)).max(RECORD_LIMITS.maxPartCount),
   seriesId: idSchema.nullable(),
-  reminderId: idSchema.nullable(),
+  reminderIds: z.array(idSchema).max(RECORD_LIMITS.maxReminderCount),
 };

@@ -32,7 +32,7 @@ describe('reminders', () => {
     const getDueOdometer = async () =>
       (await getFirstItem(owner, vehicle, 'reminders')).dueOdometer;
 
-    const service = { kind: 'maintenance', odometer: 54_000, reminderId: reminder.id };
+    const service = { kind: 'maintenance', odometer: 54_000, reminderIds: [reminder.id] };
     const { id } = await addRecord(owner, vehicle, service);
     expect(await getDueOdometer()).toBe(64_000);
     await owner.patch(`/records/${id}`, { odometer: 45_000 }).expect(200);

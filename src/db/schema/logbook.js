@@ -50,7 +50,7 @@ export const vehicles = sqliteTable('vehicles', {
 });
 
 /** Matches the records that reminders and parts derive from. Use it verbatim: it has an index. */
-export const IS_SERVICE_RECORD = sql`(reminder_id is not null or part_ids <> '[]')`;
+export const IS_SERVICE_RECORD = sql`(reminder_ids <> '[]' or part_ids <> '[]')`;
 
 export const records = sqliteTable(
   'records',
@@ -73,7 +73,7 @@ export const records = sqliteTable(
     notes: text().notNull(),
     partIds: text({ mode: 'json' }).notNull(),
     seriesId: text(),
-    reminderId: text(),
+    reminderIds: text({ mode: 'json' }).notNull(),
     /** The record's texts without case and accents; SQLite folds ASCII only. */
     searchText: text().notNull(),
   },

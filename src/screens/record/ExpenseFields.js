@@ -9,6 +9,7 @@ import {
   TitleField,
   VendorField,
 } from './commonFields';
+import { ReminderField } from './ReminderField';
 
 const REPEAT_OPTIONS = [{ value: null, label: 'Never' }, ...RECURRENCE_OPTIONS];
 
@@ -21,6 +22,7 @@ export function ExpenseFields({ editor }) {
         <RecordDateField editor={editor} style={FIELD_IN_ROW} />
       </FieldRow>
       <CategoryField value={formValues.category} onChange={(category) => setValues({ category })} />
+      <ReminderField editor={editor} />
       {original ? null : (
         <SelectField
           label="Repeats"

@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { RECORD_KINDS } from '../../../domain/records';
+import { COMPLETING_KINDS } from '../../../domain/reminders/matching';
+import { formatCount } from '../../../domain/text';
 import { getVehicleName } from '../../../domain/vehicles';
 import { FormScreen } from '../../components/form/FormScreen';
 import { setFormValues } from '../../components/form/setFormValues';
@@ -42,10 +44,11 @@ const FIELDS_BY_KIND = {
   odometer: MileageFields,
 };
 
-function describeSave({ kind, energyType, reminderId }, original) {
+function describeSave({ kind, energyType, reminderIds }, original) {
   const label = getKindLabel({ kind, energyType });
-  const completesReminder = reminderId && reminderId !== original?.reminderId;
-  return completesReminder ? `${label} saved, and its reminder marked done.` : `${label} saved.`;
+  const doneCount = reminderIds.filter((id) => !original?.reminderIds.includes(id)).length;
+  if (doneCount === 0) return `${label} saved.`;
+  return `${label} saved, and ${formatCount(doneCount, 'reminder')} marked done.`;
 }
 
 export function RecordEditor({ vehicle, original, initialRecord, scan }) {
@@ -63,8 +66,8 @@ export function RecordEditor({ vehicle, original, initialRecord, scan }) {
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const setValues = (values) => setFormValues(form, values);
 
-  const canChangeKind =
-    !original && !initialRecord.reminderId && vehicle.access.remainingRecordCount > 0;
+  const canChangeKind = !original && vehicle.access.remainingRecordCount > 0;
+  const kinds = initialRecord.reminderIds.length > 0 ? COMPLETING_KINDS : RECORD_KINDS;
 
   function changeKind(newKind) {
     setValues(getKindChanges(form.getValues(), newKind, formatter));
@@ -73,7 +76,8 @@ export function RecordEditor({ vehicle, original, initialRecord, scan }) {
 
   useScanResult(scan, () => {
     setValues(getScannedFormValues(scan, formValues, context));
-    if (canChangeKind) setValues({ kind: getScannedKind(scan) ?? formValues.kind });
+    const scannedKind = getScannedKind(scan);
+    if (canChangeKind && kinds.includes(scannedKind)) setValues({ kind: scannedKind });
   });
 
   const save = useAction(
@@ -127,7 +131,7 @@ export function RecordEditor({ vehicle, original, initialRecord, scan }) {
       {canChangeKind ? (
         <SegmentedControl
           label="Kind"
-          options={RECORD_KINDS.map((value) => ({
+          options={kinds.map((value) => ({
             value,
             label: getKindLabel({ ...formValues, kind: value }),
           }))}

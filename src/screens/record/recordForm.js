@@ -1,5 +1,6 @@
 import { parseTypedNumber } from '../../../domain/numbers';
 import { RECORD_LIMITS } from '../../../domain/records';
+import { COMPLETING_KINDS } from '../../../domain/reminders/matching';
 import { fromStoredQuantity, getQuantityUnit, toStoredQuantity } from '../../../domain/units';
 import {
   formatAmountInput,
@@ -58,8 +59,8 @@ export function createRecordFormValues(record, context) {
     vendor: record.vendor,
     notes: record.notes,
     partIds: record.partIds,
-    reminderId: record.reminderId,
-    isReminderChosen: Boolean(context.original || record.reminderId),
+    reminderIds: record.reminderIds,
+    reminderChoices: Object.fromEntries(record.reminderIds.map((id) => [id, true])),
     intervalMonths: record.intervalMonths ?? null,
     files: [],
   };
@@ -132,7 +133,7 @@ export function toRecordValues(parsedValues, vehicleId) {
     ...(kind !== 'odometer' && { vendor: parsedValues.vendor.trim() }),
     notes: parsedValues.notes.trim(),
     partIds: isMaintenance ? parsedValues.partIds : [],
-    reminderId: isMaintenance ? parsedValues.reminderId : null,
+    reminderIds: COMPLETING_KINDS.includes(kind) ? parsedValues.reminderIds : [],
   };
 }
 

@@ -33,7 +33,7 @@ export async function restoreReminders(editor, vehicleId, rows) {
   const valuesList = rows.map((row) => ({
     ...pickExportedFields(row),
     vehicleId,
-    // Imported records have new ids and no reminderId, so a done reminder needs its own completion.
+    // Imported records have new ids and no reminderIds, so a done reminder needs its own completion.
     unrecordedCompletions: row.status === 'done' ? [createCompletion(row)] : [],
   }));
   return listIds(await editor.createMany('reminder', valuesList));

@@ -1,4 +1,5 @@
 import { toLocalDate } from '../../../domain/dates';
+import { findDeadlineCategory } from '../../../domain/reminders/matching';
 import { getReminderChanges } from '../../../domain/reminders/schedule';
 import { deriveReminders } from '../../../domain/reminders/status';
 import { findReminderRow, listReminderRows } from '../../db/reminders';
@@ -30,9 +31,11 @@ export function saveReminder(account, vehicle, { original, values }) {
   });
 }
 
-/** Returns the fields that the record of "Mark done" starts with. */
+/** Returns the fields that the record of "Mark done" starts with; `category` serves an expense. */
 export function createCompletionDraft({ id, title, partId }) {
-  return { kind: 'maintenance', title, partIds: partId ? [partId] : [], reminderId: id };
+  const partIds = partId ? [partId] : [];
+  const category = findDeadlineCategory(title);
+  return { kind: 'maintenance', title, partIds, category, reminderIds: [id] };
 }
 
 function updateUnrecordedCompletions(account, reminderId, getCompletions) {

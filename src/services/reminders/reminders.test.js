@@ -63,6 +63,15 @@ describe('marking a reminder done', () => {
     expect((await getReminder()).dueOdometer).toBe(69_100);
   });
 
+  test('reschedules every reminder that one service completes', async () => {
+    const { account, vehicle, reminder, markDone } = await setUpReminder();
+    const values = { title: 'Brakes', dueOdometer: 61_000, intervalKm: 40_000 };
+    const brakes = await saveReminder(account, vehicle, { values });
+    await markDone({ odometer: 59_000, reminderIds: [reminder.id, brakes.id] });
+    const reminders = await listReminders(account, vehicle, TODAY);
+    expect(reminders.map(({ dueOdometer }) => dueOdometer)).toEqual([69_000, 99_000]);
+  });
+
   test("renews the reminder's part", async () => {
     const { account, vehicle, markDone } = await setUpReminder();
     await markDone({ odometer: 59_000 });

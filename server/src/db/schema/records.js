@@ -5,7 +5,7 @@ import { createSyncedColumns, createSyncedIndexes } from './sync.js';
 
 // Literal SQL: SQLite uses a partial index only for a query that repeats its condition.
 export const IS_LIMITED_RECORD = sql.raw(`kind in ('${LIMITED_RECORD_KINDS.join("', '")}')`);
-export const IS_SERVICE_RECORD = sql.raw("(reminder_id is not null or part_ids <> '[]')");
+export const IS_SERVICE_RECORD = sql.raw("(reminder_ids <> '[]' or part_ids <> '[]')");
 
 export const records = sqliteTable(
   'records',
@@ -29,7 +29,7 @@ export const records = sqliteTable(
     notes: text().notNull(),
     partIds: text({ mode: 'json' }).notNull(),
     seriesId: text(),
-    reminderId: text(),
+    reminderIds: text({ mode: 'json' }).notNull(),
   },
   (table) => [
     ...createSyncedIndexes('records', table),

@@ -24,9 +24,9 @@ function listNeighbouringReadings({ database }, vehicleId, instant) {
 }
 
 function getServiceHistory(context, vehicle) {
-  const { id, date, recordedAt, odometer, reminderId, partIds } = records;
+  const { id, date, recordedAt, odometer, reminderIds, partIds } = records;
   const serviceRecords = context.database
-    .select({ id, date, recordedAt, odometer, reminderId, partIds })
+    .select({ id, date, recordedAt, odometer, reminderIds, partIds })
     .from(records)
     .where(and(eq(records.vehicleId, vehicle.id), IS_SERVICE_RECORD))
     .all();

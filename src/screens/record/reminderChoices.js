@@ -1,0 +1,35 @@
+import { RECORD_LIMITS } from '../../../domain/records';
+import { listMatchingReminders } from '../../../domain/reminders/matching';
+
+// The record form's `reminderChoices` maps a reminder's id to whether the user selected it.
+
+/** An expense is offered only deadlines, such as insurance: no part and no due odometer. */
+export function listOfferedReminders(reminders, kind, reminderChoices) {
+  const fitsKind = ({ partId, dueOdometer }) =>
+    kind === 'maintenance' || (partId === null && dueOdometer === null);
+  return reminders.filter(
+    (reminder) => reminder.id in reminderChoices || (!reminder.isDone && fitsKind(reminder)),
+  );
+}
+
+/** Lists the ids that the user selected, then the undecided `reminders` that `record` matches. */
+export function listCompletedIds(reminders, record, { reminderChoices }) {
+  const selectedIds = Object.keys(reminderChoices).filter((id) => reminderChoices[id]);
+  // A part whose reminder the user has decided on suggests no other one.
+  const partIds = record.partIds.filter(
+    (key) => !reminders.some(({ id, partId }) => partId === key && id in reminderChoices),
+  );
+  const matchingIds = listMatchingReminders(reminders, { ...record, partIds })
+    .map(({ id }) => id)
+    .filter((id) => !(id in reminderChoices));
+  return [...selectedIds, ...matchingIds].slice(0, RECORD_LIMITS.maxReminderCount);
+}
+
+/** Returns the form changes for a tap on `reminder`. Selecting it also services its part. */
+export function getReminderToggleChanges({ reminderChoices, partIds }, reminder, isSelected) {
+  const addsPart = isSelected && reminder.partId !== null && !partIds.includes(reminder.partId);
+  return {
+    reminderChoices: { ...reminderChoices, [reminder.id]: isSelected },
+    partIds: addsPart ? [...partIds, reminder.partId] : partIds,
+  };
+}
