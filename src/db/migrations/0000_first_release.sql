@@ -57,14 +57,14 @@ CREATE TABLE `records` (
 	`notes` text NOT NULL,
 	`part_ids` text NOT NULL,
 	`series_id` text,
-	`reminder_id` text,
+	`reminder_ids` text NOT NULL,
 	`search_text` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `records_by_date` ON `records` (`vehicle_id`,`date`);--> statement-breakpoint
 CREATE INDEX `records_by_kind` ON `records` (`vehicle_id`,`kind`,`date`);--> statement-breakpoint
 CREATE INDEX `records_by_odometer` ON `records` (`vehicle_id`,`odometer`,`recorded_at`,`date`);--> statement-breakpoint
-CREATE INDEX `service_records` ON `records` (`vehicle_id`) WHERE (reminder_id is not null or part_ids <> '[]');--> statement-breakpoint
+CREATE INDEX `service_records` ON `records` (`vehicle_id`) WHERE (reminder_ids <> '[]' or part_ids <> '[]');--> statement-breakpoint
 CREATE TABLE `recurring_expenses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text NOT NULL,
@@ -194,7 +194,8 @@ CREATE TABLE `tombstones` (
 	`entity_id` text PRIMARY KEY NOT NULL,
 	`resource` text NOT NULL,
 	`vehicle_id` text,
-	`is_local` integer NOT NULL
+	`is_local` integer NOT NULL,
+	`deleted_at` text
 );
 --> statement-breakpoint
 CREATE TABLE `named_locations` (

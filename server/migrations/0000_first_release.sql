@@ -169,7 +169,7 @@ CREATE TABLE `records` (
 	`notes` text NOT NULL,
 	`part_ids` text NOT NULL,
 	`series_id` text,
-	`reminder_id` text,
+	`reminder_ids` text NOT NULL,
 	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
 );
@@ -179,7 +179,7 @@ CREATE INDEX `records_author` ON `records` (`author_id`);--> statement-breakpoin
 CREATE INDEX `records_kind_date` ON `records` (`vehicle_id`,`kind`,`date`);--> statement-breakpoint
 CREATE INDEX `records_odometer` ON `records` (`vehicle_id`,`odometer`,`recorded_at`);--> statement-breakpoint
 CREATE INDEX `records_reading_time` ON `records` (`vehicle_id`,`recorded_at`) WHERE odometer is not null;--> statement-breakpoint
-CREATE INDEX `records_services` ON `records` (`vehicle_id`) WHERE (reminder_id is not null or part_ids <> '[]');--> statement-breakpoint
+CREATE INDEX `records_services` ON `records` (`vehicle_id`) WHERE (reminder_ids <> '[]' or part_ids <> '[]');--> statement-breakpoint
 CREATE INDEX `records_limited` ON `records` (`vehicle_id`,`created_at`,`id`) WHERE kind in ('fuel', 'maintenance', 'expense');--> statement-breakpoint
 CREATE TABLE `recurring_expenses` (
 	`id` text PRIMARY KEY NOT NULL,

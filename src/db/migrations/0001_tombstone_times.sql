@@ -1,1 +1,0 @@
-ALTER TABLE `tombstones` ADD `deleted_at` text;
