@@ -20,6 +20,23 @@ export function loseNextResponse(device) {
   });
 }
 
+/**
+ * Holds the response to the device's next request that `isMatch(config)`. Resolves, once the server
+ * has answered, to the function that delivers it.
+ */
+export function holdNextResponse({ adapters: { network } }, isMatch) {
+  const { intercept } = network;
+  return new Promise((resolveHeld) => {
+    network.intercept = async (config, send) => {
+      if (!isMatch(config)) return send(config);
+      network.intercept = intercept;
+      const response = await send(config);
+      await new Promise(resolveHeld);
+      return response;
+    };
+  });
+}
+
 function createStatusError(config, status, code) {
   const response = { status, config, data: code ? { error: { code, message: code } } : '<html>' };
   return new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);

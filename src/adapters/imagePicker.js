@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -13,8 +14,9 @@ const PICKER_OPTIONS = {
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
-function toPickedImage({ canceled, assets }) {
-  return canceled ? null : { uri: assets[0].uri };
+/** `result` has no `assets` when it is cancelled, and a pending one can be null or an error. */
+function toPickedImage(result) {
+  return result?.assets ? { uri: result.assets[0].uri } : null;
 }
 
 /** Each picker resolves to `{ uri }`, or to null when the user cancels. */
@@ -24,5 +26,7 @@ export function createImagePickerAdapter() {
     takePhoto: async () => toPickedImage(await launchCameraAsync(PICKER_OPTIONS)),
     /** The system's picker needs no permission. */
     pickPhoto: async () => toPickedImage(await launchImageLibraryAsync(PICKER_OPTIONS)),
+    /** Returns, once, the photo of a picker during which Android destroyed the app's activity. */
+    takeInterruptedPhoto: async () => toPickedImage(await getPendingResultAsync()),
   };
 }

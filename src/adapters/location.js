@@ -6,6 +6,7 @@ import { colors } from '../constants/theme';
 
 const UPDATES_TASK_NAME = 'kilomark-location-updates';
 const MAX_CACHED_POSITION_AGE_MS = 120_000;
+const POSITION_TIMEOUT_MS = 15_000;
 
 // Expo resolves a background request as denied if the foreground prompt is still closing on iOS.
 const PROMPT_DISMISSAL_MS = 700;
@@ -33,11 +34,22 @@ const FOREGROUND_SERVICE = {
   killServiceOnDestroy: false,
 };
 
+/** Expo has no timeout of its own, and indoors a fix may never come. */
+function requestPosition() {
+  return new Promise((resolve, reject) => {
+    const timeoutError = new Error(`No position within ${POSITION_TIMEOUT_MS} ms`);
+    const timer = setTimeout(() => reject(timeoutError), POSITION_TIMEOUT_MS);
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 async function getCurrentPosition() {
   try {
     const { coords } =
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_CACHED_POSITION_AGE_MS })) ??
-      (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+      (await requestPosition());
     return { lat: coords.latitude, lng: coords.longitude };
   } catch {
     // Both calls reject without the permission, with location services off, or without a fix.

@@ -88,3 +88,13 @@ test('getCurrentPosition returns null without the permission', async () => {
   Location.getLastKnownPositionAsync.mockRejectedValue(new Error('Not authorized'));
   expect(await adapter.getCurrentPosition()).toBeNull();
 });
+
+test('getCurrentPosition returns null when no fix arrives', async () => {
+  jest.useFakeTimers();
+  Location.getLastKnownPositionAsync.mockResolvedValue(null);
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  const position = adapter.getCurrentPosition();
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+  expect(await position).toBeNull();
+});

@@ -11,6 +11,12 @@ const VARIANTS = {
   neutralText: { mode: 'text', textColor: colors.textSecondaryOnGrey },
 };
 
+// Paper gives the icon a negative margin that depends on the mode.
+const LABEL_MARGINS_AFTER_ICON = { contained: spacing.xl, outlined: spacing.xl, text: spacing.lg };
+
+// Every variant has the outlined one's border, so that buttons in a row are equally high.
+const BORDER_WIDTH = 1;
+
 /** `variant` is 'primary', 'secondary', 'dark', 'text' or 'neutralText'; `icon` is a Lucide icon. */
 export function Button({ label, variant = 'primary', icon: Icon, isCompact, isLoading, ...props }) {
   return (
@@ -25,7 +31,7 @@ export function Button({ label, variant = 'primary', icon: Icon, isCompact, isLo
       labelStyle={[
         styles.label,
         isCompact && typography.label,
-        (Icon || isLoading) && styles.labelAfterIcon,
+        (Icon || isLoading) && { marginLeft: LABEL_MARGINS_AFTER_ICON[VARIANTS[variant].mode] },
       ]}
     >
       {label}
@@ -34,9 +40,8 @@ export function Button({ label, variant = 'primary', icon: Icon, isCompact, isLo
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radii.control },
-  content: { minHeight: sizes.control },
+  button: { borderRadius: radii.control, borderWidth: BORDER_WIDTH },
+  content: { minHeight: sizes.control - 2 * BORDER_WIDTH },
   compactContent: { minHeight: sizes.touchTarget },
   label: { ...typography.bodyStrong, letterSpacing: 0, marginHorizontal: spacing.md },
-  labelAfterIcon: { marginLeft: spacing.xl },
 });

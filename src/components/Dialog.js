@@ -1,14 +1,20 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { colors, radii, spacing } from '../constants/theme';
 import { AppText } from './AppText';
+import { Banner } from './Banner';
 import { Button } from './Button';
 
-/** A modal question, open while it is mounted. For a plain question, call `askConfirmation`. */
+/**
+ * A modal question, open while it is mounted. For a plain question, call `askConfirmation`.
+ * It covers toasts, so a failure of its own action is passed as `errorMessage`.
+ */
 export function Dialog({
   title,
   message,
+  errorMessage,
   confirmLabel,
   cancelLabel = 'Cancel',
   isConfirmDisabled,
@@ -27,6 +33,13 @@ export function Dialog({
             </AppText>
             {message ? <AppText color={colors.textSecondaryOnGrey}>{message}</AppText> : null}
             {children}
+            {errorMessage ? (
+              <View role="alert">
+                <Banner icon={CircleAlert} tone="danger">
+                  {errorMessage}
+                </Banner>
+              </View>
+            ) : null}
           </ScrollView>
           <View style={styles.actions}>
             <Button variant="neutralText" isCompact label={cancelLabel} onPress={onCancel} />

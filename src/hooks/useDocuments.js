@@ -52,6 +52,15 @@ async function offerCameraSettings({ adapters }) {
   if (shouldOpenSettings) await adapters.linking.openSettings();
 }
 
+function confirmPhotoRecovery() {
+  return askConfirmation({
+    title: 'Use your last photo?',
+    message: 'Your phone closed Kilomark while you were adding it, but the photo was kept.',
+    confirmLabel: 'Use it',
+    cancelLabel: 'Add another',
+  });
+}
+
 /** Returns the action whose `run(source)` picks a file of `kind` and passes it to `onPick`. */
 export function usePickFile(kind, onPick) {
   const account = useAccount();
@@ -64,7 +73,7 @@ export function usePickFile(kind, onPick) {
 
   return useAction(
     async (source) => {
-      const file = await pickFile(account, source, kind);
+      const file = await pickFile(account, source, kind, confirmPhotoRecovery);
       if (file) onPick(file);
     },
     { onError: showError },

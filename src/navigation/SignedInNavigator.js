@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 
+import { SheetHost } from '../components/Sheet';
 import { useAccount } from '../context/AccountContext';
 import { startAccountTasks } from '../services/accountTasks';
 import { MainDrawer } from './MainDrawer';
@@ -27,14 +27,14 @@ export function SignedInNavigator() {
       theme={navigationTheme}
       onReady={() => setIsReady(true)}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Main" component={MainDrawer} />
           {STACK_ROUTES.map((route) => (
             <Stack.Screen key={route.name} {...route} />
           ))}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -4,6 +4,7 @@ import { deleteProfile, getProfile } from '../db/profile';
 import { createEditor } from '../sync/editor';
 import { storeEntities } from '../sync/localEntities';
 import { createSyncEngine } from '../sync/syncEngine';
+import { removeAllFiles } from './documents/localFiles';
 import { queueStoredFiles } from './documents/uploadQueue';
 import { deriveId } from './ids';
 
@@ -25,7 +26,8 @@ export async function openAccount(adapters, { token, user }) {
   const database = await openDatabase(await sqlite.open(databaseName));
   await database.write((db) => ensureProfile(db, user));
 
-  const http = createHttpClient(adapters.transport, token);
+  const controller = new AbortController();
+  const http = createHttpClient({ ...adapters.transport, signal: controller.signal }, token);
   const queueFileUploads = (db, documents) =>
     queueStoredFiles({ adapters, storageKey }, db, documents);
   const sync = createSyncEngine({ database, http, userId, clock, queueFileUploads }, adapters);
@@ -39,11 +41,26 @@ export async function openAccount(adapters, { token, user }) {
     return result;
   }
 
+  /** Lets a sync finish, but cancels downloads, which could store a file after its deletion. */
   async function close({ shouldDeleteData = false } = {}) {
     await sync.waitUntilIdle();
+    controller.abort();
     await database.close();
-    if (shouldDeleteData) await sqlite.remove(databaseName);
+    if (!shouldDeleteData) return;
+    await removeAllFiles({ adapters, storageKey });
+    await sqlite.remove(databaseName);
   }
 
-  return { userId, storageKey, adapters, db: database.reader, database, http, sync, edit, close };
+  return {
+    userId,
+    token,
+    storageKey,
+    adapters,
+    db: database.reader,
+    database,
+    http,
+    sync,
+    edit,
+    close,
+  };
 }

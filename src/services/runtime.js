@@ -4,7 +4,6 @@ import { revokeSession } from '../api/auth';
 import { createHttpClient } from '../api/client';
 import { openAccount } from './account';
 import { stopBackgroundWork } from './accountTasks';
-import { deleteDocumentFiles } from './documents/lifecycle';
 
 const SESSION_KEY = 'session';
 
@@ -52,7 +51,6 @@ export function createRuntime(adapters) {
   async function signOut({ shouldDeleteData = false, email = '' } = {}) {
     const account = await getAccount();
     await stopBackgroundWork(account);
-    if (shouldDeleteData) await deleteDocumentFiles(account);
     await adapters.secureStore.remove(SESSION_KEY);
     accountPromise = Promise.resolve(null);
     store.setState({ status: 'signedOut', account: null, email });
@@ -60,7 +58,7 @@ export function createRuntime(adapters) {
     previousAccountClosed = account.close({ shouldDeleteData });
     await previousAccountClosed;
     // Offline, the session stays on the server, but its only token is gone from the phone.
-    await revokeSession(account.http).catch(() => {});
+    await revokeSession(createHttpClient(adapters.transport, account.token)).catch(() => {});
   }
 
   const http = createHttpClient(adapters.transport);

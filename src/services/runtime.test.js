@@ -1,6 +1,7 @@
 import { createDevice, createTestAdapters, restartDevice } from '../../dev/testing/devices';
 import { addVehicle } from '../../dev/testing/logbookFixtures';
 import { signInToDevServer } from '../../dev/demo/apiClient.mjs';
+import { holdNextResponse } from '../../dev/testing/networkFaults';
 import { createRuntime } from './runtime';
 import { listVehicles } from './vehicles';
 
@@ -34,6 +35,35 @@ test('signing out revokes the session', async () => {
 test('unsent edits are still there after signing out and in', async () => {
   await addVehicleOfflineAndSignOut();
   expect(await listVehicles(await signIn(device.email))).toHaveLength(1);
+});
+
+test('an edit that is being sent during the sign-out reaches the server', async () => {
+  const heldResponse = holdNextResponse(device, ({ method }) => method === 'post');
+  await addVehicle(device.account);
+  const release = await heldResponse;
+  const signOut = device.runtime.signOut();
+  release();
+  await signOut;
+  const { account } = await createDevice({ email: device.email });
+  expect(await listVehicles(account)).toHaveLength(1);
+});
+
+test('an account that signs in during the sync of the previous one receives none of its data', async () => {
+  await device.api.post('/vehicles', {
+    type: 'car',
+    make: 'Renault',
+    model: 'Clio',
+    fuelType: 'petrol',
+    odometer: 0,
+  });
+  const heldResponse = holdNextResponse(device, ({ url }) => url === '/me');
+  device.account.sync.requestSync();
+  const release = await heldResponse;
+  const signOut = device.runtime.signOut();
+  const nextSignIn = signIn(`other-${device.email}`);
+  release();
+  await signOut;
+  expect(await listVehicles(await nextSignIn)).toEqual([]);
 });
 
 test('another account on the same phone sees none of them', async () => {

@@ -1,6 +1,6 @@
 import { ApiError } from '../../api/client';
 import { getRetryDelayMs } from '../../sync/syncEngine';
-import { removeAllFiles, removeUnusedFiles } from './localFiles';
+import { removeUnusedFiles } from './localFiles';
 import { downloadRegistrations } from './offlineCopies';
 import { uploadPendingDocuments } from './uploadQueue';
 
@@ -63,8 +63,4 @@ export function startDocumentUploads(account) {
     stopWatchingAppState();
     stopWatchingSync();
   };
-}
-
-export function deleteDocumentFiles(account) {
-  return removeAllFiles(account);
 }

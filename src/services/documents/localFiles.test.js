@@ -29,6 +29,15 @@ test('the camera is not opened without its permission', async () => {
   });
 });
 
+test('a photo during which the app was closed is used when the user agrees', async () => {
+  const { account, adapters } = await createOfflineDevice();
+  adapters.files.queuePickedFile({ name: 'photo.png', content: PNG_BYTES });
+  adapters.imagePicker.store.setState({ interruptedPhoto: await adapters.files.pickDocument({}) });
+  expect(await pickFile(account, 'camera', 'photo', async () => true)).toMatchObject({
+    sizeBytes: PNG_BYTES.length,
+  });
+});
+
 test('a shared document gets the extension of its content', async () => {
   const { account, adapters } = await createOfflineDevice();
   await shareDocument(account, await pickTestFile(account, { name: 'Carte grise' }));

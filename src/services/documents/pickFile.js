@@ -15,13 +15,20 @@ const PICKERS_BY_SOURCE = {
   files: ({ files }) => files.pickDocument({ mimeTypes: DOCUMENT_MIMES }),
 };
 
+async function recoverPhoto({ imagePicker }, confirmRecovery) {
+  const photo = await imagePicker.takeInterruptedPhoto();
+  return photo && (await confirmRecovery()) ? photo : null;
+}
+
 /**
  * Lets the user pick from `source` ('camera', 'library' or 'files'), and returns the stored file, or
- * null when they cancel. A photo is named after `kind` and the date.
+ * null when they cancel. A photo is named after `kind` and the date. When the system closed the app
+ * during the previous photo, `confirmRecovery()` resolves to whether that one is used instead.
  */
-export async function pickFile(account, source, kind) {
+export async function pickFile(account, source, kind, confirmRecovery) {
   const { adapters } = account;
-  const picked = await PICKERS_BY_SOURCE[source](adapters);
+  const recoveredPhoto = source === 'files' ? null : await recoverPhoto(adapters, confirmRecovery);
+  const picked = recoveredPhoto ?? (await PICKERS_BY_SOURCE[source](adapters));
   if (!picked) return null;
 
   // A picked file can be far too large to read into memory.
