@@ -54,6 +54,22 @@ export const expectEarliest = fromRecords((rows) => describeRecord(rows[0]));
 export const expectLargest = fromRecords((rows) => describeRecord(sortByAmount(rows).at(-1)));
 export const expectSmallest = fromRecords((rows) => describeRecord(sortByAmount(rows)[0]));
 
+export const expectSecondLatest = fromRecords((rows) => describeRecord(rows.at(-2)));
+export const expectLargestQuantity = fromRecords((rows) =>
+  describeRecord(rows.toSorted((a, b) => a.quantity - b.quantity).at(-1)),
+);
+export const expectLatestUnitPrice = fromRecords((rows) => ({
+  texts: [formatEuros(rows.at(-1).amountMinor / rows.at(-1).quantity, 3)],
+}));
+/** For an answer that states the total among other figures, and cites other records. */
+export const expectTotalOnly = (filter) => combineExpectations(expectTotal(filter));
+
+export const expectLatestRecords = (filter, recordCount) =>
+  fromRecords((rows) => ({
+    texts: rows.slice(-recordCount).map(({ date }) => formatDate(date)),
+    recordIds: listIds(rows.slice(-recordCount)),
+  }))(filter);
+
 export const expectMonthlyAverage = (filter, monthCount) =>
   describeAll((rows) => formatEuros(sumField(rows, 'amountMinor') / monthCount))(filter);
 
@@ -86,8 +102,8 @@ export const expectDistance = (model, startDate, nextDate) => (logbook) => ({
   texts: [`${formatNumber(measureDistance(logbook, model, startDate, nextDate), 0)} km`],
 });
 
-export const expectCostPerKm = (model, year) => (logbook) => {
-  const rows = selectRows(logbook.records, { model, from: `${year}`, to: `${year}` });
+export const expectCostPerKm = (model, year, filter) => (logbook) => {
+  const rows = selectRows(logbook.records, { ...filter, model, from: `${year}`, to: `${year}` });
   const distanceKm = measureDistance(logbook, model, `${year}-01-01`, `${year + 1}-01-01`);
   return { texts: [formatEuros(sumField(rows, 'amountMinor') / distanceKm, 3)] };
 };
@@ -95,6 +111,21 @@ export const expectCostPerKm = (model, year) => (logbook) => {
 export const expectTripDistance = (filter) => (logbook) => ({
   texts: [`${formatNumber(sumField(selectRows(logbook.trips, filter), 'distanceKm'), 0)} km`],
 });
+
+export const expectTripCount = (filter) => (logbook) => ({
+  texts: [`${selectRows(logbook.trips, filter).length} confirmed trips`],
+});
+
+export const expectLongestTrip = (filter) => (logbook) => {
+  const distancesKm = selectRows(logbook.trips, filter).map(({ distanceKm }) => distanceKm);
+  return { texts: [`${formatNumber(Math.max(...distancesKm), 1)} km`] };
+};
+
+export const expectDistanceSince = (model, filter) => (logbook) => {
+  const { odometer } = logbook.vehicles.find((vehicle) => vehicle.model === model);
+  const record = selectRows(logbook.records, { ...filter, model }).at(-1);
+  return { texts: [`${formatNumber(odometer - record.odometer, 0)} km`] };
+};
 
 export const expectOdometer = (model) => (logbook) => {
   const { odometer } = logbook.vehicles.find((vehicle) => vehicle.model === model);

@@ -8,7 +8,7 @@ import { findRule } from '../../src/assistant/question/intents.js';
 import { interpretQuestion } from '../../src/assistant/question/interpretQuestion.js';
 import { PERIOD_WORDS } from '../../src/assistant/question/periodPatterns.js';
 import { TOPIC_ENTRIES } from '../../src/assistant/question/topics.js';
-import { createLogbookReader } from '../../src/services/assistant/logbookReader.js';
+import { createLogbookReader } from '../../src/services/assistant/logbook/logbookReader.js';
 import { listOwnedVehicles } from '../../src/services/vehicles/access.js';
 import {
   addRecord,

@@ -1,20 +1,22 @@
 import { MAX_CITATION_COUNT } from '../../../../domain/assistant.js';
 import { isWithinTopic } from '../question/topics.js';
-import { answerDistance, answerOdometer, answerTrips } from './distance.js';
-import { answerEconomy, answerPrice, answerQuantity } from './fuel.js';
+import { createRefusal, createTextAnswer, joinAnswers } from './answer.js';
+import { answerCostPerDistance } from './costPerDistance.js';
+import { answerCount, answerFrequency } from './counts.js';
+import { answerDistance, answerOdometer } from './distance.js';
+import { answerEconomy } from './economy.js';
+import { answerPrice, answerQuantity } from './fills.js';
+import { answerExtreme, answerList } from './lists.js';
+import { answerOccurrence } from './occurrence.js';
 import { answerCondition } from './parts.js';
-import {
-  answerCount,
-  answerExtreme,
-  answerFrequency,
-  answerList,
-  answerOccurrence,
-} from './records.js';
-import { ALL_TIME, changeQuery, selectRecords } from './selectRecords.js';
-import { answerCostPerDistance, answerSpending } from './spending.js';
-import { answerSpecification, answerSummary } from './summary.js';
-import { answerDue, answerPrepare } from './reminders.js';
-import { createTextAnswer, describeTopics, joinAnswers, quoteTerms, toBullet } from './wording.js';
+import { answerPrepare } from './preparation.js';
+import { answerDue } from './reminders.js';
+import { ALL_TIME, changeQuery } from './scope.js';
+import { answerSpecification } from './specification.js';
+import { answerSpending } from './spending.js';
+import { answerSummary } from './summary.js';
+import { answerTrips } from './trips.js';
+import { describeTopics, quoteTerms, toBullet } from './wording.js';
 
 const MAX_PERIOD_COUNT = 4;
 
@@ -29,10 +31,14 @@ const ABILITY_LINES = [
   ].map(toBullet),
 ];
 
-const createRefusal = (...lines) => ({ ...createTextAnswer(...lines), isUnderstood: false });
-
 const answerUnsupported = () =>
   createRefusal('I didn’t understand that question.', '', ...ABILITY_LINES);
+
+/** Words alone are a search only if a record holds them. */
+function answerKeywords(scope) {
+  const answer = answerList(scope);
+  return answer.recordIds.length > 0 ? answer : answerUnsupported();
+}
 
 const ANSWER_FUNCTIONS = {
   spending: answerSpending,
@@ -53,7 +59,7 @@ const ANSWER_FUNCTIONS = {
   condition: answerCondition,
   summary: answerSummary,
   specification: answerSpecification,
-  keywords: (scope) => (selectRecords(scope).length > 0 ? answerList(scope) : answerUnsupported()),
+  keywords: answerKeywords,
   unsupported: answerUnsupported,
   forecast: () =>
     createTextAnswer(
@@ -142,7 +148,7 @@ function answerQuery(scope) {
   const answers = (query.periods.length > 0 ? query.periods : [null]).map((period) =>
     answerPeriod(scope, period),
   );
-  return answers.find(({ isUnderstood }) => isUnderstood === false) ?? joinAnswers(answers, ['']);
+  return answers.find(({ isUnderstood }) => isUnderstood === false) ?? joinAnswers(answers);
 }
 
 /** Answers without the optional terms when nothing holds them, and says so first. */
@@ -156,26 +162,18 @@ function answerWithOptionalTerms(scope) {
 
   const broaderAnswer = answerQuery(changeQuery(scope, { terms: requiredTerms }));
   if (broaderAnswer.isUnderstood === false) return answer;
-  return joinAnswers(
-    [
-      createTextAnswer(`I didn’t understand ${quoteTerms(optionalTerms)}, so I left it out.`),
-      broaderAnswer,
-    ],
-    [''],
-  );
+  return joinAnswers([
+    createTextAnswer(`I didn’t understand ${quoteTerms(optionalTerms)}, so I left it out.`),
+    broaderAnswer,
+  ]);
 }
 
-/**
- * Answers a question by rule. `scope` is `{ query, vehicles, logbook, formatter, currency, today }`;
- * the answer functions also get its `period` (null for all time) and that period's date `range`.
- * Returns `{ text, records, isUnderstood }`, `records` being those to cite.
- */
+/** Answers by rule the Scope `scope`, less its period. Returns `{ text, recordIds, isUnderstood }`. */
 export function createAnswer(scope) {
-  const { lines, records, isUnderstood = true } = answerWithOptionalTerms(scope);
-  const distinctRecords = [...new Map(records.map((record) => [record.id, record])).values()];
+  const { lines, recordIds, isUnderstood = true } = answerWithOptionalTerms(scope);
   return {
     text: lines.join('\n'),
-    records: distinctRecords.slice(0, MAX_CITATION_COUNT),
+    recordIds: [...new Set(recordIds)].slice(0, MAX_CITATION_COUNT),
     isUnderstood,
   };
 }

@@ -1,12 +1,7 @@
 import { formatServiceOdometer, formatSpan } from '../../../../domain/formatting/reminders.js';
 import { isPartOfTopic } from '../question/topics.js';
-import {
-  createTextAnswer,
-  describeSelection,
-  describeVehicles,
-  nameVehicle,
-  toBullet,
-} from './wording.js';
+import { createTextAnswer } from './answer.js';
+import { describeSelection, describeVehicles, nameVehicle, toBullet } from './wording.js';
 
 const MAX_PART_COUNT = 6;
 const CONDITION_WORDS = { green: 'good', amber: 'wearing', red: 'due for replacement' };
@@ -35,18 +30,18 @@ function describePart(
   return toBullet(nameVehicle(scope, vehicleId, `${state} ${service}`));
 }
 
-export function listPartWear(scope, heading, parts) {
+export function answerPartWear(scope, heading, parts) {
   const listedParts = parts.slice(0, MAX_PART_COUNT);
   return {
     lines: [heading, ...listedParts.map((part) => describePart(scope, part))],
-    records: listedParts.map(({ lastService }) => scope.logbook.findRecord(lastService.id)),
+    recordIds: listedParts.map(({ lastService }) => lastService.id),
   };
 }
 
 export function answerCondition(scope) {
   const parts = selectParts(scope);
   if (parts.length > 0) {
-    return listPartWear(
+    return answerPartWear(
       scope,
       `Wear ${describeVehicles(scope)}, estimated from the records, worst first:`,
       parts,

@@ -4,28 +4,22 @@ import {
   formatRemaining,
   formatSpan,
 } from '../../../../domain/formatting/reminders.js';
-import { findPartTopic, isReminderOfTopic, listTopicsInText } from '../question/topics.js';
-import { hasCue } from './grouping.js';
-import { listPartWear, selectParts } from './parts.js';
-import { listPreparationTips } from './preparationTips.js';
-import { findLatestRecord } from './records.js';
-import { ALL_TIME, changeQuery, hasTerms } from './selectRecords.js';
+import { hasTerms } from '../question/terms.js';
+import { isReminderOfTopic } from '../question/topics.js';
+import { createRefusal, createTextAnswer } from './answer.js';
+import { answerPartWear, selectParts } from './parts.js';
+import { hasCue } from './scope.js';
 import {
-  createTextAnswer,
-  describeNotes,
-  describeRecord,
   describeSelection,
   describeVehicles,
-  joinAnswers,
   joinWords,
   nameVehicle,
   toBullet,
 } from './wording.js';
 
 const MAX_UPCOMING_COUNT = 3;
-const MAX_PREPARED_COUNT = 3;
 
-const isDue = ({ status }) => status === 'due';
+export const isDue = ({ status }) => status === 'due';
 const hasSubject = ({ query }) => query.topics.length + query.terms.length > 0;
 
 /** Lists the open reminders that the query is about, the most urgent first. */
@@ -65,33 +59,19 @@ export function describeReminder(scope, reminder) {
   return nameVehicle(scope, vehicleId, text);
 }
 
-function listReminderTopics({ partId, title }) {
-  const partTopic = findPartTopic(partId);
-  return partTopic ? [partTopic] : listTopicsInText(title);
-}
+/** A repeating reminder is due an interval after the record that last completed it. */
+const listCompletionIds = (reminders) =>
+  reminders.flatMap(({ lastCompletion }) => lastCompletion?.id ?? []);
 
-/** Returns the record that last completed `reminder`, else the latest on the same topic. */
-function findLastDone(scope, reminder) {
-  const { logbook, vehicles } = scope;
-  if (reminder.lastCompletion?.id) return logbook.findRecord(reminder.lastCompletion.id);
-  const topics = listReminderTopics(reminder);
-  if (topics.length === 0) return undefined;
-  return findLatestRecord({
-    ...changeQuery(scope, { topics, terms: [], excludedTopics: [], amountBounds: null }),
-    ...ALL_TIME,
-    vehicles: vehicles.filter(({ id }) => id === reminder.vehicleId),
-  });
-}
-
-function answerNoReminder(scope) {
+export function answerNoReminder(scope) {
   const { terms, topics } = scope.query;
   const sentence = `I found no ${describeSelection(scope, 'open reminder')}.`;
-  if (terms.length > 0) return { ...createTextAnswer(sentence), isUnderstood: false };
+  if (terms.length > 0) return createRefusal(sentence);
   const parts = selectParts(scope).filter(
     ({ condition }) => topics.length > 0 || condition !== 'green',
   );
   return parts.length > 0
-    ? listPartWear(scope, `${sentence} Going by the records:`, parts)
+    ? answerPartWear(scope, `${sentence} Going by the records:`, parts)
     : createTextAnswer(sentence, 'You can add one in the vehicle’s Reminders tab.');
 }
 
@@ -99,7 +79,6 @@ export function answerDue(scope) {
   const reminders = selectReminders(scope);
   if (reminders.length === 0) return answerNoReminder(scope);
   const toBullets = (items) => items.map((reminder) => toBullet(describeReminder(scope, reminder)));
-  const listLastDone = (items) => items.flatMap((reminder) => findLastDone(scope, reminder) ?? []);
   if (hasSubject(scope) || scope.period !== null) {
     const heading = joinWords(
       'Reminders',
@@ -107,7 +86,10 @@ export function answerDue(scope) {
       scope.period &&
         `that are due, or will be by ${scope.formatter.formatDate(scope.period.endDate)}`,
     );
-    return { lines: [`${heading}:`, ...toBullets(reminders)], records: listLastDone(reminders) };
+    return {
+      lines: [`${heading}:`, ...toBullets(reminders)],
+      recordIds: listCompletionIds(reminders),
+    };
   }
 
   const dueReminders = reminders.filter(isDue);
@@ -122,42 +104,6 @@ export function answerDue(scope) {
       ...toBullets(dueReminders),
       ...(upcomingReminders.length > 0 ? ['', 'Later:', ...toBullets(upcomingReminders)] : []),
     ],
-    records: listLastDone(dueReminders),
+    recordIds: listCompletionIds(dueReminders),
   };
-}
-
-function listPreparation(scope, heading, topics, lastRecord) {
-  const lastTime =
-    lastRecord &&
-    joinWords(
-      `Last time: ${describeRecord(lastRecord, scope.formatter)}.`,
-      describeNotes(lastRecord),
-    );
-  return {
-    lines: [heading, ...[lastTime, ...listPreparationTips(topics)].filter(Boolean).map(toBullet)],
-    records: lastRecord ? [lastRecord] : [],
-  };
-}
-
-/** What is due, what it cost last time, and what to check or bring. */
-export function answerPrepare(scope) {
-  const { topics, terms } = scope.query;
-  const reminders = selectReminders(scope);
-  if (reminders.length === 0) {
-    if (topics.length === 0 || terms.length > 0) return answerNoReminder(scope);
-    const heading = `I found no ${describeSelection(scope, 'open reminder')}, so I can’t say when it is due.`;
-    return listPreparation(scope, heading, topics, findLatestRecord({ ...scope, ...ALL_TIME }));
-  }
-  const nextReminders = reminders.filter((reminder, index) => index === 0 || isDue(reminder));
-  const answers = nextReminders
-    .slice(0, MAX_PREPARED_COUNT)
-    .map((reminder) =>
-      listPreparation(
-        scope,
-        describeReminder(scope, reminder),
-        listReminderTopics(reminder),
-        findLastDone(scope, reminder),
-      ),
-    );
-  return joinAnswers(answers, ['']);
 }

@@ -1,162 +1,117 @@
 import { capitalizeText } from '../../../../domain/formatting/reminders.js';
 import { sumByCurrency } from '../../../../domain/money.js';
 import { sumBy } from '../../../../domain/numbers.js';
-import { MIN_DISTANCE_KM } from '../../../../domain/statistics/rates.js';
 import { formatCount } from '../../../../domain/text.js';
-import { getVehicleName } from '../../../../domain/vehicles.js';
 import { TOPICS } from '../question/topicDefinitions.js';
-import { isPartOfTopic, isRecordOfTopic, isWithinTopic } from '../question/topics.js';
+import { isPartOfTopic, isWithinTopic } from '../question/topics.js';
+import { joinParagraphs } from './answer.js';
 import {
-  findGroupLabeller,
-  getCategoryLabel,
+  findGrouping,
   getRankDirection,
-  getVendorLabel,
-  groupItems,
-  hasCue,
-  listTimeAverage,
   listGroupLines,
+  listGroupRows,
   toGroupBullets,
 } from './grouping.js';
-import { answerNoMatch, narrowToRecords, selectCosts } from './selectRecords.js';
-import { describeFilters, describeTopics, formatTotal, joinWords, toBullet } from './wording.js';
+import { answerNoMatch } from './noMatch.js';
+import { changeQuery, hasCue, narrowToRows, selectRecords } from './scope.js';
+import { describeTimeAverage } from './timeAverage.js';
+import {
+  countRecords,
+  describeCostSubject,
+  describeFilters,
+  formatTotal,
+  joinWords,
+} from './wording.js';
 
 /** Amounts in other currencies are shown, but cannot take part in a ranking. */
-function toCostRow(label, records, { formatter, currency }) {
-  const value = sumBy(records, (record) => (record.currency === currency ? record.amountMinor : 0));
-  return { label, value, text: formatTotal(records, formatter) };
+function summarizeCost({ formatter, currency }, totals) {
+  const value = sumBy(totals, (total) => (total.currency === currency ? total.amountMinor : 0));
+  return { value, text: formatTotal(totals, formatter) };
 }
 
-const listCostRows = (scope, records, getLabel) =>
-  groupItems(records, getLabel).map(([label, group]) => toCostRow(label, group, scope));
+export function listCostRows(scope, totals, grouping) {
+  return listGroupRows(scope, totals, grouping, (group) => summarizeCost(scope, group));
+}
 
-export const listCostBullets = (scope, records, getLabel, direction = -1) =>
-  toGroupBullets(listCostRows(scope, records, getLabel), direction);
+function listTopicRows(scope) {
+  const { topics } = scope.query;
+  if (topics.length === 1) return [];
+  return topics.map((topic) => {
+    const totals = selectRecords(changeQuery(scope, { topics: [topic] }), 'amount').listTotals();
+    return { label: capitalizeText(TOPICS[topic].label), ...summarizeCost(scope, totals) };
+  });
+}
 
-const filterByVehicle = (records, { id }) => records.filter(({ vehicleId }) => vehicleId === id);
-
-function listBreakdowns(scope, records) {
-  const {
-    query: { topics },
-    vehicles,
-  } = scope;
-  const direction = getRankDirection(scope);
-  const getTimeLabel = findGroupLabeller(scope);
-  if (getTimeLabel) return [listGroupLines(listCostRows(scope, records, getTimeLabel), direction)];
-  if (hasCue(scope, 'byVendor') || (hasCue(scope, 'where') && !hasCue(scope, 'byCategory'))) {
-    return [listCostBullets(scope, records, getVendorLabel, direction || -1)];
+/** Lists the `grouping` asked for; without one, the categories or topics, then the vehicles. */
+function listBreakdownLines(scope, totals, grouping) {
+  const direction = getRankDirection(scope) || -1;
+  if (grouping) {
+    const rows = listCostRows(scope, totals, grouping);
+    return grouping === 'vendor' ? toGroupBullets(rows, direction) : listGroupLines(scope, rows);
   }
-
-  const topicRows = topics.map((topic) =>
-    toCostRow(
-      capitalizeText(TOPICS[topic].label),
-      records.filter((record) => isRecordOfTopic(record, topic)),
-      scope,
-    ),
+  const subjectRows =
+    scope.query.topics.length > 0 ? listTopicRows(scope) : listCostRows(scope, totals, 'category');
+  return joinParagraphs(
+    [subjectRows, listCostRows(scope, totals, 'vehicle')]
+      .filter((rows) => rows.length > 1)
+      .map((rows) => toGroupBullets(rows, direction)),
   );
-  const vehicleRows = vehicles.map((vehicle) =>
-    toCostRow(getVehicleName(vehicle), filterByVehicle(records, vehicle), scope),
-  );
-  return [
-    topics.length > 0
-      ? toGroupBullets(topicRows, -1)
-      : listCostBullets(scope, records, getCategoryLabel),
-    toGroupBullets(vehicleRows, direction || -1),
-  ].filter((bullets) => bullets.length > 1);
 }
 
-function listAverages(scope, records) {
-  const { formatter, query } = scope;
-  const totals = sumByCurrency(records);
-  const formatShares = (getDivisor) =>
-    formatter.formatTotals(
-      totals.map(({ amountMinor, currency }) => ({
-        currency,
-        amountMinor: amountMinor / getDivisor(currency),
-      })),
-    );
-  const countRecords = (currency) =>
-    records.filter((record) => record.currency === currency).length;
+function formatShares({ formatter }, totals, getDivisor, separator) {
+  const shares = sumByCurrency(totals).map(({ amountMinor, currency }) => ({
+    currency,
+    amountMinor: amountMinor / getDivisor(currency),
+  }));
+  return formatter.formatTotals(shares, separator);
+}
+
+function describeRecordAverage(scope, totals) {
   const asksTypicalCost = hasCue(scope, 'average')
-    ? query.topics.length > 0
+    ? scope.query.topics.length > 0
     : hasCue(scope, 'fill') && hasCue(scope, 'present');
-  const asksPerRecord =
+  const isAsked =
     hasCue(scope, 'perTank') ||
     (asksTypicalCost && !hasCue(scope, 'perDay', 'perWeek', 'perMonth', 'perYear'));
-  return [
-    ...(asksPerRecord
-      ? [`Each one cost ${formatShares(countRecords).replaceAll(' + ', ' or ')} on average.`]
-      : []),
-    ...listTimeAverage(scope, (divisor) => formatShares(() => divisor)),
-  ];
+  const countInCurrency = (code) =>
+    countRecords(totals.filter(({ currency }) => currency === code));
+  return (
+    isAsked && `Each one cost ${formatShares(scope, totals, countInCurrency, ' or ')} on average.`
+  );
 }
 
 /** A record has one amount, so the share of one of its parts is unknown. */
-function listSharedCostNote({ query: { topics } }, records) {
+function describeSharedCost({ query: { topics } }, selection) {
   const isAboutParts =
     topics.length > 0 &&
     topics.every((topic) => topic !== 'maintenance' && isWithinTopic(topic, 'maintenance'));
-  const coversOtherParts = ({ partIds }) =>
-    partIds.some((key) => !topics.some((topic) => isPartOfTopic(key, topic)));
-  return isAboutParts && records.some(coversOtherParts)
-    ? ['This includes other work done on the same visits.']
-    : [];
+  const isOtherPart = (key) => !topics.some((topic) => isPartOfTopic(key, topic));
+  return (
+    isAboutParts &&
+    selection.listPartIds().some(isOtherPart) &&
+    'This includes other work done on the same visits.'
+  );
 }
-
-const describeSubject = ({ query: { topics } }) =>
-  topics.length > 0 && `on ${describeTopics(topics)}`;
 
 export function answerSpending(fullScope) {
-  const records = selectCosts(fullScope);
-  if (records.length === 0) return answerNoMatch(fullScope);
-  const scope = narrowToRecords(fullScope, records);
-  const total = formatTotal(records, scope.formatter);
-  const sentence = joinWords(
-    `You spent ${total}`,
+  const selection = selectRecords(fullScope, 'amount');
+  const grouping = findGrouping(fullScope);
+  const totals = selection.listTotals(grouping ?? 'category');
+  if (totals.length === 0) return answerNoMatch(fullScope);
+
+  const scope = narrowToRows(fullScope, totals);
+  const paragraph = joinWords(
+    `You spent ${formatTotal(totals, scope.formatter)}`,
     scope.period === null && 'in total',
-    describeSubject(scope),
+    describeCostSubject(scope),
     describeFilters(scope),
+    `(${formatCount(countRecords(totals), 'record')}).`,
+    describeRecordAverage(scope, totals),
+    describeTimeAverage(scope, (divisor) => formatShares(scope, totals, () => divisor)),
+    describeSharedCost(scope, selection),
   );
   return {
-    lines: [
-      joinWords(
-        `${sentence} (${formatCount(records.length, 'record')}).`,
-        ...listAverages(scope, records),
-        ...listSharedCostNote(scope, records),
-      ),
-      ...listBreakdowns(scope, records).flatMap((bullets, index) =>
-        index === 0 ? bullets : ['', ...bullets],
-      ),
-    ],
-    records,
+    lines: [paragraph, ...listBreakdownLines(scope, totals, grouping)],
+    recordIds: selection.listCitedIds(),
   };
-}
-
-function describeCostPerDistance({ formatter }, records, distanceKm) {
-  if (distanceKm < MIN_DISTANCE_KM) return 'unknown, as no distance was logged';
-  if (records.length === 0) return 'no cost was logged';
-  const rates = sumByCurrency(records).map((total) =>
-    formatter.formatCostPerDistance({ ...total, distanceKm }),
-  );
-  return `${rates.join(' + ')} per ${formatter.distanceSymbol} (${formatTotal(records, formatter)} over ${formatter.formatDistance(distanceKm)})`;
-}
-
-export function answerCostPerDistance(scope) {
-  const { logbook, vehicles, range } = scope;
-  const records = selectCosts(scope);
-  if (records.length === 0) return answerNoMatch(scope);
-  const distances = vehicles.map((vehicle) =>
-    logbook.loadDistances(vehicle, range.startDate)(range),
-  );
-  const rate = describeCostPerDistance(
-    scope,
-    records,
-    sumBy(distances, (distanceKm) => distanceKm),
-  );
-  const bullets = vehicles.map((vehicle, index) =>
-    toBullet(
-      `${getVehicleName(vehicle)}: ${describeCostPerDistance(scope, filterByVehicle(records, vehicle), distances[index])}`,
-    ),
-  );
-  const subject = joinWords('Spending', describeSubject(scope), describeFilters(scope));
-  return { lines: [`${subject}: ${rate}.`, ...(bullets.length > 1 ? bullets : [])], records };
 }

@@ -1,85 +1,62 @@
 import { summarizeEconomy } from '../../../../domain/economy.js';
-import { formatRecordTitle, joinDetails } from '../../../../domain/formatting/records.js';
+import { formatRecordTitle } from '../../../../domain/formatting/records.js';
 import { MIN_DISTANCE_KM } from '../../../../domain/statistics/rates.js';
 import { formatCount } from '../../../../domain/text.js';
-import {
-  FUEL_TYPE_LABELS,
-  getVehicleName,
-  VEHICLE_TYPE_LABELS,
-} from '../../../../domain/vehicles.js';
-import { getCategoryLabel } from './grouping.js';
-import { ALL_TIME, narrowToVehicle, selectRecords } from './selectRecords.js';
-import { listCostBullets } from './spending.js';
+import { joinAnswers, listIds } from './answer.js';
+import { toGroupBullets } from './grouping.js';
 import { describeReminder, selectReminders } from './reminders.js';
+import { ALL_TIME, changeQuery, narrowToVehicle, selectRecords } from './scope.js';
+import { listCostRows } from './spending.js';
 import {
-  createTextAnswer,
+  countRecords,
+  describeOdometer,
   describePeriod,
   formatTotal,
-  joinAnswers,
   joinWords,
   toBullet,
 } from './wording.js';
 
 const MAX_SERVICE_COUNT = 5;
 
-function describeActivity(scope, vehicle, records) {
+function describeActivity(scope, vehicle, totals) {
   const { logbook, range, formatter } = scope;
   const period = describePeriod(scope);
-  if (records.length === 0) return `${joinWords('It has no record', period)}.`;
-  const distanceKm = logbook.loadDistances(vehicle, range.startDate)(range);
+  if (totals.length === 0) return `${joinWords('It has no record', period)}.`;
+  const [distanceKm] = logbook.listDistances(vehicle, [range]);
   const economies = summarizeEconomy(logbook.listEconomyIntervals(vehicle, range)).map(
     ({ average, energyType }) => formatter.formatEconomy(average, energyType),
   );
   return joinWords(
-    `It has ${formatCount(records.length, 'record')} ${period || `since ${formatter.formatDate(records.at(-1).date)}`}, for ${formatTotal(records, formatter)}.`,
+    `It has ${formatCount(countRecords(totals), 'record')} ${period || `since ${formatter.formatDate(totals.at(-1).date)}`}, for ${formatTotal(totals, formatter)}.`,
     distanceKm >= MIN_DISTANCE_KM && `It covered ${formatter.formatDistance(distanceKm)}.`,
     economies.length > 0 && `It averaged ${economies.join(' and ')}.`,
   );
 }
 
 function summarizeVehicle(scope, vehicle) {
-  const { logbook, formatter } = scope;
-  const records = selectRecords(scope);
-  const costs = records.filter(({ amountMinor }) => amountMinor !== null);
-  const services = records.filter(({ kind }) => kind === 'maintenance').slice(0, MAX_SERVICE_COUNT);
+  const { formatter } = scope;
+  const selection = selectRecords(scope);
+  const totals = selection.listTotals('category');
+  const costs = totals.filter(({ amountMinor }) => amountMinor !== null);
+  const serviceScope = changeQuery(scope, { topics: ['maintenance'] });
+  const services = selectRecords(serviceScope).listLatest(MAX_SERVICE_COUNT);
   const serviceBullets = services.map((record) =>
     toBullet(`${formatRecordTitle(record, formatter)}, ${formatter.formatDate(record.date)}`),
   );
   const [nextReminder] = selectReminders({ ...scope, ...ALL_TIME });
   return {
     lines: [
-      `The ${getVehicleName(vehicle)} is at ${formatter.formatDistance(logbook.getOdometer(vehicle))}. ${describeActivity(scope, vehicle, records)}`,
-      ...listCostBullets(scope, costs, getCategoryLabel),
+      `${describeOdometer(scope, vehicle)} ${describeActivity(scope, vehicle, totals)}`,
+      ...toGroupBullets(listCostRows(scope, costs, 'category'), -1),
       ...(services.length > 0 ? ['', 'Latest maintenance:', ...serviceBullets] : []),
       ...(nextReminder ? ['', `Next: ${describeReminder(scope, nextReminder)}`] : []),
     ],
-    records: services.length > 0 ? services : records.slice(0, MAX_SERVICE_COUNT),
+    recordIds: listIds(services.length > 0 ? services : selection.listLatest(MAX_SERVICE_COUNT)),
   };
 }
 
 export function answerSummary(scope) {
-  const answers = scope.vehicles.map((vehicle) =>
-    summarizeVehicle(narrowToVehicle(scope, vehicle), vehicle),
+  return joinAnswers(
+    scope.vehicles.map((vehicle) => summarizeVehicle(narrowToVehicle(scope, vehicle), vehicle)),
   );
-  return joinAnswers(answers, ['']);
-}
-
-function describeSpecification(vehicle) {
-  const { type, year, fuelType, plate, vin, fiscalPower } = vehicle;
-  const facts = { Plate: plate, VIN: vin, 'Fiscal power': fiscalPower && `${fiscalPower} CV` };
-  return createTextAnswer(
-    joinDetails(
-      getVehicleName(vehicle),
-      VEHICLE_TYPE_LABELS[type],
-      year,
-      FUEL_TYPE_LABELS[fuelType],
-    ),
-    ...Object.entries(facts).map(([label, value]) =>
-      toBullet(`${label}: ${value || 'not entered'}`),
-    ),
-  );
-}
-
-export function answerSpecification({ vehicles }) {
-  return joinAnswers(vehicles.map(describeSpecification), ['']);
 }

@@ -1,13 +1,12 @@
 import { getMonth, getMonthRange, getYearRange } from '../../../../domain/dates.js';
 import { formatRecordTitle } from '../../../../domain/formatting/records.js';
 import { sumByCurrency } from '../../../../domain/money.js';
+import { sumBy } from '../../../../domain/numbers.js';
 import { RECORD_LIMITS } from '../../../../domain/records.js';
 import { isPricedFill } from '../../../../domain/statistics/rates.js';
+import { formatCount } from '../../../../domain/text.js';
 import { getVehicleName } from '../../../../domain/vehicles.js';
 import { TOPICS } from '../question/topicDefinitions.js';
-
-// An answer function takes a `scope` (see createAnswer.js) and returns `{ lines, records }`: the text
-// and the records that it cites.
 
 export const toBullet = (text) => `• ${text}`;
 
@@ -18,16 +17,6 @@ function joinList(items, conjunction = 'and') {
     ? items.join('')
     : `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
 }
-
-/** Joins the answers about several vehicles or periods, with `separator` lines between them. */
-export function joinAnswers(answers, separator = []) {
-  return {
-    lines: answers.flatMap(({ lines }, index) => (index === 0 ? lines : [...separator, ...lines])),
-    records: answers.flatMap(({ records = [] }) => records),
-  };
-}
-
-export const createTextAnswer = (...lines) => ({ lines, records: [] });
 
 const isSameRange = (a, b) => a.startDate === b.startDate && a.endDate === b.endDate;
 
@@ -87,7 +76,19 @@ export function describeSelection(scope, noun) {
   );
 }
 
-export const formatTotal = (records, formatter) => formatter.formatTotals(sumByCurrency(records));
+export const describeCostSubject = ({ query: { topics } }) =>
+  topics.length > 0 && `on ${describeTopics(topics)}`;
+
+/** `rows` are records, or the totals of a record selection. */
+export const formatTotal = (rows, formatter) => formatter.formatTotals(sumByCurrency(rows));
+
+export const countRecords = (totals) => sumBy(totals, ({ recordCount }) => recordCount);
+
+export function describeMatches(scope, totals) {
+  const hasAmounts = totals.some(({ amountMinor }) => amountMinor !== null);
+  const selection = describeSelection(scope, formatCount(countRecords(totals), 'record'));
+  return `I found ${selection}${hasAmounts ? `, for ${formatTotal(totals, scope.formatter)}` : ''}.`;
+}
 
 /** Returns "Oil change on 5 Jul 2025, at 44,900 km, for €129.00, at Garage des Canuts". */
 export function describeRecord(record, formatter) {
@@ -112,8 +113,24 @@ export function describeNotes({ notes }) {
   return `Note: “${text.length > MAX_NOTES_LENGTH ? `${text.slice(0, MAX_NOTES_LENGTH).toWellFormed()}…` : text}”`;
 }
 
+export const getVehicleNameById = ({ vehicles }, vehicleId) =>
+  getVehicleName(vehicles.find(({ id }) => id === vehicleId));
+
 /** Prefixes `text` with the name of the vehicle when the answer covers several. */
-export function nameVehicle({ vehicles }, vehicleId, text) {
-  if (vehicles.length === 1) return text;
-  return `${getVehicleName(vehicles.find(({ id }) => id === vehicleId))}: ${text}`;
+export function nameVehicle(scope, vehicleId, text) {
+  return scope.vehicles.length === 1 ? text : `${getVehicleNameById(scope, vehicleId)}: ${text}`;
 }
+
+/** Returns the record and its notes, after the name of its vehicle if the answer covers several. */
+export function describeRecordInFull(scope, record) {
+  const text = joinWords(`${describeRecord(record, scope.formatter)}.`, describeNotes(record));
+  return nameVehicle(scope, record.vehicleId, text);
+}
+
+export const toRecordBullet = (scope, record) => toBullet(describeRecordInFull(scope, record));
+
+export function describeOdometer({ logbook, formatter }, vehicle) {
+  return `The ${getVehicleName(vehicle)} is at ${formatter.formatDistance(logbook.getOdometer(vehicle))}.`;
+}
+
+export const getFillNoun = (energyType) => (energyType === 'electricity' ? 'charge' : 'fill-up');

@@ -1,5 +1,5 @@
 import { createAnswer } from '../answers/createAnswer.js';
-import { changeQuery } from '../answers/selectRecords.js';
+import { changeQuery } from '../answers/scope.js';
 
 const MAX_SEARCHED_TERM_COUNT = 3;
 const NO_FILTER = {
@@ -27,7 +27,7 @@ export function collectFacts(scope, answer) {
   return [
     ...searches
       .map((fields) => createFact({ ...fields, intent: 'list' }))
-      .filter(({ records }) => records.length > 0),
+      .filter(({ recordIds }) => recordIds.length > 0),
     createFact({ intent: 'due', periods: [] }),
     createFact({ intent: 'summary' }),
   ];

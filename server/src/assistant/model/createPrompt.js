@@ -1,4 +1,4 @@
-import { describeNotes, describeRecord, joinWords, nameVehicle } from '../answers/wording.js';
+import { describeRecordInFull } from '../answers/wording.js';
 
 // About 3,000 tokens in all, at two characters a token for text this dense in digits: Ollama's
 // default context is 4,096 tokens, and it drops what exceeds that without an error.
@@ -24,22 +24,16 @@ function takeWithinLength(items, getText, maxLength) {
 
 /** Returns the chat `messages` for `question`, and the `recordIds` that they supply. */
 export function createPrompt(scope, facts, { question, previousQuestion }) {
-  const { formatter, today } = scope;
+  const { logbook, formatter, today } = scope;
   const factLines = takeWithinLength(
     facts.flatMap(({ text }) => text.split('\n')),
     (line) => line,
     MAX_FACTS_LENGTH,
   );
-  const toRecordLine = (record) =>
-    joinWords(
-      `id ${record.id}:`,
-      nameVehicle(scope, record.vehicleId, `${describeRecord(record, formatter)}.`),
-      describeNotes(record),
-    );
-  const allRecords = new Map(
-    facts.flatMap((fact) => fact.records).map((record) => [record.id, record]),
-  );
-  const records = takeWithinLength([...allRecords.values()], toRecordLine, MAX_RECORDS_LENGTH);
+  const toRecordLine = (record) => `id ${record.id}: ${describeRecordInFull(scope, record)}`;
+  const citedIds = new Set(facts.flatMap(({ recordIds }) => recordIds));
+  const citedRecords = logbook.listRecordsById([...citedIds]);
+  const records = takeWithinLength(citedRecords, toRecordLine, MAX_RECORDS_LENGTH);
 
   const sections = [
     `Today: ${formatter.formatDate(today)}`,

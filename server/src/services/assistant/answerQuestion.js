@@ -13,7 +13,7 @@ import { authorizeVehicle, listVehicleAccess } from '../vehicles/access.js';
 import { assertPremium } from '../vehicles/planLimits.js';
 import { assertConsent } from './consent.js';
 import { findExchange, findLatestExchange, storeExchange } from './exchanges.js';
-import { createLogbookReader } from './logbookReader.js';
+import { createLogbookReader } from './logbook/logbookReader.js';
 
 /** A vehicle that the question names wins over the chat's filter. */
 function selectVehicles(readableVehicles, namedIds, filterId) {
@@ -61,7 +61,7 @@ async function requestModelAnswer({ modelClient, logger }, prompt) {
 
 async function wordAnswer(context, scope, questions) {
   const answer = createAnswer(scope);
-  const ruleAnswer = { text: answer.text, citedRecordIds: answer.records.map(({ id }) => id) };
+  const ruleAnswer = { text: answer.text, citedRecordIds: answer.recordIds };
   if (!context.modelClient) return ruleAnswer;
   const prompt = createPrompt(scope, collectFacts(scope, answer), questions);
   return (await requestModelAnswer(context, prompt)) ?? ruleAnswer;
