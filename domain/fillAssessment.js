@@ -53,3 +53,11 @@ export function assessFill(enteredFill, neighbourFills) {
     anomaly: interval && usualEconomy ? classifyEconomy(interval.economy, usualEconomy) : null,
   };
 }
+
+/**
+ * Tells whether the vehicle of `recentFills` also runs on something other than `energyType`, as a
+ * plug-in hybrid does. Its economy then follows the mix of the two, and reveals no anomaly.
+ */
+export function hasOtherEnergyType(recentFills, energyType) {
+  return recentFills.some((fill) => fill.energyType !== energyType);
+}

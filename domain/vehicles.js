@@ -45,3 +45,17 @@ export function isValidVin(vin) {
 export function getVehicleName({ make, model }) {
   return `${make} ${model}`;
 }
+
+// A word of up to three letters is taken for an abbreviation (BMW, GTI, III), unless it is listed.
+const SHORT_NAMES = ['KIA', 'ZOE', 'RIO', 'KA', 'UP', 'GEO', 'RAM', 'FOX', 'FIT', 'VAN', 'MAX'];
+const LONG_ABBREVIATIONS = ['CDTI', 'CRDI', 'PHEV', 'TDCI', 'TFSI', 'VIII', 'VTEC'];
+
+/** Respells a make or model printed in capitals: "MERCEDES-BENZ" becomes "Mercedes-Benz". */
+export function toNameCase(text) {
+  if (text !== text.toUpperCase()) return text;
+  return text.replace(/[^\s-]+/g, (word) => {
+    const isName =
+      word.length > 3 ? !LONG_ABBREVIATIONS.includes(word) : SHORT_NAMES.includes(word);
+    return isName && !/[\d.]/.test(word) ? word[0] + word.slice(1).toLowerCase() : word;
+  });
+}

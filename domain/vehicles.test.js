@@ -1,4 +1,4 @@
-import { isValidVin, normalizeVin } from './vehicles.js';
+import { isValidVin, normalizeVin, toNameCase } from './vehicles.js';
 
 test.each([
   ['vf1rja 00000-000001', true],
@@ -8,4 +8,18 @@ test.each([
   ['VF1RJA0000000000Q', false],
 ])('the validity of the VIN %j is %s', (text, expected) => {
   expect(isValidVin(normalizeVin(text))).toBe(expected);
+});
+
+test.each([
+  ['RENAULT', 'Renault'],
+  ['CITROËN', 'Citroën'],
+  ['MERCEDES-BENZ', 'Mercedes-Benz'],
+  ['KIA', 'Kia'],
+  ['BMW', 'BMW'],
+  ['GOLF VIII GTI', 'Golf VIII GTI'],
+  ['MT-07', 'MT-07'],
+  ['R1250GS', 'R1250GS'],
+  ['e-Niro', 'e-Niro'],
+])('toNameCase spells %s as %s', (text, expected) => {
+  expect(toNameCase(text)).toBe(expected);
 });

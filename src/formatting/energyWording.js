@@ -3,6 +3,7 @@ import { getEnergyTypes } from '../../domain/vehicles';
 
 const FUEL_WORDING = {
   kindLabel: RECORD_KIND_LABELS.fuel,
+  groupLabel: RECORD_KIND_LABELS.fuel,
   fill: 'fill-up',
   tank: 'tank',
   fullLabel: 'Full tank',
@@ -11,9 +12,11 @@ const FUEL_WORDING = {
 
 const ELECTRICITY_WORDING = {
   kindLabel: 'Charge',
+  groupLabel: 'Charging',
   fill: 'charge',
   tank: 'charge',
   fullLabel: 'Full charge',
+  fullHint: 'Or up to your usual limit, such as 80%',
   vendorLabel: 'Charger',
 };
 
@@ -29,4 +32,11 @@ export function getMainEnergyType({ fuelType }) {
 /** Returns the label of `kind`, in which a fill of electricity is a charge. */
 export function getKindLabel({ kind, energyType }) {
   return kind === 'fuel' ? getEnergyWording(energyType).kindLabel : RECORD_KIND_LABELS[kind];
+}
+
+/** Returns, by kind, the label of all the records of that kind of the non-empty `vehicles`. */
+export function getKindGroupLabels(vehicles) {
+  const isElectric = vehicles.every((vehicle) => getMainEnergyType(vehicle) === 'electricity');
+  const { groupLabel } = isElectric ? ELECTRICITY_WORDING : FUEL_WORDING;
+  return { ...RECORD_KIND_LABELS, fuel: groupLabel, expense: 'Expenses' };
 }

@@ -1,8 +1,10 @@
+import { hasOtherEnergyType } from '../../domain/fillAssessment';
 import { findOdometerWarning, getInitialReading } from '../../domain/odometer';
 import { isProbableDuplicate } from '../../domain/records';
 import { listNeighbourReadings } from '../db/readings';
 import { listRecords } from '../db/records';
 import { assessFillInLogbook } from './economy';
+import { listRecentRecords } from './records';
 
 async function findDuplicateWarning(account, record) {
   const { vehicleId, kind, date } = record;
@@ -25,6 +27,8 @@ async function findReadingWarning(account, vehicle, record) {
 
 async function findEconomyWarning(account, record) {
   if (record.kind !== 'fuel') return null;
+  const recentFills = await listRecentRecords(account, record.vehicleId, 'fuel');
+  if (hasOtherEnergyType(recentFills, record.energyType)) return null;
   const { anomaly, interval, usualEconomy } = await assessFillInLogbook(account, record);
   return anomaly ? { type: anomaly, interval, usualEconomy } : null;
 }

@@ -10,6 +10,8 @@ import { getIntervalsByRecordId } from './economy';
 import { createSeriesWithFirstRecord } from './recurringExpenses';
 import { listVehicles } from './vehicles';
 
+const RECENT_RECORD_COUNT = 50;
+
 function writeRecord(editor, { original, values, intervalMonths }) {
   const recordedAt = getRecordedAt(values.date, editor.nowMs);
   if (original) {
@@ -34,8 +36,9 @@ export function saveRecord(account, { original, values, files = [], intervalMont
   return account.edit(async (editor) => {
     const record = await writeRecord(editor, { original, values, intervalMonths });
     const { id: recordId, vehicleId } = record;
-    if (files.length > 0)
+    if (files.length > 0) {
       await attachFiles(editor, { vehicleId, recordId, kind: 'invoice', files });
+    }
     return record;
   });
 }
@@ -63,6 +66,10 @@ export async function getRecordDetails(account, recordId) {
     isUnsynced: (await listOutboxEntriesOf(db, [recordId])).length > 0,
     access: await getRecordAccess(account, vehicle, record),
   };
+}
+
+export function listRecentRecords(account, vehicleId, kind) {
+  return listRecords(account.db, vehicleId, { kind }, RECENT_RECORD_COUNT);
 }
 
 export function listVendorSuggestions(account, vehicleId, kind) {

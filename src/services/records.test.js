@@ -121,6 +121,14 @@ describe('warnings', () => {
       'probableMissedFill',
     ]);
   });
+
+  test('a plug-in hybrid can go twice the usual distance on one tank', async () => {
+    for (const odometer of [30_000, 30_500, 31_000, 31_500]) {
+      await addRecord(account, vehicle, { kind: 'fuel', odometer });
+    }
+    await addRecord(account, vehicle, { kind: 'fuel', energyType: 'electricity' });
+    expect(await listWarningTypes({ kind: 'fuel', odometer: 32_500 })).toEqual([]);
+  });
 });
 
 test('stations are suggested by frequency', async () => {

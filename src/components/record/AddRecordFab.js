@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
-import { RECORD_KIND_LABELS, RECORD_KINDS } from '../../../domain/records';
+import { RECORD_KINDS } from '../../../domain/records';
+import { getKindLabel } from '../../formatting/energyWording';
 import { useAddRecord } from '../../hooks/useAddRecord';
+import { useUsualEnergyType } from '../../hooks/useRecentRecords';
 import { ActionSheet } from '../ActionSheet';
 import { Fab } from '../Fab';
 import { IconTile } from '../IconTile';
-import { RECORD_KIND_ICONS } from './recordIcons';
+import { getKindIcon } from './recordIcons';
 
 const KIND_DESCRIPTIONS = {
   fuel: 'A fill-up or a charge',
@@ -17,12 +19,13 @@ const KIND_DESCRIPTIONS = {
 export function AddRecordFab({ vehicle }) {
   const addRecord = useAddRecord();
   const [isOpen, setIsOpen] = useState(false);
+  const { data: energyType } = useUsualEnergyType(vehicle);
   if (!vehicle.access.canWrite) return null;
 
   const actions = RECORD_KINDS.map((kind) => ({
-    label: RECORD_KIND_LABELS[kind],
+    label: getKindLabel({ kind, energyType }),
     subtitle: KIND_DESCRIPTIONS[kind],
-    leading: <IconTile icon={RECORD_KIND_ICONS[kind]} tone={kind} />,
+    leading: <IconTile icon={getKindIcon({ kind, energyType })} tone={kind} />,
     onPress: () => addRecord(vehicle, { kind }),
   }));
   return (

@@ -31,7 +31,10 @@ export const EXPENSE_CATEGORY_ICONS = {
   other: Receipt,
 };
 
-export function getRecordIcon({ kind, category, energyType }) {
-  if (energyType === 'electricity') return PlugZap;
-  return EXPENSE_CATEGORY_ICONS[category] ?? RECORD_KIND_ICONS[kind];
+export function getKindIcon({ kind, energyType }) {
+  return kind === 'fuel' && energyType === 'electricity' ? PlugZap : RECORD_KIND_ICONS[kind];
+}
+
+export function getRecordIcon(record) {
+  return EXPENSE_CATEGORY_ICONS[record.category] ?? getKindIcon(record);
 }

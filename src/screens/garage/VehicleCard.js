@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
-import { getRecordIcon } from '../../components/record/recordIcons';
+import { getKindIcon } from '../../components/record/recordIcons';
 import { Touchable } from '../../components/Touchable';
 import { Plate } from '../../components/vehicle/Plate';
 import { VehicleBackdrop } from '../../components/vehicle/VehicleBackdrop';
@@ -16,17 +16,11 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
 import { getKindLabel, getMainEnergyType } from '../../formatting/energyWording';
 import { useAddRecord } from '../../hooks/useAddRecord';
+import { useUsualEnergyType } from '../../hooks/useRecentRecords';
 import { VehiclePhoto } from '../documents/VehiclePhoto';
 import { NextReminderBadge } from '../reminders/NextReminderBadge';
 
 const QUICK_RECORD_KINDS = ['fuel', 'expense', 'odometer'];
-
-function listQuickActions(vehicle) {
-  return QUICK_RECORD_KINDS.map((kind) => {
-    const draft = { kind, energyType: kind === 'fuel' ? getMainEnergyType(vehicle) : null };
-    return { kind, label: getKindLabel(draft), icon: getRecordIcon(draft) };
-  });
-}
 
 function QuickAction({ vehicle, kind, label, icon: Icon }) {
   const addRecord = useAddRecord();
@@ -52,6 +46,7 @@ function QuickAction({ vehicle, kind, label, icon: Icon }) {
 export function VehicleCard({ vehicle, paintIndex }) {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const { data: energyType = getMainEnergyType(vehicle) } = useUsualEnergyType(vehicle);
   const { id, type, plate, role, isShared, odometer, access } = vehicle;
   return (
     <Card style={styles.card}>
@@ -86,8 +81,14 @@ export function VehicleCard({ vehicle, paintIndex }) {
       </Touchable>
       {access.canWrite ? (
         <View style={styles.actions}>
-          {listQuickActions(vehicle).map((action) => (
-            <QuickAction key={action.kind} vehicle={vehicle} {...action} />
+          {QUICK_RECORD_KINDS.map((kind) => (
+            <QuickAction
+              key={kind}
+              vehicle={vehicle}
+              kind={kind}
+              label={getKindLabel({ kind, energyType })}
+              icon={getKindIcon({ kind, energyType })}
+            />
           ))}
         </View>
       ) : null}

@@ -14,12 +14,12 @@ import {
   createResolver,
   formatOdometerInput,
   parseIntegerInput,
+  parseSpanField,
   requireValue,
 } from '../../formatting/inputs';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { savePartLife } from '../../services/reminders/parts';
-import { parseSpanField } from './distanceFields';
 
 function createFormValues({ lifeKm, lifeMonths }, units) {
   return { lifeKm: formatOdometerInput(lifeKm, units), lifeMonths: String(lifeMonths ?? '') };

@@ -10,6 +10,7 @@ import {
   VendorField,
 } from './commonFields';
 import { ReminderField } from './ReminderField';
+import { RepeatedExpenseChips } from './ShortcutChips';
 
 const REPEAT_OPTIONS = [{ value: null, label: 'Never' }, ...RECURRENCE_OPTIONS];
 
@@ -21,6 +22,7 @@ export function ExpenseFields({ editor }) {
         <AmountField editor={editor} autoFocus={shouldFocus} style={FIELD_IN_ROW} />
         <RecordDateField editor={editor} style={FIELD_IN_ROW} />
       </FieldRow>
+      {original ? null : <RepeatedExpenseChips editor={editor} />}
       <CategoryField value={formValues.category} onChange={(category) => setValues({ category })} />
       <ReminderField editor={editor} />
       {original ? null : (

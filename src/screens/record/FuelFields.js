@@ -1,7 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import { StyleSheet, View } from 'react-native';
 
-import { assessFill } from '../../../domain/fillAssessment';
+import { assessFill, hasOtherEnergyType } from '../../../domain/fillAssessment';
 import { ENERGY_TYPE_LABELS } from '../../../domain/records';
 import { getEnergyTypes } from '../../../domain/vehicles';
 import { AppText } from '../../components/AppText';
@@ -15,10 +15,11 @@ import { useFormatter } from '../../context/AccountContext';
 import { getEnergyWording } from '../../formatting/energyWording';
 import { useEconomySummaries } from '../../hooks/useEconomy';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { useRecentRecords } from '../../hooks/useRecentRecords';
 import { listNeighbourFills } from '../../services/economy';
 import { AmountField, OdometerField, RecordDateField, VendorField } from './commonFields';
 import { getFigureChanges } from './figureChanges';
-import { LastPriceChip } from './LastPriceChip';
+import { ChargerChips } from './ShortcutChips';
 
 function EnergyTypeChips({ editor: { vehicle, formValues, setValues } }) {
   const energyTypes = [...new Set([...getEnergyTypes(vehicle.fuelType), formValues.energyType])];
@@ -72,11 +73,12 @@ function FigureFields({ editor }) {
 function EconomyPreview({ vehicle, assessment: { interval, anomaly }, wording }) {
   const formatter = useFormatter();
   const summaries = useEconomySummaries(vehicle.id);
+  const recentFills = useRecentRecords(vehicle.id, 'fuel');
   if (!interval) return null;
 
   const { economy, energyType } = interval;
   const average = summaries?.find((summary) => summary.energyType === energyType)?.average;
-  const tone = anomaly ? 'warning' : 'info';
+  const tone = anomaly && !hasOtherEnergyType(recentFills, energyType) ? 'warning' : 'info';
   return (
     <Banner icon={Gauge} tone={tone}>
       <AppText variant="label" color={tones[tone].text}>
@@ -90,7 +92,7 @@ function EconomyPreview({ vehicle, assessment: { interval, anomaly }, wording })
 
 export function FuelFields({ editor }) {
   const { formValues, setValues, record, vehicle, original, shouldFocus } = editor;
-  const { energyType, date } = formValues;
+  const { energyType, date, entryOrder } = formValues;
   const formatter = useFormatter();
   const wording = getEnergyWording(energyType);
   const { data: neighbourFills = [] } = useLocalQuery(
@@ -108,15 +110,16 @@ export function FuelFields({ editor }) {
       <OdometerField
         editor={editor}
         hint={distanceHint}
-        nextName="amount"
+        nextName={entryOrder.at(-1) === 'amount' ? 'quantity' : 'amount'}
         autoFocus={shouldFocus}
       />
       <FigureFields editor={editor} />
-      {energyType === 'electricity' && !original ? <LastPriceChip editor={editor} /> : null}
+      {energyType === 'electricity' && !original ? <ChargerChips editor={editor} /> : null}
       <EconomyPreview vehicle={vehicle} assessment={assessment} wording={wording} />
       <View style={styles.switches}>
         <SwitchRow
           title={wording.fullLabel}
+          subtitle={wording.fullHint}
           value={formValues.fullTank}
           onChange={(fullTank) => setValues({ fullTank })}
         />

@@ -11,7 +11,6 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { setFormValues } from '../../components/form/setFormValues';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAccount, useFormatter, useUser } from '../../context/AccountContext';
-import { askConfirmation } from '../../feedback/confirmation';
 import { showToast } from '../../feedback/toast';
 import { getKindLabel } from '../../formatting/energyWording';
 import { createResolver } from '../../formatting/inputs';
@@ -35,7 +34,7 @@ import {
 } from './recordForm';
 import { RecordLimitNotice } from './RecordLimitNotice';
 import { getScannedFormValues, getScannedKind } from './scannedValues';
-import { toWarningQuestion } from './warningQuestions';
+import { confirmWarnings } from './warningQuestions';
 
 const FIELDS_BY_KIND = {
   fuel: FuelFields,
@@ -82,10 +81,14 @@ export function RecordEditor({ vehicle, original, initialRecord, scan }) {
 
   const save = useAction(
     form.handleSubmit(async ({ files, intervalMonths, ...parsedValues }) => {
-      const values = toRecordValues(parsedValues, vehicle.id);
-      for (const warning of await listRecordWarnings(account, { vehicle, original, values })) {
-        if (!(await askConfirmation(toWarningQuestion(warning, values, formatter)))) return;
-      }
+      const typedValues = toRecordValues(parsedValues, vehicle.id);
+      const warnings = await listRecordWarnings(account, {
+        vehicle,
+        original,
+        values: typedValues,
+      });
+      const values = await confirmWarnings(warnings, typedValues, formatter);
+      if (!values) return;
       const recurrence = values.kind === 'expense' && { intervalMonths };
       await saveRecord(account, { original, values, files, ...recurrence });
       account.adapters.haptics.signalSuccess();

@@ -3,25 +3,12 @@ import { MissingScreen } from '../../components/MissingScreen';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useToday, useVehicle } from '../../context/AccountContext';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { getUsualEnergyType } from '../../services/records';
+import { useUsualEnergyType } from '../../hooks/useRecentRecords';
 import { RecordEditor } from './RecordEditor';
 
-/**
- * Params: `vehicleId`, then either `original`, the record to edit, or `draft`, the fields that a
- * new record starts with. With `scan` it is the Review form of a scan.
- */
-export function RecordEditorScreen({ route }) {
-  const { vehicleId, original, draft, scan } = route.params;
-  const vehicle = useVehicle(vehicleId);
+function RecordEditorLoader({ vehicle, original, draft, scan }) {
   const today = useToday();
-  const query = useLocalQuery(
-    ['usualEnergyType', vehicleId],
-    (account) => getUsualEnergyType(account, vehicle),
-    { enabled: vehicle !== null },
-  );
-
-  if (!vehicle) return <MissingScreen subject="vehicle" />;
+  const query = useUsualEnergyType(vehicle);
   if (query.data === undefined) {
     return (
       <Screen title="" leading="close">
@@ -34,4 +21,15 @@ export function RecordEditorScreen({ route }) {
   return (
     <RecordEditor vehicle={vehicle} original={original} initialRecord={initialRecord} scan={scan} />
   );
+}
+
+/**
+ * Params: `vehicleId`, then either `original`, the record to edit, or `draft`, the fields that a
+ * new record starts with. With `scan` it is the Review form of a scan.
+ */
+export function RecordEditorScreen({ route }) {
+  const { vehicleId, ...params } = route.params;
+  const vehicle = useVehicle(vehicleId);
+  if (!vehicle) return <MissingScreen subject="vehicle" />;
+  return <RecordEditorLoader vehicle={vehicle} {...params} />;
 }

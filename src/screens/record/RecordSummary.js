@@ -17,6 +17,7 @@ import { colors, spacing } from '../../constants/theme';
 import { useFormatter, useUser } from '../../context/AccountContext';
 import { getEnergyWording } from '../../formatting/energyWording';
 import { getQuantityDecimalCount } from '../../formatting/inputs';
+import { useReminders } from '../../hooks/useReminders';
 
 const VENDOR_LABELS = { maintenance: 'Workshop', expense: 'Paid to' };
 
@@ -34,7 +35,7 @@ function listDetails(record, formatter, { volumeUnit }) {
       label: 'Odometer',
       value: kind !== 'odometer' && odometer !== null && formatter.formatDistance(odometer),
     },
-    { label: 'Fuel', value: ENERGY_TYPE_LABELS[energyType] },
+    { label: 'Fuel', value: energyType !== 'electricity' && ENERGY_TYPE_LABELS[energyType] },
     {
       label: 'Quantity',
       value: quantity && formatter.formatQuantity(quantity, energyType, decimalCount),
@@ -58,9 +59,12 @@ function formatHeadline({ kind, odometer, amountMinor, currency }, formatter) {
 export function RecordSummary({ details: { record, vehicle, interval, isUnsynced } }) {
   const formatter = useFormatter();
   const user = useUser();
+  const { data: reminders = [] } = useReminders(vehicle);
+  const completedReminders = reminders.filter(({ id }) => record.reminderIds.includes(id));
   const headline = formatHeadline(record, formatter);
   const rows = [
     ...listDetails(record, formatter, user),
+    { label: 'Marked done', value: completedReminders.map(({ title }) => title).join(', ') },
     { label: 'Added by', value: getAuthorText(record, vehicle, user.id) },
   ];
   return (

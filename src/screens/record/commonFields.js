@@ -12,6 +12,15 @@ import { listVendorSuggestions } from '../../services/records';
 
 const MAX_SUGGESTION_COUNT = 6;
 
+/** The distance from the last known odometer reveals a wrong digit as it is typed. */
+function describeLastKnownOdometer({ vehicle, record }, { formatDistance }) {
+  const distanceKm = (record.odometer ?? 0) - vehicle.odometer;
+  const lastKnown = formatDistance(vehicle.odometer);
+  return distanceKm >= 1
+    ? `${formatDistance(distanceKm)} more than the last known ${lastKnown}`
+    : `Last known: ${lastKnown}`;
+}
+
 /** The last known odometer is a hint and never a value, so that an estimate cannot become a reading. */
 export function OdometerField({ editor, hint, ...props }) {
   const formatter = useFormatter();
@@ -23,7 +32,7 @@ export function OdometerField({ editor, hint, ...props }) {
       unit={formatter.distanceSymbol}
       inputMode="numeric"
       confidence={editor.confidences.odometer}
-      hint={hint ?? `Last known: ${formatter.formatDistance(editor.vehicle.odometer)}`}
+      hint={hint ?? describeLastKnownOdometer(editor, formatter)}
       {...props}
     />
   );

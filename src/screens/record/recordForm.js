@@ -8,7 +8,7 @@ import {
   formatOdometerInput,
   getQuantityDecimalCount,
   parseAmountInput,
-  parseOdometerInput,
+  parseDistanceField,
   requireValue,
 } from '../../formatting/inputs';
 import { deriveFigureText, formatFigure } from './figureChanges';
@@ -70,10 +70,7 @@ export function createRecordFormValues(record, context) {
 // A field whose text is unchanged keeps the original value, which its display rounds.
 
 function parseOdometer({ kind, odometer }, { user, original }) {
-  if (original && odometer === formatOdometerInput(original.odometer, user.units)) {
-    return { value: original.odometer };
-  }
-  const result = parseOdometerInput(odometer, user.units);
+  const result = parseDistanceField(odometer, original?.odometer ?? null, user.units);
   return kind === 'odometer' ? requireValue(result, 'Enter what the odometer shows.') : result;
 }
 

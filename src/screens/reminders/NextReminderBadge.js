@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { formatRemaining } from '../../../domain/formatting/reminders';
 import { Badge } from '../../components/Badge';
 import { useFormatter } from '../../context/AccountContext';
@@ -24,9 +22,5 @@ export function NextReminderBadge({ vehicle }) {
   if (!reminder) return null;
   const { icon, tone } = URGENCY_APPEARANCES[reminder.urgency];
   const label = `${shortenTitle(reminder.title)} ${formatRemaining(reminder, formatter)}`;
-  return <Badge icon={icon} tone={tone} label={label} style={styles.badge} />;
+  return <Badge icon={icon} tone={tone} label={label} />;
 }
-
-const styles = StyleSheet.create({
-  badge: { marginLeft: 'auto' },
-});

@@ -1,6 +1,11 @@
 import { getDueValuesAfter, REMINDER_LIMITS } from '../../../domain/reminders/schedule';
-import { formatOdometerInput, parseIntegerInput, requireValue } from '../../formatting/inputs';
-import { parseDistanceField, parseSpanField } from '../parts/distanceFields';
+import {
+  formatOdometerInput,
+  parseDistanceField,
+  parseIntegerInput,
+  parseSpanField,
+  requireValue,
+} from '../../formatting/inputs';
 
 export function createReminderFormValues(reminder, units) {
   return {

@@ -3,12 +3,13 @@ import {
   FUEL_TYPE_LABELS,
   isValidVin,
   normalizeVin,
+  toNameCase,
   VEHICLE_LIMITS,
 } from '../../../domain/vehicles';
 import {
   formatOdometerInput,
+  parseDistanceField,
   parseIntegerInput,
-  parseOdometerInput,
   requireValue,
 } from '../../formatting/inputs';
 
@@ -24,6 +25,8 @@ const NEW_VEHICLE = {
   initialOdometer: null,
   photoDocId: null,
 };
+
+const NAME_FIELDS = ['make', 'model'];
 
 const toText = (value) => String(value ?? '');
 
@@ -59,7 +62,7 @@ export function createVehicleFormValues(vehicle, units) {
 /** A registration is printed in capitals, so text that differs only by case keeps its spelling. */
 export function getScannedFormValues({ file, values }, formValues) {
   const texts = Object.entries(values)
-    .map(([name, value]) => [name, toText(value)])
+    .map(([name, value]) => [name, NAME_FIELDS.includes(name) ? toNameCase(value) : toText(value)])
     .filter(([name, text]) => foldText(text) !== foldText(formValues[name]));
   return { ...Object.fromEntries(texts), registrationFile: file };
 }
@@ -84,20 +87,16 @@ function parseVin(text) {
   return { error: 'A VIN has only digits and letters, and never I, O or Q.' };
 }
 
-/** An odometer whose text is unchanged keeps the `original` value, which its display rounds. */
 export function parseVehicleFields(formValues, { original, units }) {
   const { minYear, maxYear, minFiscalPower, maxFiscalPower } = VEHICLE_LIMITS;
-  const isOdometerUnchanged =
-    original && formValues.initialOdometer === formatOdometerInput(original.initialOdometer, units);
+  const initialKm = original?.initialOdometer ?? null;
   return {
     make: requireValue({ value: formValues.make.trim() }, 'Enter the make.'),
     model: requireValue({ value: formValues.model.trim() }, 'Enter the model.'),
-    initialOdometer: isOdometerUnchanged
-      ? { value: original.initialOdometer }
-      : requireValue(
-          parseOdometerInput(formValues.initialOdometer, units),
-          'Enter what the odometer shows.',
-        ),
+    initialOdometer: requireValue(
+      parseDistanceField(formValues.initialOdometer, initialKm, units),
+      'Enter what the odometer shows.',
+    ),
     plate: { value: formValues.plate.trim().toUpperCase() },
     year: parseIntegerInput(formValues.year, { min: minYear, max: maxYear }),
     vin: parseVin(formValues.vin),

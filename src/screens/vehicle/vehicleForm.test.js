@@ -23,7 +23,7 @@ const SCAN = {
 
 test('a scan leaves out the fields that differ only by case', () => {
   expect(getScannedFormValues(SCAN, createVehicleFormValues(VEHICLE, 'km'))).toEqual({
-    model: 'CLIO V',
+    model: 'Clio V',
     fuelType: 'petrol',
     plate: 'AB-123-CD',
     registrationFile: SCAN.file,
