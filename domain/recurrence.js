@@ -1,4 +1,6 @@
 import { addMonths } from './dates.js';
+import { sumByCurrency } from './money.js';
+import { roundTo } from './numbers.js';
 
 export const RECURRENCE_LABELS = {
   1: 'Every month',
@@ -24,4 +26,16 @@ export function findNextOccurrenceDate(series, today) {
   const pastCount = listOccurrenceDates(series, today).length;
   const nextDate = addMonths(series.startDate, pastCount * series.intervalMonths);
   return series.endDate !== null && nextDate > series.endDate ? null : nextDate;
+}
+
+/** Returns, as `sumByCurrency` does, what `allSeries` cost over `monthCount` months on average. */
+export function sumRecurringCosts(allSeries, monthCount) {
+  const costs = allSeries.map(({ amountMinor, currency, intervalMonths }) => ({
+    amountMinor: (amountMinor * monthCount) / intervalMonths,
+    currency,
+  }));
+  return sumByCurrency(costs).map((total) => ({
+    ...total,
+    amountMinor: roundTo(total.amountMinor, 0),
+  }));
 }

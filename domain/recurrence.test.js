@@ -1,4 +1,4 @@
-import { findNextOccurrenceDate, listOccurrenceDates } from './recurrence.js';
+import { findNextOccurrenceDate, listOccurrenceDates, sumRecurringCosts } from './recurrence.js';
 
 const series = { startDate: '2027-01-31', endDate: null, intervalMonths: 1 };
 
@@ -21,4 +21,15 @@ test('the next occurrence is after today', () => {
 
 test('a stopped series has no next occurrence', () => {
   expect(findNextOccurrenceDate({ ...series, endDate: '2027-03-01' }, '2027-03-01')).toBeNull();
+});
+
+test.each([
+  [1, 6342],
+  [12, 76_100],
+])('48.00 monthly and 185.00 yearly cost, over %i months, %i', (monthCount, amountMinor) => {
+  const allSeries = [
+    { amountMinor: 4800, currency: 'EUR', intervalMonths: 1 },
+    { amountMinor: 18_500, currency: 'EUR', intervalMonths: 12 },
+  ];
+  expect(sumRecurringCosts(allSeries, monthCount)).toEqual([{ currency: 'EUR', amountMinor }]);
 });

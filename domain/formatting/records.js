@@ -21,3 +21,8 @@ export function formatRecordTitle(record, formatter) {
 export function joinDetails(...details) {
   return details.filter(Boolean).join(' · ');
 }
+
+/** Keeps `text`, such as a date, on one line. */
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00a0');
+}

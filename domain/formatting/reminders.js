@@ -1,4 +1,5 @@
 import { formatCount } from '../text.js';
+import { preventLineBreaks } from './records.js';
 
 const DAYS_PER_MONTH = 365.25 / 12;
 
@@ -53,7 +54,7 @@ export function formatDueValues({ dueOdometer, dueDate }, formatter) {
 export function formatSpan(distanceKm, monthCount, formatter) {
   return [
     distanceKm && formatter.formatDistance(distanceKm),
-    monthCount && formatMonthCount(monthCount),
+    monthCount && preventLineBreaks(formatMonthCount(monthCount)),
   ]
     .filter(Boolean)
     .join(' or ');

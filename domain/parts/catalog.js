@@ -1,3 +1,4 @@
+import { toKm } from '../units.js';
 import { FUEL_TYPES } from '../vehicles.js';
 
 const COMBUSTION = FUEL_TYPES.filter((fuelType) => fuelType !== 'electric');
@@ -71,14 +72,23 @@ export function getPartLabel(key) {
   return isPartKey(key) ? PARTS[key].label : key;
 }
 
+// Handbooks print 15,000 km as 9,000 miles.
+const HANDBOOK_MILES_PER_KM = 0.6;
+
+/** Returns, in km, the distance near the round `distanceKm` that is also round in `units`. */
+export function toHandbookDistance(distanceKm, units) {
+  if (distanceKm === null || units === 'km') return distanceKm;
+  return toKm(distanceKm * HANDBOOK_MILES_PER_KM, 'mi');
+}
+
 /** Lists the parts fitted to a vehicle, each as `{ key, label, lifeKm, lifeMonths }`. */
-export function listCatalogParts({ type, fuelType }) {
+export function listCatalogParts({ type, fuelType }, units = 'km') {
   return Object.entries(PARTS).flatMap(([key, part]) => {
     const { label, fuelTypes = FUEL_TYPES } = part;
     const life = type === 'motorcycle' ? part.motorcycle : part.car;
     if (!life || !fuelTypes.includes(fuelType)) return [];
     const [lifeKm, lifeMonths] = life;
-    return [{ key, label, lifeKm, lifeMonths }];
+    return [{ key, label, lifeKm: toHandbookDistance(lifeKm, units), lifeMonths }];
   });
 }
 

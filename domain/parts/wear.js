@@ -48,10 +48,11 @@ export function findStoredPart(storedParts, key) {
 /**
  * Lists the parts of `vehicle`, most worn first and those without history last, each as
  * `{ key, label, lifeKm, lifeMonths, defaultLife, lastService, wear, condition }`.
- * `storedParts` holds the edited lives; `services` is as in `services.js`.
+ * `storedParts` holds the edited lives; `services` is as in `services.js`. The other lives are
+ * round in `units`.
  */
-export function listPartConditions({ vehicle, storedParts, services, today }) {
-  return listCatalogParts(vehicle)
+export function listPartConditions({ vehicle, storedParts, services, today, units }) {
+  return listCatalogParts(vehicle, units)
     .map(({ key, label, ...defaultLife }) => {
       const { lifeKm, lifeMonths } = findStoredPart(storedParts, key) ?? defaultLife;
       const life = { lifeKm, lifeMonths };

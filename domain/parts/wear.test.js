@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { buildService } from '../../dev/testing/reminderFixtures.js';
 import { addDays, addMonths } from '../dates.js';
+import { toKm } from '../units.js';
 import { countMonthsBetween, listPartConditions } from './wear.js';
 
 const oilService = buildService({ date: '2026-01-15', odometer: 50_000, partIds: ['engine_oil'] });
@@ -72,4 +73,12 @@ test('a monthly anniversary is a whole number of months, and the day before is l
       expect(countMonthsBetween(startDate, addDays(anniversary, -1))).toBeLessThan(monthCount);
     }),
   );
+});
+
+test('a typical life in miles is round, and used up at that distance', () => {
+  const odometer = 50_000 + toKm(9000, 'mi');
+  expect(findOil({ storedParts: [], units: 'mi', odometer })).toMatchObject({
+    lifeKm: toKm(9000, 'mi'),
+    wear: 1,
+  });
 });

@@ -2,6 +2,7 @@ import { addDays, getLocalDayStartMs, toLocalDate } from '../dates.js';
 import { DUE_WITHIN_DAYS, DUE_WITHIN_KM } from './status.js';
 
 const NOTIFICATION_HOUR = 9;
+const SHORTEST_MONTH_DAYS = 28;
 
 // iOS keeps 64 pending notifications for the whole app; the rest is left to other features.
 export const MAX_SCHEDULED_NOTIFICATIONS = 60;
@@ -16,9 +17,24 @@ function getNotificationTimeMs(date) {
   return new Date(getLocalDayStartMs(date)).setHours(NOTIFICATION_HOUR);
 }
 
+/**
+ * An interval no longer than the lead, as for lubricating a chain, is within the lead again as soon
+ * as it is completed. Returns whether each measure has a notice to give.
+ */
+function getAnnouncedMeasures(reminder, { leadDays, leadKm }) {
+  const { completions, dueDate, dueOdometer, intervalMonths, intervalKm } = reminder;
+  const isRestartedWithin = (interval, lead) =>
+    completions.length > 0 && interval > 0 && interval <= lead;
+  return {
+    hasDate: dueDate !== null && !isRestartedWithin(intervalMonths * SHORTEST_MONTH_DAYS, leadDays),
+    hasDistance: dueOdometer !== null && !isRestartedWithin(intervalKm, leadKm),
+  };
+}
+
 function createNotice(reminder, { stage, leadDays, leadKm }, nowMs) {
-  const date = reminder.dueDate && addDays(reminder.dueDate, -leadDays);
-  const isWithinDistance = reminder.remainingKm !== null && reminder.remainingKm <= leadKm;
+  const { hasDate, hasDistance } = getAnnouncedMeasures(reminder, { leadDays, leadKm });
+  const date = hasDate ? addDays(reminder.dueDate, -leadDays) : null;
+  const isWithinDistance = hasDistance && reminder.remainingKm <= leadKm;
   const dateFireAtMs = date && getNotificationTimeMs(date);
   return {
     key: `reminder.${reminder.id}.${reminder.completions.length}.${stage}`,

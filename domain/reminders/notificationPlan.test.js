@@ -109,3 +109,18 @@ test('whenever the app runs, no notice repeats and the reached one is delivered'
     }),
   );
 });
+
+test('an 800 km interval is announced when reached, and not as soon as it is completed', () => {
+  const plan = createPlanner(buildReminder({ dueOdometer: 50_000, intervalKm: 800 }));
+  const services = [buildService({ odometer: 50_000 })];
+  const stages = [50_000, 50_800].map((odometer) =>
+    listStages(plan({ odometer, services }).immediate),
+  );
+  expect(stages).toEqual([[], ['reached']]);
+});
+
+test('a monthly reminder that was completed is scheduled for its due day only', () => {
+  const plan = createPlanner(buildReminder({ dueDate: '2027-01-10', intervalMonths: 1 }));
+  const { scheduled } = plan({ services: [buildService({ date: '2027-01-10' })] });
+  expect(listStages(scheduled)).toEqual(['reached']);
+});

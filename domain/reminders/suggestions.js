@@ -1,16 +1,17 @@
+import { toHandbookDistance } from '../parts/catalog.js';
 import { foldText } from '../text.js';
-import { fromKm, toKm } from '../units.js';
 import { getDueValuesAfter } from './schedule.js';
 
-const INTERVAL_STEP = 500;
-
-// In the order offered. A suggestion with a `partId` takes its intervals from that part's life.
+// In the order offered. A suggestion with a `partId` takes its intervals from that part's life;
+// one with a `requiredPartId` needs that part, but does not renew it.
 const SUGGESTIONS = [
   { title: 'Oil change', partId: 'engine_oil' },
+  { title: 'Chain lubrication', requiredPartId: 'drive_chain', intervalKm: 1000 },
   { title: 'Inspection', intervalMonths: 24 },
   { title: 'Insurance renewal', intervalMonths: 12, hasFixedDate: true },
   { title: 'Chain replacement', partId: 'drive_chain' },
   { title: 'Front tyres', partId: 'tyre_front' },
+  { title: 'Rear tyres', partId: 'tyre_rear' },
   { title: 'Front brakes', partId: 'brake_front' },
   { title: 'Brake fluid', partId: 'brake_fluid' },
   { title: 'Timing belt', partId: 'timing_belt' },
@@ -20,24 +21,17 @@ const SUGGESTIONS = [
   { title: 'Road tax', intervalMonths: 12, hasFixedDate: true },
 ];
 
-const createDraft = (fields, start) => ({ ...fields, ...getDueValuesAfter(start, fields) });
-
-/** The catalog's round km are not round in miles. A life that the user entered stays as it is. */
-function getSuggestedIntervalKm({ lifeKm, defaultLife }, units) {
-  if (lifeKm === null || lifeKm !== defaultLife.lifeKm) return lifeKm;
-  return toKm(Math.round(fromKm(lifeKm, units) / INTERVAL_STEP) * INTERVAL_STEP, units);
+/** A draft keeps its `start`, the `{ date, odometer }` from which its intervals count. */
+function createDraft(fields, start) {
+  return { hasFixedDate: false, ...fields, ...getDueValuesAfter(start, fields), start };
 }
 
 /** Drafts a reminder for `part` (see `listPartConditions`), due one life after its last service. */
-export function createPartReminderDraft(part, { odometer, today, units }) {
+export function createPartReminderDraft(part, { odometer, today }) {
   const title = SUGGESTIONS.find(({ partId }) => partId === part.key)?.title ?? part.label;
-  const intervals = {
-    intervalMonths: part.lifeMonths,
-    intervalKm: getSuggestedIntervalKm(part, units),
-  };
   return createDraft(
-    { title, partId: part.key, ...intervals, hasFixedDate: false },
-    part.lastService ?? { date: today, odometer: Math.round(odometer) },
+    { title, partId: part.key, intervalMonths: part.lifeMonths, intervalKm: part.lifeKm },
+    part.lastService ?? { date: today, odometer },
   );
 }
 
@@ -49,12 +43,18 @@ export function listSuggestions({ parts, reminders, odometer, today, units }) {
       (reminder) => reminder.partId === partId || foldText(reminder.title) === foldText(title),
     );
 
-  return SUGGESTIONS.filter((suggestion) => !isCovered(suggestion)).flatMap((suggestion) => {
-    if (suggestion.partId === undefined) {
-      const deadline = { partId: null, intervalKm: null, hasFixedDate: false, ...suggestion };
-      return [createDraft(deadline, { date: today })];
-    }
-    const part = parts.find(({ key }) => key === suggestion.partId);
-    return part ? [createPartReminderDraft(part, { odometer, today, units })] : [];
-  });
+  const findPart = (partId) => parts.find(({ key }) => key === partId);
+  const isFitted = ({ partId, requiredPartId = partId }) =>
+    !requiredPartId || findPart(requiredPartId);
+
+  return SUGGESTIONS.filter((suggestion) => isFitted(suggestion) && !isCovered(suggestion)).map(
+    ({ title, partId, intervalMonths = null, intervalKm = null, hasFixedDate = false }) => {
+      if (partId) return createPartReminderDraft(findPart(partId), { odometer, today });
+      const intervals = { intervalMonths, intervalKm: toHandbookDistance(intervalKm, units) };
+      return createDraft(
+        { title, partId: null, hasFixedDate, ...intervals },
+        { date: today, odometer },
+      );
+    },
+  );
 }

@@ -13,7 +13,7 @@ function suggest({
   units = 'km',
 }) {
   const vehicle = { type, fuelType, odometer: 50_000 };
-  const parts = listPartConditions({ vehicle, storedParts: [], services, today });
+  const parts = listPartConditions({ vehicle, storedParts: [], services, today, units });
   return listSuggestions({ parts, reminders, odometer: vehicle.odometer, today, units });
 }
 const listTitles = (options) => suggest(options).map(({ title }) => title);
@@ -26,6 +26,18 @@ test('a motorcycle is offered its chain', () => {
   expect(listTitles({ type: 'motorcycle' })).toContain('Chain replacement');
 });
 
+test('lubricating a chain is offered to a motorcycle, and does not renew the chain', () => {
+  expect(suggest({ type: 'motorcycle', units: 'mi' })[1]).toMatchObject({
+    title: 'Chain lubrication',
+    partId: null,
+    intervalKm: toKm(600, 'mi'),
+  });
+});
+
+test('a car is offered nothing about a chain', () => {
+  expect(listTitles({}).join()).not.toContain('Chain');
+});
+
 test('without history a suggestion counts from today', () => {
   expect(suggest({})[0]).toMatchObject({ dueDate: '2028-01-10', dueOdometer: 65_000 });
 });
@@ -36,7 +48,7 @@ test("a suggestion counts from the part's last service", () => {
 });
 
 test('an interval is round in miles', () => {
-  expect(suggest({ units: 'mi' })[0].intervalKm).toBe(toKm(9500, 'mi'));
+  expect(suggest({ units: 'mi' })[0].intervalKm).toBe(toKm(9000, 'mi'));
 });
 
 test('an existing reminder hides the suggestion with its part or title, and no other', () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { FREE_RECORD_LIMIT } from '../../domain/plans';
 import { showToast } from '../feedback/toast';
+import { getEnergyWording, getMainEnergyType } from '../formatting/energyWording';
 import { canAddRecord } from '../services/access';
 
 /**
@@ -22,4 +23,10 @@ export function useAddRecord() {
       });
     }
   };
+}
+
+/** Returns the action with which an empty state starts the logbook of `vehicle`. */
+export function createLogFillAction(vehicle, addRecord) {
+  const { fill } = getEnergyWording(getMainEnergyType(vehicle));
+  return { label: `Log a ${fill}`, onPress: () => addRecord(vehicle, { kind: 'fuel' }) };
 }

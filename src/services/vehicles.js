@@ -11,10 +11,10 @@ async function getOdometer(db, vehicle) {
   const readings = [getInitialReading(vehicle), ...(await listHighestReading(db, vehicle.id))];
   const highestReading = findHighestReading(readings);
   const trips = await listTripDistancesSince(db, vehicle.id, highestReading.recordedAt);
-  return deriveOdometer(highestReading, trips);
+  return { ...deriveOdometer(highestReading, trips), readingDate: highestReading.date };
 }
 
-/** Lists the vehicles with their derived `odometer`, `tripDistanceKm` and `access`. */
+/** Lists the vehicles with their derived `odometer`, `tripDistanceKm`, `readingDate` and `access`. */
 export async function listVehicles(account) {
   const { db } = account;
   const [user, vehicles] = await Promise.all([getProfile(db), listVehicleRows(db)]);

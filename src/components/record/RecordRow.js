@@ -2,10 +2,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { StyleSheet, View } from 'react-native';
 
+import { formatRecordTitle, joinDetails } from '../../../domain/formatting/records';
 import { RECURRENCE_LABELS } from '../../../domain/recurrence';
 import { colors, spacing, tones } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
-import { formatRecordTitle, joinDetails } from '../../../domain/formatting/records';
 import { AppText } from '../AppText';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';

@@ -1,14 +1,12 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useRuntime } from '../../context/RuntimeContext';
-import { describeError } from '../../feedback/errorMessages';
 import { useAction } from '../../hooks/useAction';
 import { signInWithApple } from '../../services/appleSignIn';
+import { SignInError } from './SignInError';
 
 const ERROR_MESSAGES = {
   apple_unavailable: 'Signing in with Apple isn’t available right now. Use your e-mail instead.',
@@ -45,11 +43,7 @@ export function AppleSignInButton() {
         </AppText>
         <View style={styles.line} />
       </View>
-      {error ? (
-        <Banner icon={CircleAlert} tone="danger">
-          {describeError(error, ERROR_MESSAGES)}
-        </Banner>
-      ) : null}
+      <SignInError error={error} messages={ERROR_MESSAGES} />
       {signIn.isRunning ? (
         <ActivityIndicator aria-label="Signing in" color={colors.text} style={styles.button} />
       ) : (

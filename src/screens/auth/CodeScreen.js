@@ -1,19 +1,17 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
 
 import { SIGN_IN_CODE_LENGTH } from '../../../domain/preferences';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { colors, radii, sizes, spacing, typography } from '../../constants/theme';
 import { useRuntime } from '../../context/RuntimeContext';
-import { describeError } from '../../feedback/errorMessages';
 import { showToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
 import { useCountdown } from '../../hooks/useCountdown';
 import { sendSignInCode, signInWithCode } from '../../services/signIn';
 import { AuthLayout } from './AuthLayout';
+import { SignInError } from './SignInError';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -63,11 +61,7 @@ export function CodeScreen({ navigation, route }) {
         onTextChange={setCode}
         onFilled={verify.run}
       />
-      {error ? (
-        <Banner icon={CircleAlert} tone="danger">
-          {describeError(error)}
-        </Banner>
-      ) : null}
+      <SignInError error={error} />
       <Button
         label="Sign in"
         isLoading={verify.isRunning}

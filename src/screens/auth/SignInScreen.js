@@ -1,17 +1,15 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { normalizeEmail, SIGN_IN_CODE_LENGTH } from '../../../domain/preferences';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/form/EmailField';
 import { useRuntime } from '../../context/RuntimeContext';
-import { describeError } from '../../feedback/errorMessages';
 import { useAction } from '../../hooks/useAction';
 import { sendSignInCode } from '../../services/signIn';
 import { AppleSignInButton } from './AppleSignInButton';
 import { AuthLayout } from './AuthLayout';
+import { SignInError } from './SignInError';
 
 export function SignInScreen({ navigation }) {
   const runtime = useRuntime();
@@ -38,11 +36,7 @@ export function SignInScreen({ navigation }) {
         returnKeyType="send"
         onSubmitEditing={() => sendCode.run()}
       />
-      {error ? (
-        <Banner icon={CircleAlert} tone="danger">
-          {describeError(error)}
-        </Banner>
-      ) : null}
+      <SignInError error={error} />
       <Button
         label={error ? 'Try again' : 'Send my code'}
         isLoading={sendCode.isRunning}

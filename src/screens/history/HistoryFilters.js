@@ -2,12 +2,13 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 
 import { getPeriodRange, PERIOD_LABELS } from '../../../domain/periods';
-import { EXPENSE_CATEGORY_LABELS, RECORD_KIND_LABELS } from '../../../domain/records';
+import { EXPENSE_CATEGORY_LABELS } from '../../../domain/records';
 import { Chip, ChipRow } from '../../components/Chip';
 import { DateRangeFields } from '../../components/form/DateRangeFields';
 import { OptionSheet, toOptions } from '../../components/OptionSheet';
 import { EXPENSE_CATEGORY_ICONS } from '../../components/record/recordIcons';
 import { useToday } from '../../context/AccountContext';
+import { getKindGroupLabels } from '../../formatting/energyWording';
 
 export const NO_FILTER = {
   kind: null,
@@ -17,15 +18,11 @@ export const NO_FILTER = {
   endDate: null,
 };
 
-const KIND_OPTIONS = [
-  { value: null, label: 'All' },
-  ...toOptions({ ...RECORD_KIND_LABELS, expense: 'Expenses' }),
-];
-
-export function HistoryFilters({ filter, onChange }) {
+export function HistoryFilters({ vehicle, filter, onChange }) {
   const today = useToday();
   const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
   const { kind, category, period } = filter;
+  const kindOptions = [{ value: null, label: 'All' }, ...toOptions(getKindGroupLabels([vehicle]))];
   const changeFilter = (changes) => onChange({ ...filter, ...changes });
 
   function selectPeriod(newPeriod) {
@@ -42,7 +39,7 @@ export function HistoryFilters({ filter, onChange }) {
           isSelected={period !== 'allTime'}
           onPress={() => setIsChoosingPeriod(true)}
         />
-        {KIND_OPTIONS.map(({ value, label }) => (
+        {kindOptions.map(({ value, label }) => (
           <Chip
             key={label}
             label={label}

@@ -10,8 +10,7 @@ import { AddRecordFab } from '../../components/record/AddRecordFab';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SearchField } from '../../components/SearchField';
 import { spacing } from '../../constants/theme';
-import { getEnergyWording, getMainEnergyType } from '../../formatting/energyWording';
-import { useAddRecord } from '../../hooks/useAddRecord';
+import { createLogFillAction, useAddRecord } from '../../hooks/useAddRecord';
 import { useHistory } from '../../hooks/useHistory';
 import { HistoryFilters, NO_FILTER } from './HistoryFilters';
 import { HistoryList } from './HistoryList';
@@ -19,9 +18,8 @@ import { HistoryList } from './HistoryList';
 function EmptyHistory({ vehicle }) {
   const navigation = useNavigation();
   const addRecord = useAddRecord();
-  const { fill } = getEnergyWording(getMainEnergyType(vehicle));
   const actions = vehicle.access.canWrite && {
-    action: { label: `Log a ${fill}`, onPress: () => addRecord(vehicle, { kind: 'fuel' }) },
+    action: createLogFillAction(vehicle, addRecord),
     secondaryAction: {
       label: 'Import from another app',
       onPress: () => navigation.navigate('Import', { vehicleId: vehicle.id }),
@@ -43,6 +41,8 @@ export function HistoryTab({ vehicle, isSearching, onCloseSearch }) {
   const search = useDeferredValue(searchText.trim());
   const query = useHistory(vehicle.id, { ...filter, search });
   const isFiltered = Boolean(filter.kind || filter.startDate || filter.endDate || search);
+  const isLogbookEmpty =
+    !isFiltered && !query.isPlaceholderData && query.data?.pages[0].records.length === 0;
 
   function closeSearch() {
     setSearchText('');
@@ -78,7 +78,7 @@ export function HistoryTab({ vehicle, isSearching, onCloseSearch }) {
             icon={SearchX}
             tone="neutral"
             title="Nothing matches"
-            message="No record fits this search and these filters."
+            message="Try other words or filters."
             action={{ label: 'Show all records', variant: 'secondary', onPress: clearFilters }}
           />
         ) : (
@@ -99,7 +99,9 @@ export function HistoryTab({ vehicle, isSearching, onCloseSearch }) {
             onClose={closeSearch}
           />
         ) : null}
-        <HistoryFilters filter={filter} onChange={setFilter} />
+        {isLogbookEmpty ? null : (
+          <HistoryFilters vehicle={vehicle} filter={filter} onChange={setFilter} />
+        )}
       </View>
       <QueryState query={query}>{renderPages}</QueryState>
       <AddRecordFab vehicle={vehicle} />

@@ -5,6 +5,7 @@ import Fuel from 'lucide-react-native/icons/fuel';
 import { StyleSheet } from 'react-native';
 
 import { toLocalDate } from '../../../domain/dates';
+import { joinDetails } from '../../../domain/formatting/records';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -16,7 +17,6 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatter, useToday } from '../../context/AccountContext';
-import { joinDetails } from '../../../domain/formatting/records';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { getLastImport } from '../../services/import/lastImport';
 import { describeCounts } from './ItemCounts';

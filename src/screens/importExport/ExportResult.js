@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
 import Share from 'lucide-react-native/icons/share';
 
+import { joinDetails } from '../../../domain/formatting/records';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Footer } from '../../components/Footer';
@@ -10,7 +11,6 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useAccount, useFormatter } from '../../context/AccountContext';
-import { joinDetails } from '../../../domain/formatting/records';
 import { useAction } from '../../hooks/useAction';
 import { shareArchive } from '../../services/export/exportArchive';
 import { formatGroupedCount, ItemCounts } from './ItemCounts';
@@ -63,8 +63,8 @@ export function ExportResult({ archive, onRetry }) {
               title="Your ZIP is ready"
               message={archive.fileName}
             />
-            <ItemCounts counts={archive.counts} />
             <Button variant="secondary" label="Share again" {...shareProps} />
+            <ItemCounts counts={archive.counts} />
           </>
         ) : (
           <MissingDocuments documents={archive.missingDocuments} onRetry={onRetry} />

@@ -1,9 +1,10 @@
+import { preventLineBreaks } from '../../../domain/formatting/records';
 import { getFormatLabel } from '../../../domain/import/readSource';
 import { StatRow, StatTile } from '../../components/StatTile';
 import { useFormatter } from '../../context/AccountContext';
+import { getEnergyWording } from '../../formatting/energyWording';
 import { formatGroupedCount } from './ItemCounts';
 
-const NO_BREAK_SPACE = '\u00a0';
 const MONTH_FORMAT = { month: 'short', year: 'numeric' };
 
 /** Shows the size of a file and its economy, which reveals a wrong unit at a glance. */
@@ -11,9 +12,7 @@ export function FileSummary({ format, records, economy }) {
   const formatter = useFormatter();
   const months = [records[0], records.at(-1)]
     .filter(Boolean)
-    .map(({ date }) =>
-      formatter.formatCalendarDate(date, MONTH_FORMAT).replaceAll(' ', NO_BREAK_SPACE),
-    );
+    .map(({ date }) => preventLineBreaks(formatter.formatCalendarDate(date, MONTH_FORMAT)));
   return (
     <StatRow>
       <StatTile
@@ -25,10 +24,10 @@ export function FileSummary({ format, records, economy }) {
       />
       {economy ? (
         <StatTile
-          label="Average economy"
+          label="Consumption"
           value={formatter.formatEconomyValue(economy.average, economy.energyType)}
           unit={formatter.getEconomySymbol(economy.energyType)}
-          caption={`Over ${formatGroupedCount(economy.intervals.length, 'tank', formatter)}`}
+          caption={`Over ${formatGroupedCount(economy.intervals.length, getEnergyWording(economy.energyType).tank, formatter)}`}
         />
       ) : null}
     </StatRow>

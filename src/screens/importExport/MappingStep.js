@@ -3,6 +3,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 
+import { joinDetails } from '../../../domain/formatting/records';
 import { isMappingComplete, MAPPING_FIELD_LABELS } from '../../../domain/import/columnMapping';
 import { describeImportError } from '../../../domain/import/problems';
 import { AppText } from '../../components/AppText';
@@ -16,7 +17,6 @@ import { OptionSheet, toOptions } from '../../components/OptionSheet';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { colors } from '../../constants/theme';
-import { joinDetails } from '../../../domain/formatting/records';
 
 const UNMAPPED_LABEL = 'Don’t import';
 const FIELD_OPTIONS = [{ value: null, label: UNMAPPED_LABEL }, ...toOptions(MAPPING_FIELD_LABELS)];

@@ -33,11 +33,11 @@ export function PreviewNotices({ draft, preview, counts }) {
           tone="warning"
           title={`${formatGroupedCount(plan.overLimitCount, 'record', formatter)} won’t fit`}
           action={{
-            label: 'Get Premium',
+            label: 'Premium',
             onPress: () => navigation.navigate('Paywall', { reason: 'recordLimit' }),
           }}
         >
-          {`The free plan holds ${FREE_RECORD_LIMIT} a vehicle, newest first.`}
+          {`The free plan takes a vehicle’s newest ${FREE_RECORD_LIMIT}.`}
         </Banner>
       ) : null}
       {rejectedRows.length > 0 ? (

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { formatRecordTitle, joinDetails } from '../../../domain/formatting/records';
 import { describeRowProblem } from '../../../domain/import/problems';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { colors } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
-import { formatRecordTitle, joinDetails } from '../../../domain/formatting/records';
 import { Section } from './Section';
 
 const VISIBLE_ROW_COUNT = 3;

@@ -18,7 +18,7 @@ import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { colors, spacing } from '../../constants/theme';
-import { useFormatter, useToday, useUser } from '../../context/AccountContext';
+import { useFormatter, useToday } from '../../context/AccountContext';
 import { useReminders } from '../../hooks/useReminders';
 import { CONDITION_APPEARANCES, formatWear } from './partAppearance';
 
@@ -45,7 +45,6 @@ function WearSummary({ part: { wear, condition } }) {
 function PartDetails({ vehicle, part, onNavigate, onLogService }) {
   const formatter = useFormatter();
   const today = useToday();
-  const { units } = useUser();
   const { data: reminders = [] } = useReminders(vehicle);
   const reminder = reminders.find(({ partId, isDone }) => partId === part.key && !isDone);
   const { id: vehicleId, odometer, access } = vehicle;
@@ -61,7 +60,7 @@ function PartDetails({ vehicle, part, onNavigate, onLogService }) {
     : {
         subtitle: access.canWrite ? 'None yet. Add one.' : 'None',
         onPress: createHandler(access.canWrite, 'ReminderEditor', {
-          draft: createPartReminderDraft(part, { odometer, today, units }),
+          draft: createPartReminderDraft(part, { odometer, today }),
         }),
       };
 

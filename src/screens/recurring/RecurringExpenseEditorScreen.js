@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { addDays } from '../../../domain/dates';
 import { RECORD_LIMITS } from '../../../domain/records';
+import { getVehicleName } from '../../../domain/vehicles';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/form/DateField';
@@ -14,7 +15,7 @@ import { SelectField } from '../../components/form/SelectField';
 import { setFormValues } from '../../components/form/setFormValues';
 import { CategoryField } from '../../components/record/CategoryField';
 import { RECURRENCE_OPTIONS } from '../../components/record/recurrenceOptions';
-import { useAccount, useFormatter, useToday } from '../../context/AccountContext';
+import { useAccount, useFormatter, useToday, useVehicle } from '../../context/AccountContext';
 import { askConfirmation } from '../../feedback/confirmation';
 import { showToast } from '../../feedback/toast';
 import {
@@ -31,6 +32,7 @@ export function RecurringExpenseEditorScreen({ route }) {
   const { series } = route.params;
   const { currency } = series;
   const account = useAccount();
+  const vehicle = useVehicle(series.vehicleId);
   const formatter = useFormatter();
   const today = useToday();
   const form = useForm({
@@ -56,6 +58,7 @@ export function RecurringExpenseEditorScreen({ route }) {
   });
 
   function finish(message) {
+    account.adapters.haptics.signalSuccess();
     showToast(message);
     leaveScreen();
   }
@@ -79,7 +82,11 @@ export function RecurringExpenseEditorScreen({ route }) {
   });
 
   return (
-    <FormScreen title="Edit recurring expense" submit={save}>
+    <FormScreen
+      title="Edit recurring expense"
+      subtitle={vehicle && getVehicleName(vehicle)}
+      submit={save}
+    >
       <Banner icon={Info}>Changes apply from the next payment on.</Banner>
       <FieldRow>
         <FormTextField

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 
 import { getRecordTitle } from '../../../domain/records';
-import { RECURRENCE_LABELS } from '../../../domain/recurrence';
+import { RECURRENCE_LABELS, sumRecurringCosts } from '../../../domain/recurrence';
 import { getVehicleName } from '../../../domain/vehicles';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -16,8 +16,8 @@ import { QueryState } from '../../components/QueryState';
 import { EXPENSE_CATEGORY_ICONS } from '../../components/record/recordIcons';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { StatRow, StatTile } from '../../components/StatTile';
 import { useFormatter, useToday, useVehicle } from '../../context/AccountContext';
-import { joinDetails } from '../../../domain/formatting/records';
 import { useAddRecord } from '../../hooks/useAddRecord';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { listSeries } from '../../services/recurringExpenses';
@@ -26,7 +26,7 @@ function SeriesRow({ series, ...rowProps }) {
   const formatter = useFormatter();
   const { category, intervalMonths, nextDate, amountMinor, currency } = series;
   const schedule = nextDate
-    ? joinDetails(RECURRENCE_LABELS[intervalMonths], `next on ${formatter.formatDate(nextDate)}`)
+    ? `${RECURRENCE_LABELS[intervalMonths]}\nNext on ${formatter.formatDate(nextDate)}`
     : `Stopped on ${formatter.formatDate(series.endDate)}`;
   return (
     <ListRow
@@ -40,6 +40,27 @@ function SeriesRow({ series, ...rowProps }) {
         <AppText variant="rowTitle">{formatter.formatMoney(amountMinor, currency)}</AppText>
       }
     />
+  );
+}
+
+function ActiveSeriesSummary({ allSeries, isPaused }) {
+  const { formatTotals } = useFormatter();
+  const activeSeries = allSeries.filter(({ nextDate }) => nextDate);
+  if (activeSeries.length === 0) return null;
+  const formatCosts = (monthCount) =>
+    formatTotals(sumRecurringCosts(activeSeries, monthCount), '\n');
+  return (
+    <>
+      {isPaused ? (
+        <Banner icon={Lock} tone="warning" title="Paused at the free plan’s limit">
+          The payments due meanwhile are added once there is room.
+        </Banner>
+      ) : null}
+      <StatRow>
+        <StatTile variant="dark" label="Each month" value={formatCosts(1)} />
+        <StatTile label="Each year" value={formatCosts(12)} />
+      </StatRow>
+    </>
   );
 }
 
@@ -98,11 +119,7 @@ export function RecurringExpensesScreen({ navigation, route }) {
       <QueryState query={query}>
         {(allSeries) => (
           <ScrollBody>
-            {remainingRecordCount === 0 && allSeries.some(({ nextDate }) => nextDate) ? (
-              <Banner icon={Lock} tone="warning" title="Paused at the free plan’s limit">
-                The payments due meanwhile are added once there is room.
-              </Banner>
-            ) : null}
+            <ActiveSeriesSummary allSeries={allSeries} isPaused={remainingRecordCount === 0} />
             {renderSeries(allSeries)}
           </ScrollBody>
         )}

@@ -32,7 +32,7 @@ export function ReminderEditorScreen({ route }) {
 
   const save = useAction(
     form.handleSubmit(async (parsedValues) => {
-      const start = { date: today, odometer: Math.round(vehicle.odometer) };
+      const start = { date: today, odometer: vehicle.odometer };
       await saveReminder(account, vehicle, {
         original,
         values: toReminderValues(parsedValues, start),
@@ -56,7 +56,12 @@ export function ReminderEditorScreen({ route }) {
           These are typical values. Check them against your handbook or papers.
         </Banner>
       ) : null}
-      <ReminderFields form={form} vehicle={vehicle} shouldFocus={!original && !draft} />
+      <ReminderFields
+        form={form}
+        vehicle={vehicle}
+        initial={initial}
+        shouldFocus={!original && !draft}
+      />
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +16,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
 import { PART_ICONS } from '../parts/partAppearance';
+import { getFollowingDueValues } from './reminderForm';
 
 function DueDateField({ value, onChange }) {
   return (
@@ -49,27 +51,40 @@ function listPartOptions(vehicle, partId) {
   ];
 }
 
-export function ReminderFields({ form, vehicle, shouldFocus }) {
-  const { distanceSymbol, formatDistance } = useFormatter();
+/** `initial` is the reminder or the draft that the form opened with. */
+export function ReminderFields({ form, vehicle, initial, shouldFocus }) {
+  const { distanceSymbol: units, formatDistance } = useFormatter();
   const formValues = useWatch({ control: form.control });
-  const bindValue = (name) => ({
-    value: formValues[name],
-    onChange(value) {
-      setFormValues(form, { [name]: value });
-      revalidateSchedule();
-    },
-  });
+  const [editedFields, setEditedFields] = useState([]);
 
   // The error for a missing schedule sits under the odometer, and any of its fields resolves it.
   function revalidateSchedule() {
     if (form.formState.isSubmitted) form.trigger('dueOdometer');
   }
 
+  function markEdited(name) {
+    setEditedFields((names) => [...new Set([...names, name])]);
+    revalidateSchedule();
+  }
+
+  function moveDueValues() {
+    setFormValues(form, getFollowingDueValues(form.getValues(), { initial, units, editedFields }));
+    revalidateSchedule();
+  }
+
+  const bindValue = (name) => ({
+    value: formValues[name],
+    onChange(value) {
+      setFormValues(form, { [name]: value });
+      markEdited(name);
+    },
+  });
+
   const intervalProps = {
     form,
     placeholder: 'Never',
     inputMode: 'numeric',
-    onChangeText: revalidateSchedule,
+    onChangeText: moveDueValues,
     style: FIELD_IN_ROW,
   };
 
@@ -90,9 +105,10 @@ export function ReminderFields({ form, vehicle, shouldFocus }) {
         nextName="intervalMonths"
         label="Due at odometer"
         placeholder="None"
-        unit={distanceSymbol}
+        unit={units}
         hint={`Now ${formatDistance(vehicle.odometer)}. With a date too, the first to come counts.`}
         inputMode="numeric"
+        onChangeText={() => markEdited('dueOdometer')}
       />
       <FieldRow>
         <FormTextField
@@ -108,7 +124,7 @@ export function ReminderFields({ form, vehicle, shouldFocus }) {
           name="intervalKm"
           label="Or every"
           aria-label="Repeat every, in distance"
-          unit={distanceSymbol}
+          unit={units}
         />
       </FieldRow>
       {formValues.intervalMonths.trim() ? (

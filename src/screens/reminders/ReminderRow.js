@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '../../../domain/formatting/records';
 import {
   capitalizeText,
   formatDueValues,
@@ -9,10 +10,11 @@ import { getReminderIcon, URGENCY_APPEARANCES } from './reminderAppearance';
 
 function describeSchedule(reminder, formatter) {
   const { isDone, lastCompletion, measure, estimatedDate } = reminder;
-  if (isDone) return `Done on ${formatter.formatDate(lastCompletion.date)}`;
-  const dueValues = formatDueValues(reminder, formatter);
+  const formatDate = (date) => preventLineBreaks(formatter.formatDate(date));
+  if (isDone) return `Done on ${formatDate(lastCompletion.date)}`;
+  const dueValues = formatDueValues(reminder, { ...formatter, formatDate });
   if (measure !== 'distance' || estimatedDate === null) return dueValues;
-  return `${dueValues}\nAround ${formatter.formatDate(estimatedDate)} at your pace`;
+  return `${dueValues}\nAround ${formatDate(estimatedDate)} at your pace`;
 }
 
 export function ReminderRow({ reminder, ...rowProps }) {

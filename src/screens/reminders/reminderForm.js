@@ -1,4 +1,8 @@
-import { getDueValuesAfter, REMINDER_LIMITS } from '../../../domain/reminders/schedule';
+import {
+  getDueValuesAfter,
+  isRepeating,
+  REMINDER_LIMITS,
+} from '../../../domain/reminders/schedule';
 import {
   formatOdometerInput,
   parseDistanceField,
@@ -53,5 +57,30 @@ export function toReminderValues(parsedValues, start) {
     ...parsedValues,
     ...(!hasDueValue && getDueValuesAfter(start, parsedValues)),
     hasFixedDate: hasFixedDate && intervalMonths !== null,
+  };
+}
+
+/**
+ * Returns the form changes that keep each due value one interval after the start of the cycle, as
+ * the user changes that interval. A due value that came from elsewhere, or that is among the user's
+ * `editedFields`, stays.
+ */
+export function getFollowingDueValues(formValues, { initial, units, editedFields }) {
+  const start = initial.start ?? initial.lastCompletion;
+  if (!start) return {};
+  const { intervalMonths, intervalKm } = parseReminderFields(formValues, { initial, units });
+  if (intervalMonths.error || intervalKm.error) return {};
+
+  const initialDueValues = getDueValuesAfter(start, initial);
+  const intervals = { intervalMonths: intervalMonths.value, intervalKm: intervalKm.value };
+  // Without any interval the reminder stops repeating, and is due when it was.
+  const { dueDate, dueOdometer } = isRepeating(intervals)
+    ? getDueValuesAfter(start, intervals)
+    : initial;
+  const isFollowing = (name) =>
+    initial[name] === initialDueValues[name] && !editedFields.includes(name);
+  return {
+    ...(isFollowing('dueDate') && { dueDate }),
+    ...(isFollowing('dueOdometer') && { dueOdometer: formatOdometerInput(dueOdometer, units) }),
   };
 }

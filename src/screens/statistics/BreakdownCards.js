@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../../domain/formatting/records';
 import { EXPENSE_CATEGORY_LABELS } from '../../../domain/records';
 import { MIN_DISTANCE_KM } from '../../../domain/statistics/rates';
 import { getVehicleName } from '../../../domain/vehicles';
@@ -10,7 +11,6 @@ import { EXPENSE_CATEGORY_ICONS } from '../../components/record/recordIcons';
 import { VEHICLE_TYPE_ICONS } from '../../components/vehicle/vehicleOptions';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
-import { joinDetails } from '../../../domain/formatting/records';
 import { ChartCard } from './ChartCard';
 
 /** Compares `rows` of `{ key, icon, label, amountMinor, detail }`, each with a bar. */

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { sumBy } from '../../../domain/numbers';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
@@ -72,7 +73,7 @@ export function Legend({ rows }) {
 
 /** Formats `part` of the `values` as a percentage; a refund or an empty total has none. */
 export function formatShare(part, values) {
-  const total = values.reduce((sum, value) => sum + value, 0);
+  const total = sumBy(values, (value) => value);
   const hasShares = total > 0 && values.every((value) => value >= 0);
   return hasShares ? `${Math.round((100 * part) / total)}%` : null;
 }

@@ -1,10 +1,10 @@
 import { toMajorUnits } from '../../../domain/money';
-import { RECORD_KIND_LABELS } from '../../../domain/records';
 import { MIN_DISTANCE_KM } from '../../../domain/statistics/rates';
 import { COST_KINDS } from '../../../domain/statistics/summarize';
 import { fromKm } from '../../../domain/units';
 import { tones } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
+import { getKindGroupLabels } from '../../formatting/energyWording';
 import { ChartCard, formatShare, Legend } from './ChartCard';
 import { BarChart } from './charts/BarChart';
 import { LineChart } from './charts/LineChart';
@@ -12,9 +12,23 @@ import { createPriceTickFormat } from './charts/priceTicks';
 import { useChartColumns } from './charts/useChartColumns';
 
 export const COST_PER_DISTANCE_LABELS = { km: 'Cost per km', mi: 'Cost per mile' };
-const KIND_LABELS = { ...RECORD_KIND_LABELS, expense: 'Expenses' };
 
-export function CostCard({ statistics, cost: { currency, total, values } }) {
+/** Splits `amountsByKind` into legend rows, each with the text of `formatAmount(amountMinor)`. */
+function KindLegend({ vehicles, amountsByKind, formatAmount }) {
+  const labels = getKindGroupLabels(vehicles);
+  return (
+    <Legend
+      rows={COST_KINDS.map((kind) => ({
+        color: tones[kind].solid,
+        label: labels[kind],
+        value: formatAmount(amountsByKind[kind]),
+        share: formatShare(amountsByKind[kind], Object.values(amountsByKind)),
+      }))}
+    />
+  );
+}
+
+export function CostCard({ statistics, vehicles, cost: { currency, total, values } }) {
   const { formatCurrency, formatMoney } = useFormatter();
   const chartProps = useChartColumns(statistics);
   const { columns, selectedIndex } = chartProps;
@@ -34,19 +48,16 @@ export function CostCard({ statistics, cost: { currency, total, values } }) {
             : 'No costs'
         }
       />
-      <Legend
-        rows={COST_KINDS.map((kind) => ({
-          color: tones[kind].solid,
-          label: KIND_LABELS[kind],
-          value: formatMoney(amountsByKind[kind], currency),
-          share: formatShare(amountsByKind[kind], Object.values(amountsByKind)),
-        }))}
+      <KindLegend
+        vehicles={vehicles}
+        amountsByKind={amountsByKind}
+        formatAmount={(amountMinor) => formatMoney(amountMinor, currency)}
       />
     </ChartCard>
   );
 }
 
-export function CostPerDistanceCard({ statistics, cost: { currency, total, values } }) {
+export function CostPerDistanceCard({ statistics, vehicles, cost: { currency, total, values } }) {
   const formatter = useFormatter();
   const { distanceSymbol, formatCostPerDistance } = formatter;
   const chartProps = useChartColumns(statistics);
@@ -73,6 +84,11 @@ export function CostPerDistanceCard({ statistics, cost: { currency, total, value
         values={rates.map((rate) => rate && toValue(rate))}
         formatTick={createPriceTickFormat(formatter, currency)}
         describeColumn={(index) => (rates[index] ? formatRate(rates[index]) : 'No data')}
+      />
+      <KindLegend
+        vehicles={vehicles}
+        amountsByKind={total.amountsByKind}
+        formatAmount={(amountMinor) => formatRate({ ...average, amountMinor })}
       />
     </ChartCard>
   );

@@ -11,13 +11,13 @@ import { DateRangeFields } from '../../components/form/DateRangeFields';
 import { QueryState } from '../../components/QueryState';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useToday } from '../../context/AccountContext';
-import { useAddRecord } from '../../hooks/useAddRecord';
+import { createLogFillAction, useAddRecord } from '../../hooks/useAddRecord';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { usePullToRefresh } from '../../hooks/useSync';
 import { getStatistics } from '../../services/statistics';
 import { StatisticsReport } from './StatisticsReport';
 
-const PERIODS = ['sixMonths', 'thisYear', 'allTime', 'custom', 'twelveMonths', 'lastYear'];
+const PERIODS = ['sixMonths', 'twelveMonths', 'thisYear', 'lastYear', 'allTime', 'custom'];
 
 function isPeriodEmpty({ costs, distance, economies, trips }) {
   const distanceKm = distance.total + trips.total.business + trips.total.personal;
@@ -32,9 +32,7 @@ function EmptyLogbook({ vehicles }) {
       icon={ChartColumn}
       title="Nothing to chart yet"
       message="Costs, distance and consumption appear here from the first record."
-      action={
-        vehicle && { label: 'Add a fill-up', onPress: () => addRecord(vehicle, { kind: 'fuel' }) }
-      }
+      action={vehicle && createLogFillAction(vehicle, addRecord)}
     />
   );
 }

@@ -17,7 +17,8 @@ import { EconomyCards } from './EconomyCards';
 function OverviewTiles({ vehicle, overview }) {
   const formatter = useFormatter();
   const { formatDistanceValue, formatDistance, distanceSymbol } = formatter;
-  const { odometer, tripDistanceKm } = vehicle;
+  const { odometer, tripDistanceKm, readingDate } = vehicle;
+  const today = useToday();
   return (
     <StatRow>
       <StatTile
@@ -28,7 +29,7 @@ function OverviewTiles({ vehicle, overview }) {
         caption={
           tripDistanceKm > 0
             ? `Includes ${formatDistance(tripDistanceKm)} of trips`
-            : 'Latest reading'
+            : formatter.formatRelativeDate(readingDate, today)
         }
       />
       <StatTile
@@ -79,7 +80,7 @@ export function OverviewTab({ vehicle }) {
     <>
       <QueryState query={query}>
         {(overview) => (
-          <ScrollBody refresh={refresh} hasFab>
+          <ScrollBody refresh={refresh} hasFab={vehicle.access.canWrite}>
             <OverviewTiles vehicle={vehicle} overview={overview} />
             <EconomyCards vehicle={vehicle} />
             <NextReminderCard vehicle={vehicle} />

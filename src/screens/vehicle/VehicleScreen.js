@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinDetails } from '../../../domain/formatting/records';
 import { FUEL_TYPE_LABELS, getVehicleName } from '../../../domain/vehicles';
 import { Banner } from '../../components/Banner';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
@@ -12,7 +13,6 @@ import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
 import { TabBar } from '../../components/TabBar';
 import { useVehicle } from '../../context/AccountContext';
-import { joinDetails } from '../../../domain/formatting/records';
 import { DocumentsTab } from '../documents/DocumentsTab';
 import { HistoryTab } from '../history/HistoryTab';
 import { PartsTab } from '../parts/PartsTab';
