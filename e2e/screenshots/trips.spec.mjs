@@ -47,7 +47,7 @@ test('Trips of the demo account', async ({ server, openPhone }) => {
   await phone.press(/^Automatic trips are on/);
   await phone.capture('trips-settings');
   await phone.press('Back');
-  await phone.press('Your places');
+  await phone.press(/^Your places/);
   await phone.getButton('Rename Home').waitFor();
   await phone.capture('trips-places');
   await phone.press('Back');

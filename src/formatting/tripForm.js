@@ -1,5 +1,6 @@
 import { addDays, getLocalDayStartMs, toIsoTime, toLocalDate } from '../../domain/dates';
 import { parseTypedNumber } from '../../domain/numbers';
+import { getTripDestination } from '../../domain/trips/classification';
 import { TRIP_LIMITS } from '../../domain/trips/trips';
 import { fromKm, toKm } from '../../domain/units';
 import { formatNumberInput } from './inputs';
@@ -36,7 +37,7 @@ export function createTripCopyFormValues(trip, context) {
     date: toLocalDate(startTime),
     startTime,
     endTime: nowMs,
-    destination: trip.destination || (trip.endLocation?.name ?? ''),
+    destination: getTripDestination(trip),
   };
 }
 

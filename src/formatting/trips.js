@@ -1,5 +1,6 @@
-import { countDaysBetween, getMonth } from '../../domain/dates';
+import { addMonths, countDaysBetween, getMonth } from '../../domain/dates';
 import { capitalizeText } from '../../domain/formatting/reminders';
+import { getTripDestination } from '../../domain/trips/classification';
 
 const WEEK_TITLES = { thisWeek: 'This week', lastWeek: 'Last week' };
 
@@ -29,16 +30,27 @@ function formatTripDay(date, today, formatter, isShort) {
 }
 
 /** Returns "Home → Office", or as much of it as is known, or null. */
-export function formatTripEnds({ startLocation, endLocation, destination }) {
-  const startName = startLocation?.name;
-  const endName = destination || endLocation?.name;
+export function formatTripEnds(trip) {
+  const startName = trip.startLocation?.name;
+  const endName = getTripDestination(trip);
   if (startName && endName) return `${startName} → ${endName}`;
   if (endName) return `To ${endName}`;
   return startName ? `From ${startName}` : null;
 }
 
+const formatMonthTitle = (month, formatter) => capitalizeText(formatter.formatMonth(month));
+
+/** Lists the months from that of `today` back to that of `firstDate`, as `{ value, label }`. */
+export function listMonthOptions(firstDate, today, formatter) {
+  const options = [];
+  for (let date = today; getMonth(date) >= getMonth(firstDate); date = addMonths(date, -1)) {
+    options.push({ value: getMonth(date), label: formatMonthTitle(getMonth(date), formatter) });
+  }
+  return options;
+}
+
 export function formatTripPeriod({ type, startDate }, formatter) {
-  if (type === 'month') return capitalizeText(formatter.formatMonth(getMonth(startDate)));
+  if (type === 'month') return formatMonthTitle(getMonth(startDate), formatter);
   return (
     WEEK_TITLES[type] ?? `Earlier in ${formatter.formatCalendarDate(startDate, { month: 'long' })}`
   );
@@ -49,5 +61,7 @@ export function describeTrip(trip, today, formatter) {
   const ends = formatTripEnds(trip);
   const day = capitalizeText(formatTripDay(trip.date, today, formatter, ends !== null));
   const times = formatTripTimes(trip, formatter);
-  return ends ? { title: ends, subtitle: `${day} · ${times}` } : { title: day, subtitle: times };
+  return ends
+    ? { title: ends, subtitle: `${day} · ${times}` }
+    : { title: day, subtitle: `${times} · ${formatTripDuration(trip)}` };
 }

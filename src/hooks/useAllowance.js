@@ -2,11 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { getDefaultYear, listAllowanceYears } from '../../domain/allowance/report';
 import { useToday } from '../context/AccountContext';
-import {
-  downloadTaxScales,
-  getFirstTripDate,
-  loadAllowanceYear,
-} from '../services/allowance/allowance';
+import { downloadTaxScales, loadAllowanceYear } from '../services/allowance/allowance';
+import { getFirstTripDate } from '../services/trips/tripQueries';
 import { useLocalQuery } from './useLocalQuery';
 import { useServerQuery } from './useServerQuery';
 

@@ -1,15 +1,18 @@
 import { useToday, useVehicles } from '../context/AccountContext';
 import { getMonitoringStatus } from '../services/trips/monitoring';
 import { getLiveRecording, getLiveRoute, RECORDING_TOPIC } from '../services/trips/recorder';
+import { listSuggestedPurposes } from '../services/trips/tripPurposes';
 import {
   countPendingTrips,
   findMergeCandidates,
+  getFirstTripDate,
   getTrip,
   getTripHistory,
   listPendingTrips,
   listUsedVehicleIds,
   rankWritableVehicles,
 } from '../services/trips/tripQueries';
+import { getWorkHours } from '../services/trips/workHours';
 import { useLocalQuery } from './useLocalQuery';
 
 /** Reading the route takes longer as it grows, so it is read again only after this distance. */
@@ -24,11 +27,12 @@ export function usePendingTrips() {
 }
 
 /** Reads the pending trips and the latest `limit` confirmed ones together, so none shows twice. */
-export function useTripList({ category, limit }) {
+export function useTripList({ category, month, limit }) {
   const today = useToday();
-  return useLocalQuery(['tripList', category, limit, today], async (account) => ({
+  return useLocalQuery(['tripList', category, month, limit, today], async (account) => ({
     pendingTrips: await listPendingTrips(account),
-    history: await getTripHistory(account, { category, limit, today }),
+    history: await getTripHistory(account, { category, month, limit, today }),
+    firstTripDate: await getFirstTripDate(account),
   }));
 }
 
@@ -45,6 +49,14 @@ export function useRankedVehicles() {
   const vehicles = useVehicles();
   const { data: usedVehicleIds } = useLocalQuery(['usedVehicleIds'], listUsedVehicleIds);
   return usedVehicleIds && rankWritableVehicles(vehicles, usedVehicleIds);
+}
+
+export function useSuggestedPurposes() {
+  return useLocalQuery(['suggestedPurposes'], listSuggestedPurposes).data ?? [];
+}
+
+export function useWorkHours() {
+  return useLocalQuery(['workHours'], getWorkHours);
 }
 
 /** Returns undefined while loading. */

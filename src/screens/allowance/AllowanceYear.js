@@ -5,17 +5,21 @@ import { useState } from 'react';
 import { createReport } from '../../../domain/allowance/report';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollBody } from '../../components/ScrollBody';
+import { useAccount } from '../../context/AccountContext';
+import { useAction } from '../../hooks/useAction';
+import { savePowerBand } from '../../services/allowance/allowance';
 import { ExportFooter } from './ExportFooter';
 import { PendingTripsNotice, ReportNotices } from './notices';
 import { ReportOptions } from './ReportOptions';
+import { ReportTripList } from './ReportTripList';
 import { ScaleCard } from './ScaleCard';
 import { TotalCard } from './TotalCard';
-import { TripList } from './TripList';
 
-export function AllowanceYear({ year, scales, groups, pendingTripCount }) {
+export function AllowanceYear({ year, scales, groups, powerBandIdsByVehicle, pendingTripCount }) {
+  const account = useAccount();
   const navigation = useNavigation();
   const [vehicleKey, setVehicleKey] = useState(null);
-  const [powerBandIdsByVehicle, setPowerBandIdsByVehicle] = useState({});
+  const selectPowerBand = useAction((key, id) => savePowerBand(account, key, id));
 
   if (groups.every(({ trips }) => trips.length === 0)) {
     return (
@@ -34,22 +38,21 @@ export function AllowanceYear({ year, scales, groups, pendingTripCount }) {
   const group = groups.find(({ vehicle }) => vehicle.key === vehicleKey) ?? groups[0];
   const { key } = group.vehicle;
   const report = createReport(group, { year, scales, powerBandId: powerBandIdsByVehicle[key] });
-  const selectPowerBand = (id) => setPowerBandIdsByVehicle({ ...powerBandIdsByVehicle, [key]: id });
 
   return (
     <>
-      <TripList trips={report.trips}>
+      <ReportTripList trips={report.trips}>
         <TotalCard report={report} />
         <ReportOptions
           report={report}
           groups={groups}
           onSelectVehicle={setVehicleKey}
-          onSelectPowerBand={selectPowerBand}
+          onSelectPowerBand={(id) => selectPowerBand.run(key, id)}
         />
         <PendingTripsNotice tripCount={pendingTripCount} />
         <ReportNotices report={report} hasScales={scales.length > 0} />
         {report.scale ? <ScaleCard report={report} /> : null}
-      </TripList>
+      </ReportTripList>
       <ExportFooter report={report} />
     </>
   );

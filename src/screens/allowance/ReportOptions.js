@@ -22,7 +22,7 @@ function toVehicleOption({ vehicle, trips }) {
 }
 
 function describePowerSource({ vehicle, powerBand }) {
-  if (vehicle.fiscalPower === null) return 'Field P.6 of the registration';
+  if (vehicle.fiscalPower === null) return 'Registration, field P.6';
   return powerBand === findDefaultPowerBand(vehicle)
     ? 'From the vehicle’s details'
     : `The vehicle’s details say ${vehicle.fiscalPower} CV`;

@@ -5,6 +5,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Route from 'lucide-react-native/icons/route';
 
 import { formatCount } from '../../../domain/text';
+import { isMissingPurpose } from '../../../domain/trips/classification';
 import { Banner } from '../../components/Banner';
 
 export function PendingTripsNotice({ tripCount }) {
@@ -34,19 +35,21 @@ function MissingScaleNotice({ report: { year, powerBand }, hasScales }) {
   );
 }
 
-function MissingPurposeNotice({ trips }) {
+function MissingPurposeNotice({ report: { year, trips } }) {
   const navigation = useNavigation();
-  const incompleteTrips = trips.filter(({ purpose }) => purpose === '');
-  if (incompleteTrips.length === 0) return null;
-  const openFirstTrip = () => navigation.navigate('TripEditor', { tripId: incompleteTrips[0].id });
+  const tripIds = trips.filter(isMissingPurpose).map(({ id }) => id);
+  if (tripIds.length === 0) return null;
   return (
     <Banner
       icon={PenLine}
       tone="warning"
-      title={`${formatCount(incompleteTrips.length, 'trip')} without a purpose`}
-      action={{ label: 'Add', onPress: openFirstTrip }}
+      title={`${formatCount(tripIds.length, 'trip')} without a purpose`}
+      action={{
+        label: 'Add',
+        onPress: () => navigation.navigate('TripPurposes', { year, tripIds }),
+      }}
     >
-      The tax office can ask.
+      The tax office may ask for it.
     </Banner>
   );
 }
@@ -56,7 +59,7 @@ export function ReportNotices({ report, hasScales }) {
   return (
     <>
       {report.scale ? null : <MissingScaleNotice report={report} hasScales={hasScales} />}
-      <MissingPurposeNotice trips={report.trips} />
+      <MissingPurposeNotice report={report} />
       {report.vehicle.type === 'commercial' ? (
         <Banner icon={Info}>
           The car scale is used for this van. Whether a van qualifies depends on your tax status:

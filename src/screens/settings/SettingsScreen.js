@@ -16,7 +16,7 @@ import { useIsPremium, useUser } from '../../context/AccountContext';
 import { useLegalLinks } from '../../hooks/useLegalLinks';
 import { AssistantConsentSetting } from '../assistant/AssistantConsentSetting';
 import { usePlanDescription } from '../paywall/usePlanDescription';
-import { AutoTripsSetting } from '../trips/AutoTripsSetting';
+import { TripSettings } from '../trips/TripSettings';
 import { DeleteAccountRow, SignOutRow } from './accountRows';
 import { UnitSettings } from './UnitSettings';
 
@@ -68,7 +68,7 @@ export function SettingsScreen({ navigation }) {
           <UnitSettings />
         </Section>
         <Section title="Trips">
-          <AutoTripsSetting />
+          <TripSettings />
         </Section>
         <Section title="Assistant">
           <AssistantConsentSetting />

@@ -12,16 +12,16 @@ import { FeatureList } from '../../components/FeatureList';
 import { Footer } from '../../components/Footer';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { AutoTripsSetting } from './AutoTripsSetting';
 import { colors } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { showToast } from '../../feedback/toast';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
-import { useAutoTrips } from './useAutoTrips';
 import { enableAutoTrips, setAutoTrips } from '../../services/trips/autoTrips';
 import { RoutePreview } from './RoutePreview';
 import { ACCESS_PROBLEM_MESSAGES, ALWAYS_OPTION } from './tripMessages';
+import { TripSettings } from './TripSettings';
+import { useAutoTrips } from './useAutoTrips';
 
 const ILLUSTRATION_ROUTE = [0, 1, 4, 3.5, 6, 5.5, 2, 3, 7, 8].map((lat, index) => [lat, index * 3]);
 
@@ -93,7 +93,7 @@ function PermissionFooter({ status: { accessProblem, canAsk }, isBlocked, onDone
   );
 }
 
-/** Explains automatic trips before the system asks for the location, and holds their switch. */
+/** Explains automatic trips before the system asks for the location, and holds their settings. */
 export function AutoTripsScreen() {
   const leaveScreen = useLeaveScreen();
   const { status, isBlocked } = useAutoTrips();
@@ -102,7 +102,7 @@ export function AutoTripsScreen() {
       <ScrollBody>
         {status?.accessProblem === null ? (
           <Card isList>
-            <AutoTripsSetting />
+            <TripSettings />
           </Card>
         ) : null}
         <Card>

@@ -1,10 +1,10 @@
 import Route from 'lucide-react-native/icons/route';
 
-import { useAutoTrips } from './useAutoTrips';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useAutoTrips } from './useAutoTrips';
 
 /** A row of a list card. Turning it on explains the permissions before they are asked. */
-export function AutoTripsSetting(rowProps) {
+export function AutoTripsSetting() {
   const { isOn, isBlocked, setIsOn } = useAutoTrips();
   return (
     <SwitchRow
@@ -13,7 +13,6 @@ export function AutoTripsSetting(rowProps) {
       subtitle={isBlocked ? 'Needs access to your location' : 'Routes stay on this phone'}
       value={isOn}
       onChange={setIsOn}
-      {...rowProps}
     />
   );
 }

@@ -1,36 +1,37 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { sumBy } from '../../../domain/numbers';
 import { formatCount } from '../../../domain/text';
+import { classifyTrip, isMissingPurpose } from '../../../domain/trips/classification';
 import { AppText } from '../../components/AppText';
-import { CardSegment } from '../../components/CardSegment';
 import { EmptyState } from '../../components/EmptyState';
 import { Footer } from '../../components/Footer';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { colors, spacing } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
 import { formatTripDistance } from '../../formatting/trips';
-import { usePendingTrips } from '../../hooks/useTrips';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
+import { usePendingTrips } from '../../hooks/useTrips';
 import { CATEGORY_OPTIONS } from './CategoryControl';
-import { TripRow } from './TripRow';
+import { PurposeChips } from './PurposeChips';
+import { TripSelectionList, useTripSelection } from './TripSelection';
 import { useConfirmTrips } from './useTripActions';
 import { VehicleButtons } from './VehicleButtons';
 
 const BULK_CATEGORY_OPTIONS = [{ value: null, label: 'As shown' }, ...CATEGORY_OPTIONS];
+const NO_CLASSIFICATION = { category: null, purpose: '' };
 
-function SelectionFooter({ trips, category, onCategoryChange, onConfirmed }) {
+function ConfirmFooter({ trips, classification, onChange, onConfirmed }) {
   const formatter = useFormatter();
   const confirm = useConfirmTrips(onConfirmed);
-  const distanceKm = sumBy(trips, (trip) => trip.distanceKm);
   if (trips.length === 0) return null;
+
+  const { category, purpose } = classification;
+  const distanceKm = sumBy(trips, (trip) => trip.distanceKm);
+  const needsPurpose = trips.some((trip) => isMissingPurpose(classifyTrip(trip, { category })));
   return (
     <Footer>
       <AppText variant="label" color={colors.textLabel}>
@@ -40,61 +41,54 @@ function SelectionFooter({ trips, category, onCategoryChange, onConfirmed }) {
         label="Category"
         options={BULK_CATEGORY_OPTIONS}
         value={category}
-        onChange={onCategoryChange}
+        onChange={(value) => onChange({ category: value, purpose })}
       />
-      <VehicleButtons onSelect={(vehicle) => confirm.run(trips, { vehicle, category })} />
+      {needsPurpose ? (
+        <PurposeChips
+          value={purpose}
+          onChange={(value) => onChange({ category, purpose: value })}
+        />
+      ) : null}
+      <VehicleButtons onSelect={(vehicle) => confirm.run(trips, { ...classification, vehicle })} />
     </Footer>
   );
 }
 
-function TripSelection({ trips, onDone }) {
-  const [selectedIds, setSelectedIds] = useState(() => trips.map(({ id }) => id));
-  const [category, setCategory] = useState(null);
-  const selectedTrips = trips.filter(({ id }) => selectedIds.includes(id));
-
-  function renderTrip({ item: trip, index }) {
-    const isSelected = selectedIds.includes(trip.id);
-    const otherIds = selectedIds.filter((id) => id !== trip.id);
-    const Checkbox = isSelected ? SquareCheck : Square;
-    return (
-      <CardSegment isFirst={index === 0} isLast={index === trips.length - 1}>
-        <TripRow
-          role="checkbox"
-          aria-checked={isSelected}
-          trip={isSelected && category ? { ...trip, category } : trip}
-          prefix={<Checkbox color={isSelected ? colors.primary : colors.textSecondary} size={22} />}
-          hasDivider={index > 0}
-          onPress={() => setSelectedIds(isSelected ? otherIds : [...otherIds, trip.id])}
-        />
-      </CardSegment>
-    );
-  }
+function PendingTripSelection({ trips }) {
+  const leaveScreen = useLeaveScreen();
+  const selection = useTripSelection(trips);
+  const [classification, setClassification] = useState(NO_CLASSIFICATION);
 
   function finishConfirming() {
-    if (selectedTrips.length === trips.length) onDone();
-    else setSelectedIds(trips.map(({ id }) => id));
+    if (selection.isComplete) {
+      leaveScreen();
+      return;
+    }
+    // The trips that were left out are next, and differ from those just confirmed.
+    selection.selectTrips(trips);
+    setClassification(NO_CLASSIFICATION);
   }
 
+  if (trips.length === 0) {
+    return (
+      <EmptyState
+        icon={CircleCheck}
+        tone="success"
+        title="All caught up"
+        message="Every trip is confirmed."
+      />
+    );
+  }
   return (
     <>
-      <FlashList
-        data={trips}
-        keyExtractor={({ id }) => id}
-        renderItem={renderTrip}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <EmptyState
-            icon={CircleCheck}
-            tone="success"
-            title="All caught up"
-            message="Every trip is confirmed."
-          />
-        }
+      <TripSelectionList
+        selection={selection}
+        previewTrip={(trip) => classifyTrip(trip, classification)}
       />
-      <SelectionFooter
-        trips={selectedTrips}
-        category={category}
-        onCategoryChange={setCategory}
+      <ConfirmFooter
+        trips={selection.selectedTrips}
+        classification={classification}
+        onChange={setClassification}
         onConfirmed={finishConfirming}
       />
     </>
@@ -102,17 +96,10 @@ function TripSelection({ trips, onDone }) {
 }
 
 export function ConfirmTripsScreen() {
-  const leaveScreen = useLeaveScreen();
   const query = usePendingTrips();
   return (
     <Screen title="Confirm several trips">
-      <QueryState query={query}>
-        {(trips) => <TripSelection trips={trips} onDone={leaveScreen} />}
-      </QueryState>
+      <QueryState query={query}>{(trips) => <PendingTripSelection trips={trips} />}</QueryState>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { padding: spacing.lg },
-});

@@ -1,26 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { getTripDestination } from '../../../domain/trips/classification';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
 import { useFormatter, useToday } from '../../context/AccountContext';
-import { describeTrip, formatTripDuration } from '../../formatting/trips';
+import { describeTrip } from '../../formatting/trips';
 import { CategoryControl } from './CategoryControl';
+import { LocationNameDialog } from './LocationNameDialog';
+import { PurposeControl } from './PurposeChips';
 import { RoutePreview } from './RoutePreview';
 import { TripHeadline } from './TripHeadline';
 import { useConfirmTrips, useDeleteTrip } from './useTripActions';
 import { VehicleButtons } from './VehicleButtons';
 
+/** What the allowance report prints of a business trip. */
+function BusinessDetails({ trip }) {
+  const [isNaming, setIsNaming] = useState(false);
+  return (
+    <View style={styles.details}>
+      <PurposeControl trip={trip} />
+      {getTripDestination(trip) ? null : (
+        <ChipGroup>
+          <Chip icon={MapPin} label="Name the destination" onPress={() => setIsNaming(true)} />
+        </ChipGroup>
+      )}
+      {isNaming ? (
+        <LocationNameDialog location={trip.ends.end} onClose={() => setIsNaming(false)} />
+      ) : null}
+    </View>
+  );
+}
+
 export function PendingTripCard({ trip }) {
   const navigation = useNavigation();
-  const { title, subtitle } = describeTrip(trip, useToday(), useFormatter());
   const confirm = useConfirmTrips();
   const remove = useDeleteTrip();
-  // Only a repeated journey gives a pending trip a vehicle.
-  const suggestion = trip.vehicleId && ['Like last time', trip.purpose].filter(Boolean).join(': ');
 
   return (
     <Card>
@@ -30,15 +51,16 @@ export function PendingTripCard({ trip }) {
       >
         <RoutePreview route={trip.route} height={116} />
         <TripHeadline
-          title={title}
-          subtitle={`${subtitle} · ${formatTripDuration(trip)}`}
+          {...describeTrip(trip, useToday(), useFormatter())}
           distanceKm={trip.distanceKm}
         />
-        {suggestion ? (
-          <Badge icon={Repeat} tone="info" label={suggestion} style={styles.suggestion} />
+        {/* Only a repeated journey gives a pending trip a vehicle. */}
+        {trip.vehicleId ? (
+          <Badge icon={Repeat} tone="info" label="Like last time" style={styles.suggestion} />
         ) : null}
       </Touchable>
       <CategoryControl trip={trip} />
+      {trip.category === 'business' ? <BusinessDetails trip={trip} /> : null}
       <VehicleButtons
         suggestedVehicleId={trip.vehicleId}
         onSelect={(vehicle) => confirm.run([trip], { vehicle })}
@@ -51,4 +73,5 @@ export function PendingTripCard({ trip }) {
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
   suggestion: { alignSelf: 'flex-start' },
+  details: { marginVertical: -spacing.xs },
 });

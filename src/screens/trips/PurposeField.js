@@ -1,17 +1,15 @@
 import { View } from 'react-native';
 
+import { isMissingPurpose } from '../../../domain/trips/classification';
 import { TRIP_LIMITS } from '../../../domain/trips/trips';
 import { Chip, ChipRow } from '../../components/Chip';
 import { FormTextField } from '../../components/form/FormTextField';
 import { setFormValues } from '../../components/form/setFormValues';
-import { useLocalQuery } from '../../hooks/useLocalQuery';
-import { listRecentPurposes } from '../../services/trips/tripQueries';
+import { useSuggestedPurposes } from '../../hooks/useTrips';
 
-const MAX_SUGGESTION_COUNT = 6;
-
-/** Offers the purposes of recent trips while the field is empty. */
-export function PurposeField({ form, purpose }) {
-  const { data: recentPurposes = [] } = useLocalQuery(['recentPurposes'], listRecentPurposes);
+/** Suggests purposes while the `formValues` are those of a business trip without one. */
+export function PurposeField({ form, formValues }) {
+  const suggestedPurposes = useSuggestedPurposes();
   return (
     <View>
       <FormTextField
@@ -22,9 +20,9 @@ export function PurposeField({ form, purpose }) {
         placeholder="Optional"
         maxLength={TRIP_LIMITS.maxTextLength}
       />
-      {purpose === '' && recentPurposes.length > 0 ? (
+      {isMissingPurpose(formValues) ? (
         <ChipRow>
-          {recentPurposes.slice(0, MAX_SUGGESTION_COUNT).map((text) => (
+          {suggestedPurposes.map((text) => (
             <Chip key={text} label={text} onPress={() => setFormValues(form, { purpose: text })} />
           ))}
         </ChipRow>

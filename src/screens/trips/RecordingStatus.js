@@ -9,14 +9,14 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
-import { AutoTripsSetting } from './AutoTripsSetting';
 import { colors, radii, sizes, spacing, tones } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/useAction';
-import { useAutoTrips } from './useAutoTrips';
 import { enableTripNotifications } from '../../services/trips/autoTrips';
 import { dismissInterruption } from '../../services/trips/monitoring';
+import { AutoTripsSetting } from './AutoTripsSetting';
 import { ACCESS_PROBLEM_MESSAGES } from './tripMessages';
+import { useAutoTrips } from './useAutoTrips';
 
 function StatusLine({ isOn }) {
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ function StatusLine({ isOn }) {
     <Touchable style={styles.line} onPress={() => navigation.navigate('AutoTrips')}>
       <View style={[styles.dot, { backgroundColor: dotColor }]} />
       <AppText variant="detail" color={colors.textSecondaryOnGrey} style={styles.text}>
-        {isOn ? 'Automatic trips are on. Routes stay on this phone.' : 'Automatic trips are off.'}
+        {isOn ? 'Automatic trips are on. Routes stay private.' : 'Automatic trips are off.'}
       </AppText>
       <ChevronRight color={colors.textSecondary} size={16} />
     </Touchable>

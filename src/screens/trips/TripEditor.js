@@ -150,7 +150,7 @@ export function TripEditor(props) {
           )}
         </>
       )}
-      <PurposeField form={form} purpose={formValues.purpose} />
+      <PurposeField form={form} formValues={formValues} />
       <FormTextField
         form={form}
         maxLength={TRIP_LIMITS.maxTextLength}

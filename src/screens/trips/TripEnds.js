@@ -19,7 +19,7 @@ export function TripEnds({ trip }) {
       location: trip.startLocation ?? trip.ends.start,
     },
     {
-      label: 'arrival',
+      label: 'destination',
       verb: 'Arrived',
       time: trip.endAt,
       location: trip.endLocation ?? trip.ends.end,

@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 
+import { mergeTrips } from '../../../domain/trips/trips';
 import { ActionSheet } from '../../components/ActionSheet';
 import { useAccount, useFormatter, useVehicles } from '../../context/AccountContext';
 import { askConfirmation } from '../../feedback/confirmation';
@@ -22,11 +23,12 @@ export function TripMenu({ trip, mergeCandidates: { previous, next }, onDelete, 
 
   async function mergeWithTrip(other) {
     const [earlier, later] = other === previous ? [other, trip] : [trip, other];
-    const times = formatTripTimes({ startAt: earlier.startAt, endAt: later.endAt }, formatter);
-    const distance = formatTripDistance(earlier.distanceKm + later.distanceKm, formatter);
+    const merged = mergeTrips(earlier, later);
+    const times = formatTripTimes(merged, formatter);
+    const distance = formatTripDistance(merged.distanceKm, formatter);
     const isConfirmed = await askConfirmation({
       title: 'Merge these trips?',
-      message: `They become one trip of ${distance}, ${times}. This can’t be undone.`,
+      message: `They become one ${merged.category} trip of ${distance}, ${times}. This can’t be undone.`,
       confirmLabel: 'Merge',
     });
     if (!isConfirmed) return;

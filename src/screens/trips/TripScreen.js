@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 
+import { isMissingPurpose } from '../../../domain/trips/classification';
 import { getVehicleName } from '../../../domain/vehicles';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -17,9 +18,10 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { colors } from '../../constants/theme';
 import { useFormatter, useToday, useVehicle } from '../../context/AccountContext';
 import { formatTripDuration, formatTripTimes } from '../../formatting/trips';
-import { useTrip } from '../../hooks/useTrips';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
+import { useTrip } from '../../hooks/useTrips';
 import { CategoryControl } from './CategoryControl';
+import { PurposeControl } from './PurposeChips';
 import { RoutePreview } from './RoutePreview';
 import { TripEnds } from './TripEnds';
 import { TripHeadline } from './TripHeadline';
@@ -32,7 +34,6 @@ function TripDetails({ trip, onEdit }) {
   const today = useToday();
   const vehicle = useVehicle(trip.vehicleId);
   const vehicleName = vehicle ? getVehicleName(vehicle) : trip.vehicleName;
-  const destination = trip.destination || trip.endLocation?.name;
   const rows = [
     { label: 'Vehicle', value: trip.status === 'confirmed' && vehicleName },
     { label: 'Purpose', value: trip.purpose },
@@ -49,10 +50,11 @@ function TripDetails({ trip, onEdit }) {
           distanceKm={trip.distanceKm}
         />
         <CategoryControl trip={trip} />
+        {isMissingPurpose(trip) ? <PurposeControl trip={trip} /> : null}
       </Card>
-      {trip.category === 'business' && !(trip.purpose && destination) ? (
+      {trip.category === 'business' && !trip.route && !trip.destination ? (
         <Banner icon={FileText} action={{ label: 'Add', onPress: onEdit }}>
-          Your allowance report shows each business trip’s purpose and destination.
+          Your allowance report shows where each business trip went.
         </Banner>
       ) : null}
       {trip.route ? <TripEnds trip={trip} /> : null}

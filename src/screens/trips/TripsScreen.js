@@ -1,8 +1,8 @@
 import CirclePlay from 'lucide-react-native/icons/circle-play';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,13 +14,13 @@ import { spacing } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { askConfirmation } from '../../feedback/confirmation';
 import { useAction } from '../../hooks/useAction';
-import { useAutoTrips } from './useAutoTrips';
 import { useLiveTrip } from '../../hooks/useTrips';
 import { startTripByHand } from '../../services/trips/monitoring';
 import { LiveTripCard } from './LiveTripCard';
 import { RecordingStatus } from './RecordingStatus';
 import { TripList } from './TripList';
 import { ACCESS_PROBLEM_MESSAGES } from './tripMessages';
+import { useAutoTrips } from './useAutoTrips';
 
 function NoTrips({ onAddTrip }) {
   const { isOn, setIsOn } = useAutoTrips();
@@ -79,9 +79,9 @@ export function TripsScreen({ navigation }) {
       leading="menu"
       actions={[
         {
-          icon: MapPin,
-          label: 'Your places',
-          onPress: () => navigation.navigate('NamedLocations'),
+          icon: SlidersHorizontal,
+          label: 'Trip settings',
+          onPress: () => navigation.navigate('AutoTrips'),
         },
         { icon: Plus, label: 'Add a trip', onPress: openMenu },
       ]}

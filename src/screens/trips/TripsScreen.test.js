@@ -20,6 +20,10 @@ test('a pending trip is confirmed from its card, as a business trip', async () =
     await screen.findByRole('button', { name: 'Confirm with Renault Clio' }, TIMEOUT),
   );
 
-  const confirmedRow = await screen.findByRole('button', { name: /· Clio/ }, TIMEOUT);
-  expect(confirmedRow).toHaveTextContent(/12\.0\skmBusiness/);
+  const confirmedRow = await screen.findByRole(
+    'button',
+    { name: /Clio Business|ClioBusiness/ },
+    TIMEOUT,
+  );
+  expect(confirmedRow).toHaveTextContent(/12\.0\skm.*ClioBusiness/);
 });

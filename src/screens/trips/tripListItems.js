@@ -1,5 +1,3 @@
-import { getTripPeriod } from '../../../domain/trips/periods';
-
 function toPendingItems(pendingTrips) {
   if (pendingTrips.length === 0) return [];
   return [
@@ -8,8 +6,8 @@ function toPendingItems(pendingTrips) {
   ];
 }
 
-function toHistoryItems({ trips, distanceByPeriod }, today) {
-  const periods = trips.map(({ date }) => getTripPeriod(date, today));
+function toHistoryItems({ trips, distanceByPeriod }) {
+  const periods = trips.map(({ period }) => period);
   return trips.flatMap((trip, index) => {
     const period = periods[index];
     const isFirst = period.startDate !== periods[index - 1]?.startDate;
@@ -23,11 +21,11 @@ function toHistoryItems({ trips, distanceByPeriod }, today) {
 }
 
 /** Flattens the Trips screen's sections into the items of one virtualised list. */
-export function toTripListItems({ pendingTrips, history }, { today, isFiltered }) {
-  const hasFilter = isFiltered || history.trips.length > 0;
+export function toTripListItems({ pendingTrips, history, firstTripDate }) {
+  const hasResults = history.trips.length > 0;
   return [
     ...toPendingItems(pendingTrips),
-    ...(hasFilter ? [{ type: 'filter', key: 'filter', hasResults: history.trips.length > 0 }] : []),
-    ...toHistoryItems(history, today),
+    ...(firstTripDate ? [{ type: 'filter', key: 'filter', hasResults, firstTripDate }] : []),
+    ...toHistoryItems(history),
   ];
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useAccount, useUser } from '../../context/AccountContext';
-import { setAutoTrips } from '../../services/trips/autoTrips';
 import { useAction } from '../../hooks/useAction';
 import { useMonitoringStatus } from '../../hooks/useTrips';
+import { setAutoTrips } from '../../services/trips/autoTrips';
 
 /**
  * Returns the monitoring `status` (undefined while loading) and the switch's state: `isOn` only when

@@ -5,21 +5,30 @@ import { showToast } from '../../feedback/toast';
 import { formatTripDistance } from '../../formatting/trips';
 import { useAction } from '../../hooks/useAction';
 import { useUndoableDelete } from '../../hooks/useUndoableDelete';
-import { confirmTrips, deleteTrip, undoDeleteTrip } from '../../services/trips/tripEdits';
+import {
+  confirmTrips,
+  deleteTrip,
+  undoConfirmTrips,
+  undoDeleteTrip,
+} from '../../services/trips/tripEdits';
 
-/** `run(trips, { vehicle, category })` confirms the trips, then calls `onConfirmed`. */
+/** `run(trips, { vehicle, category, purpose })` confirms the trips with Undo, then calls `onConfirmed`. */
 export function useConfirmTrips(onConfirmed) {
   const account = useAccount();
   const formatter = useFormatter();
-  return useAction(async (trips, { vehicle, category }) => {
+  const undo = useAction((pendingTrips) => undoConfirmTrips(account, pendingTrips));
+  return useAction(async (trips, { vehicle, ...classification }) => {
     const tripIds = trips.map(({ id }) => id);
-    await confirmTrips(account, tripIds, { vehicleId: vehicle.id, category });
+    const values = { ...classification, vehicleId: vehicle.id };
+    const pendingTrips = await confirmTrips(account, tripIds, values);
     account.adapters.haptics.signalSuccess();
     const subject =
       trips.length === 1
         ? formatTripDistance(trips[0].distanceKm, formatter)
         : formatCount(trips.length, 'trip');
-    showToast(`${subject} logged for ${getVehicleName(vehicle)}.`);
+    showToast(`${subject} logged for ${getVehicleName(vehicle)}.`, {
+      action: { label: 'Undo', onPress: () => undo.run(pendingTrips) },
+    });
     onConfirmed?.();
   });
 }

@@ -3,11 +3,11 @@ import { groupTripsByVehicle } from '../../../domain/allowance/vehicleTrips';
 import { getYearRange } from '../../../domain/dates';
 import { fetchTaxScales } from '../../api/taxScales';
 import { getLocalValue, setLocalValue } from '../../db/localValues';
-import { listTripRows } from '../../db/trips';
 import { listVehicleRows } from '../../db/vehicles';
 import { countPendingTrips, listConfirmedTrips } from '../trips/tripQueries';
 
 const SERVER_SCALES_KEY = 'taxScales';
+const POWER_BANDS_KEY = 'allowancePowerBands';
 
 async function getTaxScaleSet(db) {
   const serverSet = await getLocalValue(db, SERVER_SCALES_KEY);
@@ -24,11 +24,16 @@ export async function downloadTaxScales(account) {
   return serverSet.version;
 }
 
-/** Returns the date of the user's first confirmed trip, or null. */
-export async function getFirstTripDate({ db, userId }) {
-  const options = { limit: 1, isAscending: true, includesRoutes: false };
-  const [trip] = await listTripRows(db, 'confirmed', { userId }, options);
-  return trip?.date ?? null;
+async function getPowerBandIds(db) {
+  return (await getLocalValue(db, POWER_BANDS_KEY)) ?? {};
+}
+
+/** Remembers the power band that the user chose for the vehicle whose `key` is `vehicleKey`. */
+export function savePowerBand(account, vehicleKey, powerBandId) {
+  return account.database.write(async (db) => {
+    const powerBandIds = { ...(await getPowerBandIds(db)), [vehicleKey]: powerBandId };
+    await setLocalValue(db, POWER_BANDS_KEY, powerBandIds);
+  });
 }
 
 /** Returns the user's own business trips of `year` by vehicle, with that year's scales. */
@@ -40,6 +45,7 @@ export async function loadAllowanceYear(account, year) {
     year,
     scales: scales.filter((scale) => scale.year === year),
     groups: groupTripsByVehicle(trips, await listVehicleRows(account.db)),
+    powerBandIdsByVehicle: await getPowerBandIds(account.db),
     pendingTripCount: await countPendingTrips(account, dateRange),
   };
 }

@@ -6,7 +6,7 @@ import { createRecordingDevice, recordTrip } from '../../../dev/testing/tripFixt
 import { TAX_SCALE_SET } from '../../../domain/allowance/taxScales';
 import { inviteMember } from '../sharing';
 import { deleteVehicle } from '../vehicles';
-import { downloadTaxScales, loadAllowanceYear } from './allowance';
+import { downloadTaxScales, loadAllowanceYear, savePowerBand } from './allowance';
 
 const CLIO = { plate: 'AB-123-CD', fiscalPower: 5 };
 
@@ -69,6 +69,14 @@ test('the trips of a vehicle deleted offline still count', async () => {
   const driver = await createDriver(await createOfflineDevice());
   await deleteVehicle(driver.account, driver.vehicle.id);
   expect(await getTotalMinor(driver)).toBe(254_400);
+});
+
+test('a chosen power band is remembered for its vehicle', async () => {
+  const { account, vehicle } = await createDriver(await createOfflineDevice());
+  await savePowerBand(account, vehicle.id, 'car_7');
+  await savePowerBand(account, 'another vehicle', 'car_3');
+  const { powerBandIdsByVehicle } = await loadAllowanceYear(account, 2026);
+  expect(powerBandIdsByVehicle[vehicle.id]).toBe('car_7');
 });
 
 describe('scales from the server', () => {

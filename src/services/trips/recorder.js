@@ -2,29 +2,36 @@ import { toIsoTime, toLocalDate } from '../../../domain/dates';
 import { getLiveTrip, INITIAL_DETECTOR_STATE } from '../../../domain/trips/detector';
 import { getRouteEnds, simplifyRoute } from '../../../domain/trips/route';
 import { findRepeatedJourney } from '../../../domain/trips/suggestions';
+import { isWorkTime } from '../../../domain/trips/workHours';
 import { getLocalValue, setLocalValue } from '../../db/localValues';
 import { appendRoutePoints, deleteRoutePoints, getRecordedRoute } from '../../db/routePoints';
 import { listTripRows } from '../../db/trips';
 import { storePendingTrip } from './tripStore';
+import { getWorkHours } from './workHours';
 
 /** The topic of the writes made for each batch of fixes, which refresh the live card only. */
 export const RECORDING_TOPIC = 'recording';
 
 const DETECTOR_STATE_KEY = 'tripDetectorState';
 const JOURNEY_SEARCH_TRIP_COUNT = 500;
-const NO_SUGGESTION = { vehicleId: null, category: 'personal', purpose: '', destination: '' };
 
 export async function getDetectorState(db) {
   return (await getLocalValue(db, DETECTOR_STATE_KEY)) ?? INITIAL_DETECTOR_STATE;
 }
 
-async function suggestValues(db, userId, route) {
+async function suggestNewJourneyValues(db, startMs) {
+  const category = isWorkTime(await getWorkHours({ db }), startMs) ? 'business' : 'personal';
+  return { vehicleId: null, category, purpose: '', destination: '' };
+}
+
+async function suggestValues(db, userId, { route, startMs }) {
   const options = { limit: JOURNEY_SEARCH_TRIP_COUNT, includesRoutes: false };
   const journeys = (await listTripRows(db, 'confirmed', { userId }, options))
     .filter(({ ends }) => ends !== null)
     .map((trip) => ({ ...trip, ...trip.ends }));
   const { vehicleId, category, purpose, destination } =
-    findRepeatedJourney(getRouteEnds(route), journeys) ?? NO_SUGGESTION;
+    findRepeatedJourney(getRouteEnds(route), journeys) ??
+    (await suggestNewJourneyValues(db, startMs));
   return { vehicleId, category, purpose, destination };
 }
 
@@ -38,7 +45,7 @@ async function storeDetectedTrip(db, { userId, adapters }, { start, end, distanc
     distanceKm,
     route,
     isAnnounced: false,
-    ...(await suggestValues(db, userId, route)),
+    ...(await suggestValues(db, userId, { route, startMs: start.timeMs })),
   });
 }
 

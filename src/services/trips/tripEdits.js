@@ -1,4 +1,5 @@
 import { DAY_MS, toIsoTime } from '../../../domain/dates';
+import { classifyTrip } from '../../../domain/trips/classification';
 import {
   canMergeTrips,
   copyVehicleFields,
@@ -43,17 +44,30 @@ async function getVehicleFields(account, vehicleId) {
 
 /**
  * Confirms those of `tripIds` that are still pending, so a repeated call changes nothing.
- * Without `category`, each trip keeps its own.
+ * Resolves to those trips as they were, which `undoConfirmTrips` takes.
  */
-export async function confirmTrips(account, tripIds, { vehicleId, category }) {
+export async function confirmTrips(account, tripIds, { vehicleId, ...classification }) {
   const vehicleFields = await getVehicleFields(account, vehicleId);
-  await account.edit(async (editor) => {
-    const trips = (await listTripRows(editor.db, 'pending', {}))
-      .filter(({ id }) => tripIds.includes(id))
-      .map((trip) => ({ ...trip, ...vehicleFields, category: category ?? trip.category }));
-    await createConfirmedTrips(editor, trips);
+  const toConfirmedTrip = (trip) => ({ ...classifyTrip(trip, classification), ...vehicleFields });
+  const pendingTrips = await account.edit(async (editor) => {
+    const trips = (await listTripRows(editor.db, 'pending', {})).filter(({ id }) =>
+      tripIds.includes(id),
+    );
+    await createConfirmedTrips(editor, trips.map(toConfirmedTrip));
+    return trips;
   });
   await dismissTripNotifications(account, tripIds);
+  return pendingTrips;
+}
+
+/** The trips wait again under new ids, since the server never accepts a deleted id. */
+export function undoConfirmTrips(account, pendingTrips) {
+  return account.edit(async (editor) => {
+    for (const trip of pendingTrips) {
+      await removeTrips(editor, [trip.id]);
+      await storePendingTrip(editor.db, { ...trip, id: account.adapters.ids.createId() });
+    }
+  });
 }
 
 export function setTripCategory(account, tripId, category) {

@@ -12,6 +12,7 @@ import {
   deleteTrip,
   mergeConsecutiveTrips,
   saveTrip,
+  undoConfirmTrips,
   undoDeleteTrip,
 } from './tripEdits';
 import { getTrip, getTripHistory, listConfirmedTrips, listPendingTrips } from './tripQueries';
@@ -78,6 +79,16 @@ describe('odometer', () => {
     await deleteTrip(account, (await recordConfirmedTrip(device, vehicle)).id);
     expect(await getOdometer()).toBe(50_000);
   });
+});
+
+test('Undo makes a confirmed trip wait again as it was', async () => {
+  const trip = await recordTrip(device);
+  const values = { vehicleId: vehicle.id, category: 'business', purpose: 'Repair' };
+
+  await undoConfirmTrips(account, await confirmTrips(account, [trip.id], values));
+
+  expect(await listPendingTrips(account)).toEqual([{ ...trip, id: expect.any(String) }]);
+  expect(await listConfirmedTrips(account)).toEqual([]);
 });
 
 describe('deleting', () => {
@@ -180,6 +191,20 @@ test('a period’s total includes the trips beyond the loaded page', async () =>
   const history = await getTripHistory(account, { limit: 1, today: '2027-01-11' });
 
   expect(history).toMatchObject({ hasMore: true, distanceByPeriod: new Map([['2027-01-04', 80]]) });
+});
+
+test('a month’s history has its trips alone, in one period', async () => {
+  await addPastTrip();
+  for (const date of ['2026-12-01', '2026-12-31']) {
+    await addPastTrip({ date, startAt: `${date}T12:00:00.000Z`, endAt: `${date}T13:00:00.000Z` });
+  }
+
+  const options = { month: '2026-12', limit: 1, today: '2027-01-05' };
+
+  expect(await getTripHistory(account, options)).toMatchObject({
+    trips: [{ date: '2026-12-31', period: { type: 'month', startDate: '2026-12-01' } }],
+    distanceByPeriod: new Map([['2026-12-01', 80]]),
+  });
 });
 
 test('restoreTrips adds exported trips with their purposes and destinations', async () => {

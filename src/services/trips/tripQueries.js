@@ -1,3 +1,6 @@
+import { getMonthRange } from '../../../domain/dates';
+import { sumBy } from '../../../domain/numbers';
+import { getTripDestination } from '../../../domain/trips/classification';
 import { findNamedLocation } from '../../../domain/trips/locations';
 import { getTripPeriod, sumDistanceByPeriod } from '../../../domain/trips/periods';
 import { rankVehicles } from '../../../domain/trips/suggestions';
@@ -31,14 +34,25 @@ export function countPendingTrips({ db, userId }, dateRange) {
   return countPendingTripRows(db, { ...dateRange, userId });
 }
 
-/** Returns the latest `limit` confirmed trips, and the whole distance of each period they touch. */
-export async function getTripHistory({ db, userId }, { category, limit, today }) {
-  const trips = await listTripRows(db, 'confirmed', { userId, category }, { limit });
-  const { startDate } = getTripPeriod(trips.at(-1)?.date ?? today, today);
-  const dailyDistances = await sumConfirmedDistanceByDate(db, { userId, category, startDate });
+/**
+ * Returns the latest `limit` confirmed trips, each with its `period`, and the whole distance of each
+ * of those periods. With a YYYY-MM `month`, that month is the only period.
+ */
+export async function getTripHistory({ db, userId }, { category, month, limit, today }) {
+  const filter = { userId, category, ...(month && getMonthRange(month)) };
+  const getPeriod = (date) =>
+    month ? { type: 'month', startDate: filter.startDate } : getTripPeriod(date, today);
+  const trips = await listTripRows(db, 'confirmed', filter, { limit });
+  const { startDate } = getPeriod(trips.at(-1)?.date ?? today);
+  const dailyDistances = await sumConfirmedDistanceByDate(db, { ...filter, startDate });
   return {
-    trips: await addNamedLocations(db, trips),
-    distanceByPeriod: sumDistanceByPeriod(dailyDistances, today),
+    trips: (await addNamedLocations(db, trips)).map((trip) => ({
+      ...trip,
+      period: getPeriod(trip.date),
+    })),
+    distanceByPeriod: month
+      ? new Map([[startDate, sumBy(dailyDistances, ({ distanceKm }) => distanceKm)]])
+      : sumDistanceByPeriod(dailyDistances, today),
     hasMore: trips.length === limit,
   };
 }
@@ -46,7 +60,6 @@ export async function getTripHistory({ db, userId }, { category, limit, today })
 /**
  * Lists the user's confirmed trips for a report or an export: oldest first, without coordinates.
  * `filter` takes `vehicleId`, `category`, `startDate` and `endDate`.
- * A named end is the default destination.
  */
 export async function listConfirmedTrips({ db, userId }, filter) {
   const options = { isAscending: true, includesRoutes: false };
@@ -54,7 +67,7 @@ export async function listConfirmedTrips({ db, userId }, filter) {
   return (await addNamedLocations(db, rows)).map(
     ({ ends, startLocation, endLocation, ...trip }) => ({
       ...trip,
-      destination: trip.destination || (endLocation?.name ?? ''),
+      destination: getTripDestination({ ...trip, endLocation }),
     }),
   );
 }
@@ -75,9 +88,9 @@ export async function findMergeCandidates({ db, userId }, trip) {
   };
 }
 
-function listRecentTrips({ db, userId }) {
+export function listRecentTrips({ db, userId }, filter) {
   const options = { limit: USAGE_TRIP_COUNT, includesRoutes: false };
-  return listTripRows(db, 'confirmed', { userId }, options);
+  return listTripRows(db, 'confirmed', { ...filter, userId }, options);
 }
 
 /** Lists the vehicles of the latest confirmed trips, newest first, with repeats. */
@@ -85,9 +98,11 @@ export async function listUsedVehicleIds(account) {
   return (await listRecentTrips(account)).map(({ vehicleId }) => vehicleId);
 }
 
-export async function listRecentPurposes(account) {
-  const purposes = (await listRecentTrips(account)).map(({ purpose }) => purpose);
-  return [...new Set(purposes.filter(Boolean))];
+/** Returns the date of the user's first confirmed trip, or null. */
+export async function getFirstTripDate({ db, userId }) {
+  const options = { limit: 1, isAscending: true, includesRoutes: false };
+  const [trip] = await listTripRows(db, 'confirmed', { userId }, options);
+  return trip?.date ?? null;
 }
 
 /** Returns those of `vehicles` that can take a trip, the most used first. */

@@ -28,7 +28,7 @@ function TripRow({ trip, isFirst, isLast }) {
 }
 
 /** The report's trips, in km like the scale, under `children`. */
-export function TripList({ trips, children }) {
+export function ReportTripList({ trips, children }) {
   return (
     <FlashList
       data={trips}
