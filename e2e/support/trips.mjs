@@ -1,3 +1,8 @@
+import { createRequire } from 'node:module';
+
+// Playwright compiles a .js file to CommonJS, whose names an ES module cannot import.
+export const syntheticDrive = createRequire(import.meta.url)('../../dev/trips/syntheticDrive.js');
+
 /** The phone settings that show the control panel, through which these helpers act. */
 export const WITH_CONTROL_PANEL = { showsControlPanel: true };
 
@@ -15,4 +20,20 @@ export function setLocationAccess(phone, access) {
     location.store.setState(state);
     appState.enterForeground();
   }, access);
+}
+
+/** Delivers the fixes of a finished drive to a phone whose automatic trips are on. */
+export function deliverDrive(phone, legs, { startMs, origin }) {
+  const { generateLocations, PARKING } = syntheticDrive;
+  return phone.page.evaluate(
+    (locations) => globalThis.kilomark.adapters.location.deliverLocations(locations),
+    generateLocations([...legs, PARKING], { startMs, origin, intervalSeconds: 10 }),
+  );
+}
+
+export async function turnOnAutoTrips(phone) {
+  await phone.openMenuItem('Trips');
+  await phone.press(/^Automatic trips/, 'switch');
+  await phone.press('Continue');
+  await phone.expectText('Automatic trips are on. Routes');
 }

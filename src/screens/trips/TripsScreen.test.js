@@ -20,10 +20,7 @@ test('a pending trip is confirmed from its card, as a business trip', async () =
     await screen.findByRole('button', { name: 'Confirm with Renault Clio' }, TIMEOUT),
   );
 
-  const confirmedRow = await screen.findByRole(
-    'button',
-    { name: /Clio Business|ClioBusiness/ },
-    TIMEOUT,
-  );
-  expect(confirmedRow).toHaveTextContent(/12\.0\skm.*ClioBusiness/);
+  await screen.findByText('Month', {}, TIMEOUT);
+  const confirmedRow = screen.getByRole('button', { name: /^12\.0\skm$/ });
+  expect(confirmedRow).toHaveTextContent(/ClioBusiness$/);
 });

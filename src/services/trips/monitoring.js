@@ -3,7 +3,7 @@ import {
   advanceClock,
   INITIAL_DETECTOR_STATE,
   isManual,
-  isRecording,
+  needsAccurateFixes,
   startManualTrip,
   stopTrip,
 } from '../../../domain/trips/detector';
@@ -47,7 +47,7 @@ async function getUpdateMode(account) {
   const { accessProblem } = await getMonitoringStatus(account);
   if (isManual(state) && allowsManualTrip(accessProblem)) return 'driving';
   if (accessProblem !== null || !(await getUser(account)).autoTrips) return null;
-  return isRecording(state) ? 'driving' : 'parked';
+  return needsAccurateFixes(state) ? 'driving' : 'parked';
 }
 
 /** Stops the updates, keeping an open trip as a pending one, and forgets the last position. */
@@ -72,7 +72,7 @@ async function runTransition(account, transition) {
   const { previousState, state, trips } = await runDetector(account, transition);
   if (trips.length > 0) await announcePendingTrips(account);
   const changesMode =
-    isRecording(state) !== isRecording(previousState) ||
+    needsAccurateFixes(state) !== needsAccurateFixes(previousState) ||
     isManual(state) !== isManual(previousState);
   if (changesMode) await applyUpdateMode(account);
   return trips;

@@ -51,6 +51,20 @@ describe('recording', () => {
     expect([...modes, getUpdateMode(device)]).toEqual(['parked', 'driving', 'parked']);
   });
 
+  test('a move seen only by cell towers turns the accuracy up', async () => {
+    const device = await createRecordingDevice();
+    const { clock, location } = device.adapters;
+    await deliverDrive(device, [createStop(60)]);
+    const { lat, lng } = offsetPosition(DEFAULT_ORIGIN, 3, 90);
+    clock.advance(180_000);
+
+    await location.deliverLocations([
+      { timestamp: clock.now(), coords: { latitude: lat, longitude: lng, accuracy: 1000 } },
+    ]);
+
+    expect(getUpdateMode(device)).toBe('driving');
+  });
+
   test('a process killed mid-drive loses no distance', async () => {
     const device = await createRecordingDevice();
     await deliverDrive(device, [FIVE_KM]);
