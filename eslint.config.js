@@ -39,8 +39,8 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { zones: layerZones }],
-      // The package roots add several megabytes to the bundle.
-      'no-restricted-imports': ['error', 'lucide-react-native', 'date-fns'],
+      // The package root adds several megabytes to the bundle.
+      'no-restricted-imports': ['error', 'lucide-react-native'],
     },
   },
   {
