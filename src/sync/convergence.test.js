@@ -3,12 +3,20 @@ import fc from 'fast-check';
 import { createDevice, restartDevice, syncDevices } from '../../dev/testing/devices';
 import { addRecord, addVehicle, editRecord } from '../../dev/testing/logbookFixtures';
 import { loseNextResponse, refuseNextWrite } from '../../dev/testing/networkFaults';
+import { spawnServer } from '../../dev/testing/spawnServer';
 import { listRecords } from '../db/records';
 import { deleteRecord, undoDeleteRecord } from '../services/records';
 import { getSyncCounts } from '../services/syncStatus';
 import { UNDO_DELAY_MS } from './editor';
 
 const DEVICE_COUNT = 3;
+
+// A restore would disturb the other tests on the shared server.
+let server;
+beforeAll(async () => {
+  server = await spawnServer();
+});
+afterAll(() => server.close());
 
 // Each step receives the device, one of its records (or undefined), a number and the scenario.
 const STEPS = {
@@ -36,6 +44,8 @@ const STEPS = {
   failRequest: (device) => refuseNextWrite(device, 503, 'unavailable'),
   changeClock: ({ adapters }, record, number) => adapters.clock.advance((number - 500) * 60_000),
   restart: async (device) => Object.assign(device, await restartDevice(device)),
+  backUpServer: ({ api }) => api.post('/dev/snapshot'),
+  restoreServer: ({ api }) => api.post('/dev/restore'),
   sync: ({ account }) => account.sync.requestSync(),
 };
 
@@ -49,12 +59,13 @@ const anySteps = fc.array(
 );
 
 async function createScenario() {
-  const devices = [await createDevice()];
+  const devices = [await createDevice({ url: server.url })];
   const vehicle = await addVehicle(devices[0].account);
   const record = await addRecord(devices[0].account, vehicle);
   await syncDevices(devices[0]);
   while (devices.length < DEVICE_COUNT)
-    devices.push(await createDevice({ email: devices[0].email }));
+    devices.push(await createDevice({ email: devices[0].email, url: server.url }));
+  await devices[0].api.post('/dev/snapshot');
   return { devices, vehicle, expectedIds: new Set([record.id]) };
 }
 
@@ -78,17 +89,18 @@ async function reconnectAndSync(devices) {
     adapters.network.intercept = (config, send) => send(config);
     adapters.clock.advance(UNDO_DELAY_MS);
   }
-  await syncDevices(...devices, ...devices);
+  // The third round spreads a delete that was repeated in the second.
+  await syncDevices(...devices, ...devices, ...devices);
 }
 
-test('three devices converge after any edits, failures and syncs', async () => {
+test('three devices converge after any edits, failures, restores and syncs', async () => {
   const property = fc.asyncProperty(anySteps, async (steps) => {
     const scenario = await createScenario();
     const { devices, vehicle, expectedIds } = scenario;
     await runSteps(scenario, steps);
     await reconnectAndSync(devices);
 
-    const newPhone = await createDevice({ email: devices[0].email });
+    const newPhone = await createDevice({ email: devices[0].email, url: server.url });
     const serverRecords = await listRecords(newPhone.account.db, vehicle.id);
     expect(new Set(serverRecords.map(({ id }) => id))).toEqual(expectedIds);
     for (const { account } of devices) {

@@ -22,7 +22,7 @@ export async function listDeleteEntries(db, editedAt) {
 }
 
 /**
- * Queues again this phone's delete of any of the server's `entities`. One that was written after
+ * Queues again this phone's delete of any of the server's `entities`. A trip that was written after
  * the delete stays, since importing an archive again gives its trips the same ids.
  */
 export async function repeatUndoneDeletes(db, entities) {
@@ -30,11 +30,9 @@ export async function repeatUndoneDeletes(db, entities) {
   const tombstones = await listTombstonesOf(db, [...editTimesById.keys()]);
   const localTombstones = tombstones.filter(({ isLocal }) => isLocal);
   for (const tombstone of await omitQueuedDeletes(db, localTombstones)) {
-    const { entityId, deletedAt } = tombstone;
-    if (editTimesById.get(entityId) <= deletedAt) {
-      await appendOutboxEntries(db, [createDeleteEntry(tombstone, deletedAt)]);
-    } else {
-      await deleteTombstones(db, [entityId]);
-    }
+    const { resource, entityId, deletedAt } = tombstone;
+    const isAddedAgain = resource === 'tripSummary' && editTimesById.get(entityId) > deletedAt;
+    if (isAddedAgain) await deleteTombstones(db, [entityId]);
+    else await appendOutboxEntries(db, [createDeleteEntry(tombstone, deletedAt)]);
   }
 }
