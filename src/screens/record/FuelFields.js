@@ -74,8 +74,6 @@ function EconomyPreview({ vehicle, assessment: { interval, anomaly }, wording })
   const formatter = useFormatter();
   const summaries = useEconomySummaries(vehicle.id);
   const recentFills = useRecentRecords(vehicle.id, 'fuel');
-  if (!interval) return null;
-
   const { economy, energyType } = interval;
   const average = summaries?.find((summary) => summary.energyType === energyType)?.average;
   const tone = anomaly && !hasOtherEnergyType(recentFills, energyType) ? 'warning' : 'info';
@@ -115,7 +113,9 @@ export function FuelFields({ editor }) {
       />
       <FigureFields editor={editor} />
       {energyType === 'electricity' && !original ? <ChargerChips editor={editor} /> : null}
-      <EconomyPreview vehicle={vehicle} assessment={assessment} wording={wording} />
+      {assessment.interval ? (
+        <EconomyPreview vehicle={vehicle} assessment={assessment} wording={wording} />
+      ) : null}
       <View style={styles.switches}>
         <SwitchRow
           title={wording.fullLabel}
