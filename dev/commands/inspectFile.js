@@ -8,8 +8,17 @@ import {
   readMappedSpreadsheet,
 } from '../../domain/import/readSource.js';
 import { compareRowsByDate, listRowIntervals } from '../../domain/import/summarizeRows.js';
+import { listKeysWithOnlyTrips, readTripKm } from '../../domain/import/tripOdometers.js';
+import { sumBy } from '../../domain/numbers.js';
 import { DEFAULT_PREFERENCES } from '../../domain/preferences.js';
 import { openImportFile } from '../../src/services/import/openImportFile';
+
+/** Where fills have only trip distances, the odometer is assumed to start at 0. */
+function assumeLastOdometersKm({ entries }, answers) {
+  const sumTripsKm = (key) =>
+    sumBy(entries, (entry) => (entry.vehicleKey === key ? (readTripKm(entry, answers) ?? 0) : 0));
+  return new Map(listKeysWithOnlyTrips(entries).map((key) => [key, sumTripsKm(key)]));
+}
 
 /** Runs the app's importer on a file, accepting each suggested mapping and answer. */
 export async function inspectFile({ name, bytes }, nowMs) {
@@ -17,7 +26,9 @@ export async function inspectFile({ name, bytes }, nowMs) {
   const source = readAppExport(sheets) ?? readMappedSpreadsheet(sheets, inspectSpreadsheet(sheets));
   if (source.entries.length === 0) throw new ImportError('noRows');
   const { answers, questions } = listQuestions(source, DEFAULT_PREFERENCES);
-  const rows = convertSource(source, { ...answers, getEnergyType: () => 'petrol' }, nowMs);
+  const lastOdometersKm = assumeLastOdometersKm(source, answers);
+  const getEnergyType = () => 'petrol';
+  const rows = convertSource(source, { ...answers, getEnergyType, lastOdometersKm }, nowMs);
 
   const acceptedRows = rows.filter(({ problem }) => !problem).sort(compareRowsByDate);
   const intervals = listRowIntervals(acceptedRows);
@@ -42,8 +53,9 @@ export async function inspectFile({ name, bytes }, nowMs) {
     averageEconomy: Object.fromEntries(
       summarizeEconomy(intervals).map(({ energyType, average }) => [energyType, average]),
     ),
-    assumptions: Object.fromEntries(
-      questions.map((question) => [question.name, answers[question.name]]),
-    ),
+    assumptions: {
+      ...Object.fromEntries(questions.map((question) => [question.name, answers[question.name]])),
+      ...(lastOdometersKm.size > 0 && { startOdometer: 0 }),
+    },
   };
 }

@@ -86,3 +86,10 @@ export const LUBELOGGER_FUEL_EXPORT = joinRows(
   '5/8/2025,1000,40,70.10,0,True,False,,,',
   '5/30/2025,1500,30,52.25,6,True,False,Ring road,work,4',
 );
+
+export const SPREADSHEET = joinRows(
+  'Date;Type;Odometer (km);Trip;Litres;Cost (€);Full',
+  '14.01.2025;Fuel;45.210;;41,2;72,10;x',
+  '02.02.2025;Fuel;;620;38,75;68,20;x',
+  '10.02.2025;Toll;;;;8,40;',
+);

@@ -19,7 +19,11 @@ import {
 import { listVehicles } from '../../src/services/vehicles';
 
 /** Takes `content` to the preview as the Import screen does, accepting every suggestion. */
-export async function previewImport(account, content, { includesDuplicates = false } = {}) {
+export async function previewImport(
+  account,
+  content,
+  { includesDuplicates = false, lastOdometersKm } = {},
+) {
   account.adapters.files.queuePickedFile({ name: 'log.csv', content });
   const file = await readImportFile(account, await pickImportFile(account));
   const user = await getProfile(account.db);
@@ -30,7 +34,7 @@ export async function previewImport(account, content, { includesDuplicates = fal
   const vehicles = await listVehicles(account);
   const maxNewCount = countAddableVehicles(vehicles, subscription);
   const targets = suggestTargets(draft.sourceVehicles, vehicles, { maxNewCount });
-  const answers = { ...draft.answers, getEnergyType: () => 'petrol' };
+  const answers = { ...draft.answers, getEnergyType: () => 'petrol', lastOdometersKm };
   const rows = convertSource(draft.source, answers, nowMs);
   const existingData = await loadExistingData(account, vehicles, subscription);
   const plan = planImport({ ...draft, rows }, { targets, includesDuplicates }, existingData);

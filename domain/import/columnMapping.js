@@ -1,6 +1,6 @@
 import { sumBy } from '../numbers.js';
 import { isDateCell } from './dateCells.js';
-import { parseNumberCell } from './numberCells.js';
+import { findAmbiguousSeparator, parsePlainNumber } from './numberCells.js';
 import { createTable, dropTitleRows, HEADER_SEARCH_ROW_COUNT, toHeaderKey } from './tables.js';
 
 // A mapping gives each field the index of its column, or -1.
@@ -8,6 +8,7 @@ import { createTable, dropTitleRows, HEADER_SEARCH_ROW_COUNT, toHeaderKey } from
 export const MAPPING_FIELD_LABELS = {
   date: 'Date',
   odometer: 'Odometer',
+  tripDistance: 'Distance since last fill-up',
   quantity: 'Fuel quantity',
   total: 'Total cost',
   unitPrice: 'Unit price',
@@ -26,7 +27,10 @@ export const MAPPING_FIELD_LABELS = {
 const VOLUME_WORDS = '(l|lt|lit(re|er|ro)s?|litri|(us|uk)?gal(lons?)?|kwh|kg)';
 const PRICE_WORDS = '(price|cost|prix|preis|precio|preco|prezzo|prijs|eur|usd|gbp)';
 const BARE_PRICE_KEY = /^(price|prix|preis|precio|preco|prezzo|prijs)/;
-const PRICE_SAMPLE_ROW_COUNT = 20;
+const BARE_DISTANCE_KEY = /^(mileage|reading)(km|mi|miles)?$|^(km|kms|miles|kilomet(er|re)s)$/;
+/** No tank lasts longer, in kilometres or miles. */
+const MAX_TRIP_DISTANCE = 2000;
+const SAMPLE_ROW_COUNT = 20;
 const RATIO_KEY = /100|mpg|kml$|(per|par|pro)(km|mile)|average|moyen/;
 
 // In order of precedence: a field takes the first free column that matches, and may appear twice.
@@ -35,7 +39,10 @@ const FIELD_PATTERNS = [
   ['unitPrice', new RegExp(`^${PRICE_WORDS}(per|par|au|du|pro|por|al)?${VOLUME_WORDS}`)],
   ['unitPrice', /^(unitprice|priceperunit|prixunitaire|literpreis|ppl|ppg|rate)/],
   ['odometer', /^(total)?odo|^(kmstand|kilometerstand|tacho|compteur|kilometra|quilometra|пробег)/],
-  ['odometer', /^(mileage|reading)(km|mi|miles)?$|^(km|kms|miles|kilomet(er|re)s)$/],
+  ['tripDistance', /^(trip(meter|counter|distance)?|distan[cz]\w*|teil|trajet)(km|mi|miles)?$/],
+  ['tripDistance', /^(km|kms|miles)(driven|travell?ed|parcourus)$|^gefahrene?km$/],
+  ['odometer', BARE_DISTANCE_KEY],
+  ['tripDistance', BARE_DISTANCE_KEY],
   ['quantity', new RegExp(`^(total|fuel)?${VOLUME_WORDS}(filled|added|pumped)?$`)],
   ['quantity', /^(fuel)?(quantit|qty|volum)|^(menge|spritmenge|cantidad|fuelamount|объем)/],
   ['total', /^(total|gesamt|сумма)/],
@@ -95,10 +102,12 @@ const getRelativeSpread = (values) => {
 /** A lone "Price" column may be either: a total grows with the quantity, and a unit price does not. */
 function holdsUnitPrices({ keys, rows }, { total, unitPrice, quantity }) {
   if (unitPrice !== -1 || !BARE_PRICE_KEY.test(keys[total] ?? '')) return false;
-  const readValue = (cell = '') => parseNumberCell(cell, null)?.value;
   const fills = rows
-    .slice(0, PRICE_SAMPLE_ROW_COUNT)
-    .map(({ cells }) => ({ price: readValue(cells[total]), volume: readValue(cells[quantity]) }))
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map(({ cells }) => ({
+      price: parsePlainNumber(cells[total]),
+      volume: parsePlainNumber(cells[quantity]),
+    }))
     .filter(({ price, volume }) => price > 0 && volume > 0);
   return (
     getRelativeSpread(fills.map(({ price }) => price)) <
@@ -106,13 +115,35 @@ function holdsUnitPrices({ keys, rows }, { total, unitPrice, quantity }) {
   );
 }
 
+/** A lone "Miles" or "Distance" column may be either: only trips stay short, and rise and fall. */
+function assignDistanceColumn({ keys, rows }, { odometer, tripDistance }) {
+  const isLoneColumn =
+    odometer === -1 || (tripDistance === -1 && BARE_DISTANCE_KEY.test(keys[odometer]));
+  if (!isLoneColumn) return {};
+  const index = Math.max(odometer, tripDistance);
+  const values = rows
+    .slice(0, SAMPLE_ROW_COUNT)
+    .map(({ cells: { [index]: cell = '' } }) =>
+      // In a distance, 45.210 is a thousands group.
+      findAmbiguousSeparator(cell) ? 1000 * parsePlainNumber(cell) : parsePlainNumber(cell),
+    )
+    .filter((value) => value > 0);
+  const longCount = values.filter((value) => value > MAX_TRIP_DISTANCE).length;
+  if (longCount > values.length / 2) return { odometer: index, tripDistance: -1 };
+  const steps = values.slice(1).map((value, position) => value - values[position]);
+  const risesAndFalls = steps.some((step) => step > 0) && steps.some((step) => step < 0);
+  return risesAndFalls ? { odometer: -1, tripDistance: index } : {};
+}
+
 /** Suggests a mapping from the table's labels and, where they do not decide, from its values. */
 export function suggestMapping(table) {
   const mapping = matchColumns(table.labels);
   if (mapping.date === -1) mapping.date = table.rows[0].cells.findIndex(isDateCell);
-  return holdsUnitPrices(table, mapping)
-    ? { ...mapping, total: -1, unitPrice: mapping.total }
-    : mapping;
+  return {
+    ...mapping,
+    ...(holdsUnitPrices(table, mapping) && { total: -1, unitPrice: mapping.total }),
+    ...(mapping.quantity !== -1 && assignDistanceColumn(table, mapping)),
+  };
 }
 
 export function isMappingComplete({ date, odometer, quantity, total }) {

@@ -120,9 +120,9 @@ export function convertEntry(entry, answers, nowMs) {
     throw new RowError({ code: 'missingValue', field: 'odometer' });
   }
   return {
-    ...RECORD_DEFAULTS,
     kind,
     date,
+    ...RECORD_DEFAULTS,
     recordedAt: readRecordedAt(entry, date, nowMs),
     odometer,
     ...(kind === 'odometer' ? {} : readMoney(entry, total, answers)),

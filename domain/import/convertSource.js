@@ -1,12 +1,15 @@
 import { convertEntry } from './convertEntry.js';
-import { findDoubleSubmissions, groupBy } from './duplicates.js';
+import { findDoubleSubmissions } from './duplicates.js';
+import { groupBy } from './groupBy.js';
 import { listFillsAfterGaps } from './missedFills.js';
 import { captureRowProblem } from './problems.js';
+import { deriveOdometers } from './tripOdometers.js';
 
 /**
  * Converts each entry of `source` to a row, in file order: `{ entry, record, problem }`.
  * A rejected row has no `record`; a double submission has both a `record` and a `problem`.
- * `answers` are those of listQuestions, and `getEnergyType(vehicleKey)` for fills that name none.
+ * `answers` are those of listQuestions, with `getEnergyType(vehicleKey)` for fills that name none
+ * and the optional `lastOdometersKm` of deriveOdometers.
  */
 export function convertSource(source, answers, nowMs) {
   const rows = source.entries.map((entry) => {
@@ -23,6 +26,7 @@ export function convertSource(source, answers, nowMs) {
       row.problem = { code: 'duplicateInFile', value: firstRow.entry.rowNumber };
       firstRow.record.missedFill ||= row.record.missedFill;
     }
+    deriveOdometers(vehicleRows, answers);
   }
   return rows;
 }

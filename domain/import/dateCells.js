@@ -1,5 +1,6 @@
 import { addDays, isCalendarDate, joinDate } from '../dates.js';
 import { foldText } from '../text.js';
+import { toHalfWidth } from './halfWidth.js';
 
 /** The orders of day, month and year in which a date such as 05/08/25 can be written. */
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
@@ -61,7 +62,7 @@ function parseNumericDate(text, [first, second, third], dateOrder) {
 /** Returns the calendar date as written, without any time of day, or null. */
 export function parseDateCell(cell, dateOrder) {
   if (cell.length > MAX_DATE_TEXT_LENGTH) return null;
-  const text = foldText(cell).replace(TIME_OF_DAY, '');
+  const text = foldText(toHalfWidth(cell)).replace(TIME_OF_DAY, '');
 
   const serialMatch = SERIAL_DATE.exec(text);
   if (serialMatch) return addDays(SERIAL_EPOCH_DATE, Number(serialMatch[1]));
@@ -74,7 +75,9 @@ export function parseDateCell(cell, dateOrder) {
 }
 
 export function isDateCell(cell) {
-  return !SERIAL_DATE.test(cell) && DATE_ORDERS.some((order) => parseDateCell(cell, order));
+  return (
+    !SERIAL_DATE.test(toHalfWidth(cell)) && DATE_ORDERS.some((order) => parseDateCell(cell, order))
+  );
 }
 
 /**

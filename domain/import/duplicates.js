@@ -1,4 +1,5 @@
 import { isProbableDuplicate } from '../records.js';
+import { groupBy } from './groupBy.js';
 
 /** The candidates examined for one row, which keeps a file of near-identical rows linear. */
 const MAX_CANDIDATE_COUNT = 50;
@@ -8,16 +9,6 @@ const getEventKey = ({ kind, date, amountMinor, currency, category, energyType }
 
 const getExactKey = (record) =>
   JSON.stringify([getEventKey(record), record.odometer, record.quantity, record.title]);
-
-export function groupBy(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
-}
 
 /**
  * Maps each of one vehicle's `rows` that repeats an earlier fill at the same odometer to that row.
@@ -51,9 +42,11 @@ export function findExistingRecords(rows, existingRecords) {
   const recordsByEventKey = groupBy([...recordsByExactKey.values()].flat(), getEventKey);
   for (const row of rows.filter((candidate) => !matches.has(candidate))) {
     const candidates = recordsByEventKey.get(getEventKey(row.record)) ?? [];
+    // A derived odometer changes with the reading that it was derived from.
+    const statedRecord = row.isOdometerDerived ? { ...row.record, odometer: null } : row.record;
     const index = candidates
       .slice(0, MAX_CANDIDATE_COUNT)
-      .findIndex((record) => isProbableDuplicate(row.record, record));
+      .findIndex((record) => isProbableDuplicate(statedRecord, record));
     if (index !== -1) matches.set(row, candidates.splice(index, 1)[0]);
   }
   return matches;

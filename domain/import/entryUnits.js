@@ -12,7 +12,11 @@ const getQuantityUnit = (entry) =>
   findQuantityUnit(getAffix(entry.quantity)) ?? entry.quantityUnit ?? null;
 
 export function getDistanceUnit(entry) {
-  return findDistanceUnit(getAffix(entry.odometer)) ?? entry.distanceUnit ?? null;
+  return (
+    findDistanceUnit(getAffix(entry.odometer) || getAffix(entry.tripDistance)) ??
+    entry.distanceUnit ??
+    null
+  );
 }
 
 export function getVolumeUnit(entry) {

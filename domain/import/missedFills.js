@@ -1,9 +1,9 @@
 import { ENERGY_TYPES } from '../records.js';
-import { toKm } from '../units.js';
 import { parseDateCell } from './dateCells.js';
-import { getDistanceUnit, getStatedFuel } from './entryUnits.js';
+import { getStatedFuel } from './entryUnits.js';
 import { parseNumberCell } from './numberCells.js';
 import { compareRowsByDate } from './summarizeRows.js';
+import { readTripKm } from './tripOdometers.js';
 
 // A fill that is absent from the logbook makes the next interval look far too economical, so the
 // fill after each gap is marked as missed. `rows` are one vehicle's `{ entry, record }` in file
@@ -25,25 +25,27 @@ function listFillsAfterRejectedRows(rows, answers) {
   for (const row of rows) {
     hasGap ||= isRejectedFill(row, answers);
     if (!row.record) continue;
-    if (hasGap && previousFill)
+    if (hasGap && previousFill) {
       fills.push(compareRowsByDate(previousFill, row) > 0 ? previousFill : row);
+    }
     previousFill = row;
     hasGap = false;
   }
   return fills;
 }
 
-function readTripKm(entry, { decimalSeparator, distanceUnit }) {
-  const distance = parseNumberCell(entry.tripDistance, decimalSeparator)?.value;
-  return distance > 0 ? toKm(distance, getDistanceUnit(entry) ?? distanceUnit) : null;
-}
-
-/** Lists the fills whose odometer advanced far more than their trips, and restarts of the log. */
+/**
+ * Lists the fills whose odometer advanced far more than their trips, and restarts of the log.
+ * Without `entry.hasTripCounter`, a trip distance may be computed, and proves nothing.
+ */
 function listFillsAfterUnloggedDistance(rows, answers) {
   const fills = [];
   let previousOdometer = null;
   let loggedKm = 0;
-  for (const row of rows.filter(({ record }) => record?.kind === 'fuel').sort(compareRowsByDate)) {
+  const countedRows = rows.filter(
+    ({ entry, record }) => entry.hasTripCounter && record?.kind === 'fuel',
+  );
+  for (const row of countedRows.sort(compareRowsByDate)) {
     const { odometer } = row.record;
     loggedKm += readTripKm(row.entry, answers) ?? Infinity;
     if (previousOdometer !== null) {

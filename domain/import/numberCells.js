@@ -1,4 +1,5 @@
 import { parseTypedNumber } from '../numbers.js';
+import { toHalfWidth } from './halfWidth.js';
 import { isCurrencyText, isUnitText } from './units.js';
 
 const MAX_NUMBER_TEXT_LENGTH = 40;
@@ -19,7 +20,8 @@ export function isBlankCell(cell) {
  * Returns null unless the text around the digits is a currency or a unit.
  */
 export function splitNumberCell(cell) {
-  const match = cell.length <= MAX_NUMBER_TEXT_LENGTH && NUMBER_WITH_AFFIXES.exec(cell);
+  const match =
+    cell.length <= MAX_NUMBER_TEXT_LENGTH && NUMBER_WITH_AFFIXES.exec(toHalfWidth(cell));
   if (!match) return null;
   // "12,-" is a whole amount, not a negative one.
   const [prefix, digits, suffix] = [match[1], match[2], match[3].replace(/^[.,][-–]*/, '')];
@@ -53,6 +55,11 @@ export function parseNumberCell(cell, decimalSeparator) {
   return { value: parts.isNegative && magnitude > 0 ? -magnitude : magnitude, affix: parts.affix };
 }
 
+/** Returns the value of a `cell` that needs no thousands separator, such as a code, or null. */
+export function parsePlainNumber(cell = '') {
+  return parseNumberCell(cell, null)?.value ?? null;
+}
+
 export function getOtherSeparator(separator) {
   return separator === '.' ? ',' : '.';
 }
@@ -74,5 +81,5 @@ export function findProvenSeparator(cell) {
 
 /** Tells whether `cell` holds anything but a blank or a zero. */
 export function hasValue(cell) {
-  return !isBlankCell(cell) && parseNumberCell(cell, null)?.value !== 0;
+  return !isBlankCell(cell) && parsePlainNumber(cell) !== 0;
 }

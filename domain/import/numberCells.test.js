@@ -13,13 +13,17 @@ test.each([
   ['40.5 L', 40.5],
   ['1.0E7', 10_000_000],
   ['0,125', 0.125],
+  ['￥１，２３４．５', 1234.5],
 ])('reads %s', (cell, value) => {
   expect(parseNumberCell(cell, '.').value).toBe(value);
 });
 
-test.each(['abc', '12k', 'about 40', '1.2.3', '40 5', '10-12', '=1+1'])('rejects %s', (cell) => {
-  expect(parseNumberCell(cell, '.')).toBeNull();
-});
+test.each(['abc', '12k', 'about 40', '1.2.3', '40 5', '10-12', '=1+1', '40²'])(
+  'rejects %s',
+  (cell) => {
+    expect(parseNumberCell(cell, '.')).toBeNull();
+  },
+);
 
 test.each([
   ['.', 1.234],

@@ -1,5 +1,6 @@
 import { LIMITED_RECORD_KINDS } from '../plans.js';
-import { findExistingRecords, groupBy } from './duplicates.js';
+import { findExistingRecords } from './duplicates.js';
+import { groupBy } from './groupBy.js';
 import { NEW_VEHICLE, SKIP_VEHICLE } from './sourceVehicles.js';
 import { compareRowsByDate } from './summarizeRows.js';
 

@@ -22,7 +22,9 @@ function findMajoritySeparator(separators) {
 
 function decideDecimalSeparator(entries, source) {
   const listCells = (...fields) => entries.flatMap((entry) => fields.map((field) => entry[field]));
-  const proofs = listCells('odometer', 'quantity', 'total', 'unitPrice').map(findProvenSeparator);
+  const proofs = listCells('odometer', 'tripDistance', 'quantity', 'total', 'unitPrice').map(
+    findProvenSeparator,
+  );
   const settledSeparator =
     findMajoritySeparator(proofs) ??
     // No fill is a thousand litres, so the separator in a quantity such as 9.876 is a decimal one.
@@ -71,7 +73,9 @@ function decideDateOrder(entries, source, { decimalSeparator, usualDateOrder }) 
 }
 
 function decideDistanceUnit(entries, { units }) {
-  const isOpen = entries.some((entry) => hasValue(entry.odometer) && !getDistanceUnit(entry));
+  const isOpen = entries.some(
+    (entry) => [entry.odometer, entry.tripDistance].some(hasValue) && !getDistanceUnit(entry),
+  );
   return { answer: units, isOpen, options: DISTANCE_UNITS };
 }
 
@@ -88,9 +92,10 @@ function decideVolumeUnit(entries, { volumeUnit, economyUnit }) {
 }
 
 function decideCurrency(entries, { currency }) {
-  const currencyTexts = entries
-    .filter(({ total, unitPrice }) => total !== '' || hasValue(unitPrice))
-    .map(getCurrencyText);
+  const pricedEntries = entries.filter(
+    ({ total, unitPrice }) => total !== '' || hasValue(unitPrice),
+  );
+  const currencyTexts = [...new Set(pricedEntries.map(getCurrencyText))];
   const openTexts = currencyTexts.filter((text) => !findCurrency(text));
   const symbol = openTexts.find(Boolean) ?? '';
   const candidates = listCurrenciesOfSymbol(symbol);

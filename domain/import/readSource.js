@@ -60,9 +60,10 @@ function listVehicles(readings) {
 function createSource(format, readings, unreadFileNames) {
   const entries = readings.flatMap(({ fileName, entries: sheetEntries }) =>
     sheetEntries.map((entry) => ({
+      // V8 is several times slower on an object literal that starts with a spread.
+      fileName,
       ...ENTRY_DEFAULTS,
       ...entry,
-      fileName,
       vehicleKey: toVehicleKey(entry.vehicleKey),
     })),
   );

@@ -9,9 +9,10 @@ import {
 import { getStatedFuel } from './entryUnits.js';
 import { compareRowsByDate } from './summarizeRows.js';
 import { toHeaderKey } from './tables.js';
+import { listKeysWithOnlyTrips } from './tripOdometers.js';
 
-// A source vehicle is `{ key, name, values, isExported, hasUnstatedFuel }`, `values` being the
-// fields of the vehicle that importing it as a new one would create.
+// A source vehicle is `{ key, name, values, isExported, hasUnstatedFuel, hasOnlyTrips }`, `values`
+// being the fields of the vehicle that importing it as a new one would create.
 // Its target is the id of an existing vehicle, one of these, or null while the user must choose.
 export const NEW_VEHICLE = 'new';
 export const SKIP_VEHICLE = 'skip';
@@ -38,6 +39,7 @@ export function listSourceVehicles(source, { vehicles: exportedVehicles, ...item
       .filter((entry) => entry.kind === 'fuel' && !entry.problem && !getStatedFuel(entry))
       .map(({ vehicleKey }) => vehicleKey),
   );
+  const keysWithOnlyTrips = new Set(listKeysWithOnlyTrips(source.entries));
   const referencedVehicles = Object.values(itemLists)
     .flat()
     .map(({ vehicleKey, vehicleName }) => [vehicleKey, { key: vehicleKey, name: vehicleName }]);
@@ -54,6 +56,7 @@ export function listSourceVehicles(source, { vehicles: exportedVehicles, ...item
   return [...vehiclesByKey.values()].map((vehicle) => ({
     ...vehicle,
     hasUnstatedFuel: keysWithUnstatedFuel.has(vehicle.key),
+    hasOnlyTrips: keysWithOnlyTrips.has(vehicle.key),
   }));
 }
 

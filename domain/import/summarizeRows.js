@@ -1,5 +1,5 @@
 import { listEconomyIntervals, summarizeEconomy } from '../economy.js';
-import { groupBy } from './duplicates.js';
+import { groupBy } from './groupBy.js';
 
 /** Lists the economy intervals of `rows`, vehicle by vehicle; `recordId` is the index of a row. */
 export function listRowIntervals(rows) {

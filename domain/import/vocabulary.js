@@ -1,4 +1,5 @@
 import { foldText } from '../text.js';
+import { toHalfWidth } from './halfWidth.js';
 
 // Patterns match text without case or accents. They cover the languages in which the supported
 // apps are most used: English, French, German, Spanish, Portuguese, Italian, Dutch, Polish, Russian.
@@ -19,7 +20,7 @@ const NO_WORDS = new Set(
 
 /** Returns true or false for a yes or no in any supported language, else null. */
 export function parseYesNo(text) {
-  const word = foldText(text).replace(/[.,]0+$/, '');
+  const word = foldText(toHalfWidth(text)).replace(/[.,]0+$/, '');
   if (YES_WORDS.has(word)) return true;
   return NO_WORDS.has(word) ? false : null;
 }

@@ -68,6 +68,12 @@ describe('Fuelio', () => {
     ]);
   });
 
+  test('reads the costs saved alone', async () => {
+    const costs = FUELIO_EXPORT.slice(FUELIO_EXPORT.indexOf('"CostTitle"'));
+    const { records } = await inspectContent(costs);
+    expect(records.map(({ amountMinor }) => amountMinor)).toEqual([8990, 42_000, 1230]);
+  });
+
   test('keeps the excluded distance in the notes', async () => {
     const { notes } = await findRecord(FUELIO_EXPORT, '2025-03-20');
     expect(notes).toBe('Distance on the other fuel: 25');
@@ -172,6 +178,11 @@ describe('Spritmonitor', () => {
       currency: 'CHF',
       notes: 'Felgen 17"; neu "matt"',
     });
+  });
+
+  test('reads codes that a spreadsheet has formatted', async () => {
+    const formatted = SPRITMONITOR_EXPORT.replaceAll(';1;1;14;2;1;', ';1E+00;1;14;2;1,00;');
+    expect(await inspectContent(formatted)).toEqual(await inspectContent(SPRITMONITOR_EXPORT));
   });
 
   test('imports AdBlue as an expense', async () => {

@@ -1,4 +1,4 @@
-import { parseNumberCell } from '../numberCells.js';
+import { parsePlainNumber } from '../numberCells.js';
 import { findColumns, findTable, joinLines, readRows, splitSections } from '../tables.js';
 import { findDistanceUnit, findQuantityUnit } from '../units.js';
 import { findCostType, parseYesNo, toCostKind } from '../vocabulary.js';
@@ -77,10 +77,8 @@ const COST_TYPES_BY_ID = new Map([
   [31, 'insurance'],
 ]);
 
-const toNumber = (cell = '') => parseNumberCell(cell, null)?.value ?? null;
-
 function findFuelByCode(cell) {
-  const code = toNumber(cell);
+  const code = parsePlainNumber(cell);
   if (AD_BLUE_CODES.includes(code)) return 'adBlue';
   return FUELS_BY_CODE_GROUP[Math.floor(code / 100)] ?? null;
 }
@@ -92,24 +90,24 @@ function readFills(table, vehicle) {
   const firstTank = {
     fuel: findFuelByCode(vehicle.firstFuelCode),
     unit:
-      QUANTITY_UNITS_BY_CODE[toNumber(vehicle.firstUnitCode)] ??
+      QUANTITY_UNITS_BY_CODE[parsePlainNumber(vehicle.firstUnitCode)] ??
       findQuantityUnit(table.labels[columns.quantity]),
   };
   const secondTank = {
     fuel: findFuelByCode(vehicle.secondFuelCode),
-    unit: QUANTITY_UNITS_BY_CODE[toNumber(vehicle.secondUnitCode)],
+    unit: QUANTITY_UNITS_BY_CODE[parsePlainNumber(vehicle.secondUnitCode)],
   };
   return readRows(table, columns).map((row) => {
-    const tank = toNumber(row.tankNumber) === 2 ? secondTank : firstTank;
+    const tank = parsePlainNumber(row.tankNumber) === 2 ? secondTank : firstTank;
     // A record has no field for this distance, so the notes keep it.
-    const excludedDistance = toNumber(row.excludedDistance);
+    const excludedDistance = parsePlainNumber(row.excludedDistance);
     const distanceNote = excludedDistance && `Distance on the other fuel: ${excludedDistance}`;
     return {
       ...row,
       kind: 'fuel',
       fuel: findFuelByCode(row.fuelCode) ?? tank.fuel,
       quantityUnit: tank.unit,
-      fullTank: toNumber(row.fullTank) === ESTIMATED_LEVEL_CODE ? 'no' : row.fullTank,
+      fullTank: parsePlainNumber(row.fullTank) === ESTIMATED_LEVEL_CODE ? 'no' : row.fullTank,
       notes: joinLines(row.notes, distanceNote),
     };
   });
@@ -119,17 +117,17 @@ function findCostProblem(row) {
   if (parseYesNo(row.isTemplate)) return { code: 'template' };
   if (parseYesNo(row.isIncome)) return { code: 'income' };
   const hasReminder =
-    toNumber(row.reminderOdometer) > 0 ||
+    parsePlainNumber(row.reminderOdometer) > 0 ||
     (row.reminderDate !== '' && !row.reminderDate.includes(NO_REMINDER_YEAR));
-  const hasValues = Boolean(toNumber(row.total) || toNumber(row.odometer));
+  const hasValues = Boolean(parsePlainNumber(row.total) || parsePlainNumber(row.odometer));
   return hasReminder && !hasValues ? { code: 'reminderOnly' } : undefined;
 }
 
 function readCosts(costTable, categoryTable) {
   const categories = readTable(categoryTable, { id: /^costtypeid$/, name: /^name$/ });
-  const categoryNames = new Map(categories.map(({ id, name }) => [toNumber(id), name]));
+  const categoryNames = new Map(categories.map(({ id, name }) => [parsePlainNumber(id), name]));
   return readTable(costTable, COST_COLUMNS).map((row) => {
-    const typeId = toNumber(row.typeId);
+    const typeId = parsePlainNumber(row.typeId);
     const categoryName = categoryNames.get(typeId) ?? '';
     const costType =
       findCostType(categoryName) ?? COST_TYPES_BY_ID.get(typeId) ?? findCostType(row.title);
@@ -144,17 +142,19 @@ function readCosts(costTable, categoryTable) {
 
 export function readFuelio({ name: fileName, rows }) {
   const tables = new Map(splitSections(rows).map(({ key, table }) => [key, table]));
-  // People also save the log alone, without its section line.
+  // People also save the log or the costs alone, without the section line.
   const logTable = tables.get('log') ?? findTable(rows, [/^data$/, /^odo/, /^full$/, /^missed$/]);
-  if (!logTable && !tables.has('costcategories')) return null;
+  const costTable =
+    tables.get('costs') ?? findTable(rows, [COST_COLUMNS.title, COST_COLUMNS.typeId]);
+  if (!logTable && !costTable?.keys.includes('costtypeid')) return null;
 
   const [vehicle = {}] = readTable(tables.get('vehicle'), VEHICLE_COLUMNS);
   const distanceUnit =
     findDistanceUnit(logTable?.labels.find((label) => /^odo/i.test(label))) ??
-    DISTANCE_UNITS_BY_CODE[toNumber(vehicle.distanceUnitCode)];
+    DISTANCE_UNITS_BY_CODE[parsePlainNumber(vehicle.distanceUnitCode)];
   const entries = [
     ...(logTable ? readFills(logTable, vehicle) : []),
-    ...readCosts(tables.get('costs'), tables.get('costcategories')),
+    ...readCosts(costTable, tables.get('costcategories')),
   ];
   // A backup has one file a vehicle, and two vehicles may share a name.
   return {

@@ -13,7 +13,7 @@ const COMMON_COLUMNS = {
 const FILL_COLUMNS = {
   ...COMMON_COLUMNS,
   date: /^(fuelup)?date$/,
-  distance: /^(miles|km|kilomet(er|re)s)$/,
+  tripDistance: /^(miles|km|kilomet(er|re)s)$/,
   quantity: /^(gallons|lit(re|er)s|kwh)$/,
   unitPrice: /^price$/,
   missedFill: /^missedfuelup$/,
@@ -31,7 +31,7 @@ const SERVICE_COLUMNS = {
 
 function readFills(table) {
   const columns = findColumns(table, FILL_COLUMNS);
-  const distanceUnit = findDistanceUnit(table.labels[columns.distance]);
+  const distanceUnit = findDistanceUnit(table.labels[columns.tripDistance]);
   const quantityUnit = findQuantityUnit(table.labels[columns.quantity]);
   return readRows(table, columns).map((row) => ({
     ...row,

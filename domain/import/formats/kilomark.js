@@ -29,6 +29,9 @@ export function readKilomark({ rows }) {
   if (!table) return null;
 
   const entries = readRows(table, findColumns(table, COLUMNS)).map((row) => ({
+    distanceUnit: 'km',
+    quantityUnit: 'l',
+    isExact: true,
     ...row,
     vehicleKey: row.vehicleId || row.vehicleName,
     kind: row.kind.toLowerCase(),
@@ -37,9 +40,6 @@ export function readKilomark({ rows }) {
     title: unescapeFormula(row.title),
     vendor: unescapeFormula(row.vendor),
     notes: unescapeFormula(row.notes),
-    distanceUnit: 'km',
-    quantityUnit: 'l',
-    isExact: true,
   }));
   const names = new Map(entries.map(({ vehicleKey, vehicleName }) => [vehicleKey, vehicleName]));
   const vehicles = [...names].map(([key, name]) => ({ key, name: unescapeFormula(name) }));

@@ -20,7 +20,8 @@ function inferKind(row, hasQuantityColumn) {
 /** Reads a user's own `table` through the column `mapping`. */
 export function readSpreadsheet(table, mapping) {
   const getLabel = (field) => table.labels[mapping[field]];
-  const distanceUnit = findDistanceUnit(getLabel('odometer'));
+  const distanceUnit =
+    findDistanceUnit(getLabel('odometer')) ?? findDistanceUnit(getLabel('tripDistance'));
   const quantityUnit =
     findQuantityUnit(getLabel('quantity')) ?? findQuantityUnit(getLabel('unitPrice'));
   const labelCurrency = findCurrencyInLabel(getLabel('total') ?? getLabel('unitPrice'));

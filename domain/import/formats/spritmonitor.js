@@ -1,3 +1,4 @@
+import { parsePlainNumber } from '../numberCells.js';
 import { findColumns, findTable, readRows } from '../tables.js';
 import { findCostType, findFuel, toCostKind } from '../vocabulary.js';
 
@@ -26,10 +27,10 @@ const COST_COLUMNS = {
 
 const FLAGS_BY_FILL_TYPE = new Map([
   // "Invalid": Spritmonitor shows no economy for this fill, and measures the next one from it.
-  ['0', { fullTank: 'yes', missedFill: 'yes' }],
-  ['1', { fullTank: 'yes' }],
-  ['2', { fullTank: 'no' }],
-  ['3', { fullTank: 'yes', isFirstFill: true }],
+  [0, { fullTank: 'yes', missedFill: 'yes' }],
+  [1, { fullTank: 'yes' }],
+  [2, { fullTank: 'no' }],
+  [3, { fullTank: 'yes', isFirstFill: true }],
 ]);
 
 const FUEL_CODES = {
@@ -68,21 +69,22 @@ const COST_TYPE_NAMES = [
 
 function findFuelByCode(cell) {
   const fuels = Object.keys(FUEL_CODES);
-  return fuels.find((fuel) => FUEL_CODES[fuel].includes(Number(cell))) ?? findFuel(cell);
+  return fuels.find((fuel) => FUEL_CODES[fuel].includes(parsePlainNumber(cell))) ?? findFuel(cell);
 }
 
 function readFills(table) {
   return readRows(table, findColumns(table, FILL_COLUMNS)).map((row) => ({
     ...row,
-    ...(FLAGS_BY_FILL_TYPE.get(row.fillType.replace(/[.,]0+$/, '')) ?? { fullTank: row.fillType }),
+    ...(FLAGS_BY_FILL_TYPE.get(parsePlainNumber(row.fillType)) ?? { fullTank: row.fillType }),
     kind: 'fuel',
+    hasTripCounter: true,
     fuel: findFuelByCode(row.fuelCode),
   }));
 }
 
 function readCosts(table) {
   return readRows(table, findColumns(table, COST_COLUMNS)).map((row) => {
-    const typeName = COST_TYPE_NAMES[Number(row.costType) - 1] ?? row.costType;
+    const typeName = COST_TYPE_NAMES[parsePlainNumber(row.costType) - 1] ?? row.costType;
     return { ...row, ...toCostKind(findCostType(typeName)), title: row.title || typeName };
   });
 }

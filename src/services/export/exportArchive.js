@@ -4,7 +4,7 @@ import { ARCHIVE_TABLES, RECORDS_TABLE, toTableRows } from '../../../domain/arch
 import { toLocalDate } from '../../../domain/dates.js';
 import { getNameWithExtension } from '../../../domain/documents/documents.js';
 import { toSafeFileName } from '../../../domain/fileNames.js';
-import { groupBy } from '../../../domain/import/duplicates.js';
+import { groupBy } from '../../../domain/import/groupBy.js';
 import { IMPORT_LIMITS } from '../../../domain/import/problems.js';
 import { getQuantitySymbol } from '../../../domain/units.js';
 import { getVehicleName } from '../../../domain/vehicles.js';

@@ -3,11 +3,13 @@ import JSZip from 'jszip';
 
 import {
   DRIVVO_PHONE_EXPORT,
+  DRIVVO_WEB_EXPORT,
   FUELIO_EXPORT,
   FUELLY_EXPORT,
   inspectContent,
   joinRows,
   LUBELOGGER_FUEL_EXPORT,
+  SPREADSHEET,
   SPRITMONITOR_EXPORT,
 } from '../../../dev/testing/importFixtures';
 import { isCalendarDate } from '../../../domain/dates.js';
@@ -38,6 +40,7 @@ describe('files as people save them', () => {
     ['spaces around cells', text.replaceAll(',', ' , ')],
     ['empty rows', text.replaceAll('\n', '\n\n,,,,,,,,,\n')],
     ['a title above the header', `My car; fuel log, 2025\n\n${text}`],
+    ['full-width digits', text.replace(/\d(?!\n)/g, (digit) => '０１２３４５６７８９'[digit])],
     ['a repeated header', text + text.split('\n')[0]],
   ])('reads the same with %s', async (_change, variant) => {
     expect(await listRecords(variant)).toEqual(await listRecords(text));
@@ -98,7 +101,15 @@ test('reads each vehicle of a Fuelio backup', async () => {
 });
 
 test('a damaged export gives valid records or a described error, never a crash', async () => {
-  const exports = [FUELIO_EXPORT, DRIVVO_PHONE_EXPORT, FUELLY_EXPORT, SPRITMONITOR_EXPORT];
+  const exports = [
+    FUELIO_EXPORT,
+    DRIVVO_PHONE_EXPORT,
+    DRIVVO_WEB_EXPORT,
+    FUELLY_EXPORT,
+    SPRITMONITOR_EXPORT,
+    LUBELOGGER_FUEL_EXPORT,
+    SPREADSHEET,
+  ];
   const edit = fc.record({
     position: fc.nat(),
     deletedLength: fc.nat(60),
@@ -124,6 +135,6 @@ test('a damaged export gives valid records or a described error, never a crash',
         (error) => error instanceof ImportError && describeImportError(error) !== '',
       ),
     ),
-    { numRuns: 300 },
+    { numRuns: 500 },
   );
 });
