@@ -156,7 +156,7 @@ describe('input', () => {
     const { owner } = await startServerWithConsent();
     for (const question of SUGGESTED_QUESTIONS) {
       expect((await askQuestion(owner, question)).text).not.toMatch(
-        /understand|misread|narrow|matching/,
+        /understand|misread|into account|matching/,
       );
     }
   });

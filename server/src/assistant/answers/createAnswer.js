@@ -1,24 +1,26 @@
 import { MAX_CITATION_COUNT } from '../../../../domain/assistant.js';
-import { isWithinTopic } from '../question/topics.js';
+import { findIgnoredCondition } from '../question/conditions.js';
 import { createRefusal, createTextAnswer, joinAnswers } from './answer.js';
 import { answerCostPerDistance } from './costPerDistance.js';
 import { answerCount, answerFrequency } from './counts.js';
 import { answerDistance, answerOdometer } from './distance.js';
 import { answerEconomy } from './economy.js';
 import { answerPrice, answerQuantity } from './fills.js';
-import { answerExtreme, answerList } from './lists.js';
+import { answerDetail, answerExtreme, answerList } from './lists.js';
 import { answerOccurrence } from './occurrence.js';
 import { answerCondition } from './parts.js';
 import { answerPrepare } from './preparation.js';
 import { answerDue } from './reminders.js';
-import { ALL_TIME, changeQuery } from './scope.js';
+import { ALL_TIME } from './scope.js';
 import { answerSpecification } from './specification.js';
 import { answerSpending } from './spending.js';
 import { answerSummary } from './summary.js';
 import { answerTrips } from './trips.js';
-import { describeTopics, quoteTerms, toBullet } from './wording.js';
+import { quoteTerms, toBullet } from './wording.js';
 
+// Each period and each topic can take a pass over the logbook.
 const MAX_PERIOD_COUNT = 4;
+const MAX_TOPIC_COUNT = 5;
 
 const ABILITY_LINES = [
   'I can tell you from your logbook:',
@@ -59,7 +61,11 @@ const ANSWER_FUNCTIONS = {
   condition: answerCondition,
   summary: answerSummary,
   specification: answerSpecification,
+  detail: answerDetail,
   keywords: answerKeywords,
+  // The consent screen promises that documents are not shared.
+  document: () =>
+    createTextAnswer('I can’t see your documents or photos. Look in the vehicle’s Documents tab.'),
   unsupported: answerUnsupported,
   forecast: () =>
     createTextAnswer(
@@ -75,16 +81,6 @@ const ANSWER_FUNCTIONS = {
   thanks: () => createTextAnswer('You’re welcome.'),
 };
 
-// These answers describe a whole vehicle: they cannot honour a word, an amount or most topics.
-const WHOLE_VEHICLE_INTENTS = [
-  'economy',
-  'distance',
-  'odometer',
-  'trips',
-  'summary',
-  'specification',
-];
-// These would add up the whole period, and silently ignore "since the last service".
 const TOTAL_INTENTS = [
   'spending',
   'costPerDistance',
@@ -96,30 +92,31 @@ const TOTAL_INTENTS = [
   'distance',
 ];
 
-// These look for records of one thing, and mean nothing without it.
-const LOOKUP_INTENTS = ['occurrence', 'frequency', 'count', 'list', 'keywords'];
-
-/** Returns the part of `query` that its answer would ignore, in the user's words, or null. */
-function findIgnoredCondition({ intent, cues, terms, topics, excludedTopics, amountBounds }) {
-  if (TOTAL_INTENTS.includes(intent) && cues.includes('since'))
-    return 'a period that starts or ends with an event';
-  if (cues.includes('except') && (excludedTopics.length === 0 || terms.length > 0))
-    return 'that exception';
+/** Returns the answer that says why the query cannot be answered as asked, or null. */
+function findObjection({ query, vehicles, formatter, currency }) {
+  if (vehicles.length === 0) {
+    return createTextAnswer(
+      'Your garage is empty. Add a vehicle and its records, then ask me again.',
+    );
+  }
+  if (query.periods.length > MAX_PERIOD_COUNT) {
+    return createTextAnswer(
+      `I can compare up to ${MAX_PERIOD_COUNT} periods. Try asking “by month” or “by year”.`,
+    );
+  }
+  if (query.topics.length + query.excludedTopics.length > MAX_TOPIC_COUNT) {
+    return createTextAnswer(`I can look at up to ${MAX_TOPIC_COUNT} things in one question.`);
+  }
   if (
-    TOTAL_INTENTS.includes(intent) &&
-    intent !== 'trips' &&
-    cues.some((cue) => ['trip', 'business', 'personal'].includes(cue))
-  )
-    return 'trips';
-  const isWholeVehicle = WHOLE_VEHICLE_INTENTS.includes(intent);
-  if ((isWholeVehicle || intent === 'condition') && terms.length > 0) return quoteTerms(terms);
-  if (!isWholeVehicle) return null;
-  if (amountBounds !== null) return 'that limit';
-  const ignoredTopics = [
-    ...topics.filter((topic) => !isWithinTopic(topic, 'fuel')),
-    ...excludedTopics,
-  ];
-  return ignoredTopics.length > 0 ? describeTopics(ignoredTopics) : null;
+    query.currencySymbol &&
+    !formatter.getCurrencySymbol(currency).includes(query.currencySymbol)
+  ) {
+    return createTextAnswer('I can’t convert currencies. Try asking without naming one.');
+  }
+  const condition = findIgnoredCondition(query);
+  if (!condition) return null;
+  const description = condition.name === 'terms' ? quoteTerms(query.terms) : condition.description;
+  return createRefusal(`I can’t take ${description} into account here. Try asking without it.`);
 }
 
 function answerPeriod(scope, period) {
@@ -129,48 +126,17 @@ function answerPeriod(scope, period) {
   return ANSWER_FUNCTIONS[intent]({ ...scope, ...(period ? { period, range: period } : ALL_TIME) });
 }
 
-function answerQuery(scope) {
-  const { query, vehicles } = scope;
-  if (vehicles.length === 0)
-    return createTextAnswer(
-      'Your garage is empty. Add a vehicle and its records, then ask me again.',
-    );
-  if (query.periods.length > MAX_PERIOD_COUNT)
-    return createTextAnswer(
-      `I can compare up to ${MAX_PERIOD_COUNT} periods. Try asking “by month” or “by year”.`,
-    );
-  const ignoredCondition = findIgnoredCondition(query);
-  if (ignoredCondition) {
-    return createRefusal(
-      `I can’t narrow that down by ${ignoredCondition}. Try asking with only a vehicle, a category or dates.`,
-    );
-  }
-  const answers = (query.periods.length > 0 ? query.periods : [null]).map((period) =>
+function answerPeriods(scope) {
+  const { periods } = scope.query;
+  const answers = (periods.length > 0 ? periods : [null]).map((period) =>
     answerPeriod(scope, period),
   );
   return answers.find(({ isUnderstood }) => isUnderstood === false) ?? joinAnswers(answers);
 }
 
-/** Answers without the optional terms when nothing holds them, and says so first. */
-function answerWithOptionalTerms(scope) {
-  const { intent, topics, terms, optionalTerms } = scope.query;
-  const answer = answerQuery(scope);
-  const requiredTerms = terms.filter((term) => !optionalTerms.includes(term));
-  const losesSubject =
-    LOOKUP_INTENTS.includes(intent) && topics.length + requiredTerms.length === 0;
-  if (answer.isUnderstood !== false || optionalTerms.length === 0 || losesSubject) return answer;
-
-  const broaderAnswer = answerQuery(changeQuery(scope, { terms: requiredTerms }));
-  if (broaderAnswer.isUnderstood === false) return answer;
-  return joinAnswers([
-    createTextAnswer(`I didn’t understand ${quoteTerms(optionalTerms)}, so I left it out.`),
-    broaderAnswer,
-  ]);
-}
-
 /** Answers by rule the Scope `scope`, less its period. Returns `{ text, recordIds, isUnderstood }`. */
 export function createAnswer(scope) {
-  const { lines, recordIds, isUnderstood = true } = answerWithOptionalTerms(scope);
+  const { lines, recordIds, isUnderstood = true } = findObjection(scope) ?? answerPeriods(scope);
   return {
     text: lines.join('\n'),
     recordIds: [...new Set(recordIds)].slice(0, MAX_CITATION_COUNT),

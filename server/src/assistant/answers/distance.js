@@ -3,7 +3,7 @@ import { sumBy } from '../../../../domain/numbers.js';
 import { listBuckets } from '../../../../domain/statistics/buckets.js';
 import { MIN_DISTANCE_KM } from '../../../../domain/statistics/rates.js';
 import { getVehicleName } from '../../../../domain/vehicles.js';
-import { createTextAnswer, listIds } from './answer.js';
+import { createTextAnswer, listCitedIds } from './answer.js';
 import { findTimeGrouping, listGroupLines, listGroupRows } from './grouping.js';
 import { ALL_TIME } from './scope.js';
 import { describeTimeAverage, getCoveredRange } from './timeAverage.js';
@@ -73,7 +73,7 @@ export function answerOdometer(scope) {
   return {
     lines: vehicles.map((vehicle) => describe(scope, vehicle)),
     recordIds: vehicles.flatMap((vehicle) =>
-      listIds(selectReadings(scope, [vehicle], readingRange).listLatest(1)),
+      listCitedIds(selectReadings(scope, [vehicle], readingRange).listLatest(1)),
     ),
   };
 }

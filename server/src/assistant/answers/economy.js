@@ -1,3 +1,4 @@
+import { MAX_CITATION_COUNT } from '../../../../domain/assistant.js';
 import { getAverageEconomy, summarizeEconomy } from '../../../../domain/economy.js';
 import { sumBy } from '../../../../domain/numbers.js';
 import { ENERGY_TYPE_LABELS } from '../../../../domain/records.js';
@@ -42,7 +43,8 @@ function answerEnergyEconomy(scope, vehicle, { energyType, average, intervals })
   );
   const newestFirst = intervals.toReversed();
   const details = intervals.length > 1 ? listEconomyDetails(scope, energyType, newestFirst) : [];
-  return { lines: [sentence, ...details], recordIds: newestFirst.map(({ recordId }) => recordId) };
+  const recordIds = newestFirst.slice(0, MAX_CITATION_COUNT).map(({ recordId }) => recordId);
+  return { lines: [sentence, ...details], recordIds };
 }
 
 export function answerEconomy(scope) {

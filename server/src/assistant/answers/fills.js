@@ -2,7 +2,7 @@ import { sumBy } from '../../../../domain/numbers.js';
 import { ENERGY_TYPE_LABELS } from '../../../../domain/records.js';
 import { isPricedFill, sumPricedFills } from '../../../../domain/statistics/rates.js';
 import { formatCount } from '../../../../domain/text.js';
-import { joinAnswers, listIds } from './answer.js';
+import { answerRecordList, joinAnswers, listCitedIds } from './answer.js';
 import {
   findGrouping,
   getRankDirection,
@@ -14,7 +14,7 @@ import {
 import { answerNoMatch } from './noMatch.js';
 import { changeQuery, hasCue, narrowToRows, selectRecords } from './scope.js';
 import { describeTimeAverage } from './timeAverage.js';
-import { describeFilters, formatTotal, getFillNoun, joinWords, toRecordBullet } from './wording.js';
+import { describeFilters, formatTotal, getFillNoun, joinWords } from './wording.js';
 
 const RANK_ADJECTIVES = { '-1': 'highest', 0: 'latest', 1: 'lowest' };
 
@@ -48,14 +48,9 @@ function answerRankedFill(scope, sentence, fills, { name, getValue, direction })
   const { id } = fills.reduce((leader, fill) =>
     direction * (getValue(fill) - getValue(leader)) < 0 ? fill : leader,
   );
-  const [record] = scope.logbook.listRecordsById([id]);
-  return {
-    lines: [
-      `${sentence} The ${RANK_ADJECTIVES[direction]} ${name}:`,
-      toRecordBullet(scope, record),
-    ],
-    recordIds: direction === 0 ? listIds(fills) : [id],
-  };
+  const heading = `${sentence} The ${RANK_ADJECTIVES[direction]} ${name}:`;
+  const answer = answerRecordList(scope, heading, scope.logbook.listRecordsById([id]));
+  return direction === 0 ? { ...answer, recordIds: listCitedIds(fills) } : answer;
 }
 
 function answerEnergyQuantity(scope, fills) {
@@ -82,7 +77,7 @@ function answerEnergyQuantity(scope, fills) {
   const groupLines = grouping
     ? listGroupLines(scope, listGroupRows(scope, fills, grouping, summarizeQuantity))
     : [];
-  return { lines: [sentence, ...groupLines], recordIds: listIds(fills) };
+  return { lines: [sentence, ...groupLines], recordIds: listCitedIds(fills) };
 }
 
 function answerEnergyPrice(scope, fills) {
@@ -101,7 +96,7 @@ function answerEnergyPrice(scope, fills) {
   const rows = listGroupRows(scope, fills, grouping, summarizePrice);
   return {
     lines: [sentence, ...toGroupBullets(rows, direction || Number(grouping === 'vendor'))],
-    recordIds: listIds(fills),
+    recordIds: listCitedIds(fills),
   };
 }
 

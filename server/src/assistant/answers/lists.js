@@ -1,4 +1,5 @@
-import { listIds } from './answer.js';
+import { hasSubject } from '../question/features.js';
+import { answerRecordList, createRefusal } from './answer.js';
 import { getRankDirection } from './grouping.js';
 import { answerNoMatch } from './noMatch.js';
 import { hasCue, narrowToRows, selectRecords } from './scope.js';
@@ -8,7 +9,6 @@ import {
   describeSelection,
   formatTotal,
   joinWords,
-  toRecordBullet,
 } from './wording.js';
 
 const DEFAULT_LIST_LENGTH = 5;
@@ -24,13 +24,26 @@ export function answerList(fullScope) {
   const listRecords = isOldestFirst ? selection.listEarliest : selection.listLatest;
   const records = listRecords(recordCount ?? DEFAULT_LIST_LENGTH);
   const heading = `The ${isOldestFirst ? 'first' : 'latest'} ${records.length} cost ${formatTotal(records, scope.formatter)}:`;
-  return {
-    lines: [
-      joinWords(describeMatches(scope, totals), records.length < countRecords(totals) && heading),
-      ...records.map((record) => toRecordBullet(scope, record)),
-    ],
-    recordIds: recordCount ? listIds(records) : selection.listCitedIds(),
-  };
+  const isPartial = records.length < countRecords(totals);
+  const answer = answerRecordList(
+    scope,
+    joinWords(describeMatches(scope, totals), isPartial && heading),
+    records,
+  );
+  return recordCount ? answer : { ...answer, recordIds: selection.listCitedIds() };
+}
+
+/** A size, a brand or a number has no field of its own, but the notes on its subject may hold it. */
+export function answerDetail(scope) {
+  const records = hasSubject(scope.query)
+    ? selectRecords(scope, 'notes').listLatest(DEFAULT_LIST_LENGTH)
+    : [];
+  if (records.length === 0) return createRefusal('I found no such detail in your logbook.');
+  return answerRecordList(
+    scope,
+    'I can’t pick out that detail, but these notes may hold it:',
+    records,
+  );
 }
 
 /** The most or least expensive records. Currencies cannot be compared, so each has its own. */
@@ -43,11 +56,5 @@ export function answerExtreme(scope) {
   );
   if (records.length === 0) return answerNoMatch(scope);
   const noun = `The ${direction < 0 ? 'most' : 'least'} expensive ${records.length > 1 ? 'records' : 'record'}`;
-  return {
-    lines: [
-      `${describeSelection(scope, noun)}:`,
-      ...records.map((record) => toRecordBullet(scope, record)),
-    ],
-    recordIds: listIds(records),
-  };
+  return answerRecordList(scope, `${describeSelection(scope, noun)}:`, records);
 }

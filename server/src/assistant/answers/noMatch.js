@@ -1,7 +1,7 @@
 import { isTopicInText } from '../question/topics.js';
-import { createRefusal, createTextAnswer, listIds } from './answer.js';
+import { answerRecordList, createRefusal, createTextAnswer } from './answer.js';
 import { changeQuery, selectRecords } from './scope.js';
-import { describeSelection, toRecordBullet } from './wording.js';
+import { describeSelection } from './wording.js';
 
 const MAX_SEARCHED_NOTE_COUNT = 200;
 const MAX_MENTION_COUNT = 3;
@@ -23,11 +23,5 @@ export function answerNoMatch(scope) {
   }
   const records = listMentioningRecords(scope);
   if (records.length === 0) return createTextAnswer(sentence);
-  return {
-    lines: [
-      `${sentence} These notes mention it:`,
-      ...records.map((record) => toRecordBullet(scope, record)),
-    ],
-    recordIds: listIds(records),
-  };
+  return answerRecordList(scope, `${sentence} These notes mention it:`, records);
 }

@@ -4,9 +4,10 @@ import {
   formatRemaining,
   formatSpan,
 } from '../../../../domain/formatting/reminders.js';
+import { hasSubject } from '../question/features.js';
 import { hasTerms } from '../question/terms.js';
 import { isReminderOfTopic } from '../question/topics.js';
-import { createRefusal, createTextAnswer } from './answer.js';
+import { createRefusal, createTextAnswer, joinAnswers } from './answer.js';
 import { answerPartWear, selectParts } from './parts.js';
 import { hasCue } from './scope.js';
 import {
@@ -20,7 +21,6 @@ import {
 const MAX_UPCOMING_COUNT = 3;
 
 export const isDue = ({ status }) => status === 'due';
-const hasSubject = ({ query }) => query.topics.length + query.terms.length > 0;
 
 /** Lists the open reminders that the query is about, the most urgent first. */
 export function selectReminders({ logbook, vehicles, period, today, query: { topics, terms } }) {
@@ -48,7 +48,8 @@ export function selectReminders({ logbook, vehicles, period, today, query: { top
 export function describeReminder(scope, reminder) {
   const { formatter, today } = scope;
   const { title, vehicleId, measure, estimatedDate, intervalKm, intervalMonths } = reminder;
-  const interval = hasCue(scope, 'frequency') && formatSpan(intervalKm, intervalMonths, formatter);
+  const interval =
+    hasCue(scope, 'frequency', 'interval') && formatSpan(intervalKm, intervalMonths, formatter);
   const text = joinWords(
     `${title}, ${formatRemaining(reminder, formatter)}. ${formatDueValues(reminder, formatter)}.`,
     interval && `It repeats every ${interval}.`,
@@ -75,35 +76,48 @@ export function answerNoReminder(scope) {
     : createTextAnswer(sentence, 'You can add one in the vehicle’s Reminders tab.');
 }
 
-export function answerDue(scope) {
-  const reminders = selectReminders(scope);
-  if (reminders.length === 0) return answerNoReminder(scope);
-  const toBullets = (items) => items.map((reminder) => toBullet(describeReminder(scope, reminder)));
-  if (hasSubject(scope) || scope.period !== null) {
-    const heading = joinWords(
-      'Reminders',
-      describeVehicles(scope),
-      scope.period &&
-        `that are due, or will be by ${scope.formatter.formatDate(scope.period.endDate)}`,
-    );
-    return {
-      lines: [`${heading}:`, ...toBullets(reminders)],
-      recordIds: listCompletionIds(reminders),
-    };
-  }
+const toReminderBullets = (scope, reminders) =>
+  reminders.map((reminder) => toBullet(describeReminder(scope, reminder)));
 
+function answerReminderList(scope, reminders) {
+  const { period, formatter } = scope;
+  const heading = joinWords(
+    'Reminders',
+    describeVehicles(scope),
+    period && `that are due, or will be by ${formatter.formatDate(period.endDate)}`,
+  );
+  return {
+    lines: [`${heading}:`, ...toReminderBullets(scope, reminders)],
+    recordIds: listCompletionIds(reminders),
+  };
+}
+
+function answerOutlook(scope, reminders) {
   const dueReminders = reminders.filter(isDue);
-  const upcomingReminders = reminders
-    .filter((reminder) => !isDue(reminder))
-    .slice(0, MAX_UPCOMING_COUNT);
+  const laterReminders = reminders.filter((reminder) => !isDue(reminder));
+  const laterBullets = toReminderBullets(scope, laterReminders.slice(0, MAX_UPCOMING_COUNT));
+  const hiddenCount = laterReminders.length - laterBullets.length;
   return {
     lines: [
       dueReminders.length > 0
         ? `Due now or soon ${describeVehicles(scope)}:`
         : `Nothing is due yet ${describeVehicles(scope)}.`,
-      ...toBullets(dueReminders),
-      ...(upcomingReminders.length > 0 ? ['', 'Later:', ...toBullets(upcomingReminders)] : []),
+      ...toReminderBullets(scope, dueReminders),
+      ...(laterBullets.length > 0 ? ['', 'Later:', ...laterBullets] : []),
+      ...(hiddenCount > 0 ? [`and ${hiddenCount} more.`] : []),
     ],
     recordIds: listCompletionIds(dueReminders),
   };
+}
+
+export function answerDue(scope) {
+  const reminders = selectReminders(scope);
+  if (reminders.length === 0) return answerNoReminder(scope);
+  const listsAll = hasSubject(scope.query) || scope.period !== null || hasCue(scope, 'list');
+  const answer = (listsAll ? answerReminderList : answerOutlook)(scope, reminders);
+  const deniesOverdue =
+    hasCue(scope, 'overdue') && !reminders.some(({ urgency }) => urgency === 'overdue');
+  return deniesOverdue
+    ? joinAnswers([createTextAnswer('None of these is overdue.'), answer])
+    : answer;
 }

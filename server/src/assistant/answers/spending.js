@@ -2,6 +2,7 @@ import { capitalizeText } from '../../../../domain/formatting/reminders.js';
 import { sumByCurrency } from '../../../../domain/money.js';
 import { sumBy } from '../../../../domain/numbers.js';
 import { formatCount } from '../../../../domain/text.js';
+import { TIME_RATE } from '../question/features.js';
 import { TOPICS } from '../question/topicDefinitions.js';
 import { isPartOfTopic, isWithinTopic } from '../question/topics.js';
 import { joinParagraphs } from './answer.js';
@@ -67,12 +68,10 @@ function formatShares({ formatter }, totals, getDivisor, separator) {
 }
 
 function describeRecordAverage(scope, totals) {
-  const asksTypicalCost = hasCue(scope, 'average')
-    ? scope.query.topics.length > 0
-    : hasCue(scope, 'fill') && hasCue(scope, 'present');
   const isAsked =
     hasCue(scope, 'perTank') ||
-    (asksTypicalCost && !hasCue(scope, 'perDay', 'perWeek', 'perMonth', 'perYear'));
+    (hasCue(scope, 'fill') && hasCue(scope, 'present')) ||
+    (scope.query.topics.length === 1 && hasCue(scope, 'average', ...TIME_RATE));
   const countInCurrency = (code) =>
     countRecords(totals.filter(({ currency }) => currency === code));
   return (
@@ -106,8 +105,8 @@ export function answerSpending(fullScope) {
     describeCostSubject(scope),
     describeFilters(scope),
     `(${formatCount(countRecords(totals), 'record')}).`,
-    describeRecordAverage(scope, totals),
     describeTimeAverage(scope, (divisor) => formatShares(scope, totals, () => divisor)),
+    describeRecordAverage(scope, totals),
     describeSharedCost(scope, selection),
   );
   return {

@@ -2,7 +2,7 @@ import { summarizeEconomy } from '../../../../domain/economy.js';
 import { formatRecordTitle } from '../../../../domain/formatting/records.js';
 import { MIN_DISTANCE_KM } from '../../../../domain/statistics/rates.js';
 import { formatCount } from '../../../../domain/text.js';
-import { joinAnswers, listIds } from './answer.js';
+import { joinAnswers, listCitedIds } from './answer.js';
 import { toGroupBullets } from './grouping.js';
 import { describeReminder, selectReminders } from './reminders.js';
 import { ALL_TIME, changeQuery, narrowToVehicle, selectRecords } from './scope.js';
@@ -51,7 +51,9 @@ function summarizeVehicle(scope, vehicle) {
       ...(services.length > 0 ? ['', 'Latest maintenance:', ...serviceBullets] : []),
       ...(nextReminder ? ['', `Next: ${describeReminder(scope, nextReminder)}`] : []),
     ],
-    recordIds: listIds(services.length > 0 ? services : selection.listLatest(MAX_SERVICE_COUNT)),
+    recordIds: listCitedIds(
+      services.length > 0 ? services : selection.listLatest(MAX_SERVICE_COUNT),
+    ),
   };
 }
 

@@ -47,19 +47,23 @@ export function describeVehicles({ vehicles }) {
     : `across ${vehicles.length} vehicles`;
 }
 
+function describeAmountBounds({ query, formatter, currency }) {
+  if (!query.amountBounds) return '';
+  const [min, max] = [query.amountBounds.min, query.amountBounds.max].map(
+    (amount) =>
+      amount !== undefined &&
+      formatter.formatCurrency(amount, currency, Number.isInteger(amount) ? 0 : 2),
+  );
+  if (min && max) return `of ${min} to ${max}`;
+  return min ? `of ${min} or more` : `of ${max} or less`;
+}
+
 /** Restates the filters other than the topics, so that a misreading is visible in the answer. */
 export function describeFilters(scope) {
-  const {
-    query: { terms, excludedTopics, amountBounds },
-    formatter,
-    currency,
-  } = scope;
-  const formatBound = (amount) =>
-    formatter.formatCurrency(amount, currency, Number.isInteger(amount) ? 0 : 2);
+  const { terms, excludedTopics } = scope.query;
   return joinWords(
     terms.length > 0 && `matching ${quoteTerms(terms)}`,
-    amountBounds?.min !== undefined && `of ${formatBound(amountBounds.min)} or more`,
-    amountBounds?.max !== undefined && `of ${formatBound(amountBounds.max)} or less`,
+    describeAmountBounds(scope),
     describeVehicles(scope),
     describePeriod(scope),
     excludedTopics.length > 0 && `excluding ${describeTopics(excludedTopics)}`,
@@ -126,8 +130,6 @@ export function describeRecordInFull(scope, record) {
   const text = joinWords(`${describeRecord(record, scope.formatter)}.`, describeNotes(record));
   return nameVehicle(scope, record.vehicleId, text);
 }
-
-export const toRecordBullet = (scope, record) => toBullet(describeRecordInFull(scope, record));
 
 export function describeOdometer({ logbook, formatter }, vehicle) {
   return `The ${getVehicleName(vehicle)} is at ${formatter.formatDistance(logbook.getOdometer(vehicle))}.`;

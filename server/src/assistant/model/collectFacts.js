@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createAnswer } from '../answers/createAnswer.js';
 import { changeQuery } from '../answers/scope.js';
 
@@ -7,28 +8,36 @@ const NO_FILTER = {
   topics: [],
   excludedTopics: [],
   terms: [],
-  optionalTerms: [],
   amountBounds: null,
+  currencySymbol: null,
   recordCount: null,
 };
+
+async function createFact(scope, fields) {
+  // Each fact can take a pass over the logbook, so other requests get a turn between them.
+  await setImmediate();
+  return createAnswer(changeQuery(scope, { ...NO_FILTER, ...fields }));
+}
 
 /**
  * Returns the rule-based answers that a model may draw on: `answer` itself when the question was
  * understood, else the records of its topics and words, what is due, and a summary.
  */
-export function collectFacts(scope, answer) {
+export async function collectFacts(scope, answer) {
   if (answer.isUnderstood) return [answer];
   const { topics, terms } = scope.query;
-  const createFact = (fields) => createAnswer(changeQuery(scope, { ...NO_FILTER, ...fields }));
   const searches = [
     ...(topics.length > 0 ? [{ topics }] : []),
     ...terms.slice(0, MAX_SEARCHED_TERM_COUNT).map((term) => ({ terms: [term] })),
   ];
+  const facts = [];
+  for (const fields of searches) {
+    const fact = await createFact(scope, { ...fields, intent: 'list' });
+    if (fact.recordIds.length > 0) facts.push(fact);
+  }
   return [
-    ...searches
-      .map((fields) => createFact({ ...fields, intent: 'list' }))
-      .filter(({ recordIds }) => recordIds.length > 0),
-    createFact({ intent: 'due', periods: [] }),
-    createFact({ intent: 'summary' }),
+    ...facts,
+    await createFact(scope, { intent: 'due', periods: [] }),
+    await createFact(scope, { intent: 'summary' }),
   ];
 }

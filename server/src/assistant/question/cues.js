@@ -1,11 +1,11 @@
 import { FILLER_WORDS } from './fillerWords.js';
 import { splitPhrases } from './words.js';
 
-// A cue is a phrase that says what kind of answer is asked for. intents.js combines them.
+// A cue is a phrase that says what kind of answer is asked for. intentRules.js combines them.
 const CUE_PHRASES = {
   money: `spend, spent, spending, cost, costing, pay, paid, paying, payment, expense, expenditure,
     outgoing, outlay, money, cash, bill, budget, fee, fork out, forked out, shell out, shelled out,
-    set me back, charge me, charged me, charge for, charged for, euro, eur, dollar, pound, €, $, £,
+    hand over, handed over, set me back, charge me, charged me, charge for, charged for, euro, eur, dollar, pound, €, $, £,
     running cost, cost of ownership, the damage, invested, wasted, purchase`,
   howMuch: 'how much, total, sum, amount, amount of, add up, tally',
   price: 'price, priced, rate, tariff',
@@ -25,15 +25,17 @@ const CUE_PHRASES = {
     km per l, km l, kilometre per litre, kilometer per liter, mile per kwh, km per kwh`,
   range: 'range',
   distance: `distance, how far, far, further, farther, furthest, km, kms, kilometre, kilometer, mile,
-    travel, travelled, traveled, covered, cover, clocked, racked up`,
+    travel, travelled, traveled, covered, cover, clocked, rack up, racked up`,
   drive: 'drive, drove, driven, driving, ride, rode, ridden, riding',
   mileage: 'mileage, milage, kilometrage',
   odometer: 'odometer, odo, clock, dashboard, reading, counter',
   trip: 'trip, journey',
-  business: 'business, professional, for work, work trip, work km, work mile, work related',
+  business:
+    'business, professional, for work, work trip, work km, work mile, work mileage, work related',
   personal: 'personal, private, leisure',
 
-  when: 'when, what date, which date, what day, which day, how long ago, how long since, how long has,  ever',
+  when: 'when, what date, which date, what day, which day, how long ago, how long since, how long has, time since, day since',
+  ever: 'ever',
   age: 'how old, age',
   lifetime: 'how long will, how much longer, life left',
   where: 'where, who',
@@ -41,16 +43,19 @@ const CUE_PHRASES = {
   first: 'first, earliest, oldest',
   done: `looked, checked, sorted, change, changed, changing, replace, replaced, replacing, replacement, fitted, installed,
     swap, swapped, renewed, done, new, pass, passed, flushed`,
-  since: 'since, after, before, ago',
+  since: 'since, ago',
+  sequence: 'before, after, prior to',
   count: 'how many, how many time, number of, count',
-  frequency: 'how often, how frequently, frequency, interval',
+  frequency: 'how often, how frequently, frequency',
+  interval: 'interval',
   average: 'average, averaging, averaged, avg, mean, typical, typically, usual, usually, normally',
   perDay: 'per day, a day, daily, each day, every day',
   perWeek: 'per week, a week, weekly, each week, every week',
   perMonth: 'per month, a month, monthly, every month, average month, typical month',
   perYear: 'per year, a year, yearly, annual, annually, per annum, every year',
   byMonth: `by month, month by month, each month, which month, what month, month, monthly breakdown,
-    over time, trend, evolved, evolution, gone up, going up, gone down, going down`,
+    over time, trend, evolved, evolution, gone up, going up, gone down, going down, improve, improved,
+    improving, increased, decreased`,
   byYear: 'by year, year by year, each year, which year, what year, year',
   byVendor: `by vendor, by station, by garage, which station, what station, which vendor, station,
     vendor, per station, supplier`,
@@ -63,34 +68,40 @@ const CUE_PHRASES = {
   costlier: 'expensive, cheap, cheaper, pricier, costlier, costly, dearer',
   best: 'best',
   worst: 'worst',
-  compare: 'compare, compared, comparison, versus, vs, than, against, difference, more, less',
+  compare:
+    'compare, compared, comparison, versus, vs, than, against, difference, more, less, higher, lower, better, worse',
   whichVehicle: 'which car, which vehicle, which one, which of, what car, what vehicle',
 
   due: `due, overdue, upcoming, coming up, come up, soon, expire, expiring, expiry, expiration, renew,
     renewal, run out, reminder, deadline, schedule, scheduled, planned, pending, outstanding, urgent,
     before my holiday, before my vacation, before my trip, before a long trip, before a road trip,
-    approaching, sort out, take care of, deal with, look after, keep an eye on, watch out, required, to do, todo, left, remaining, until, till, late, time for, time to,
+    approaching, sort out, take care of, deal with, look after, keep an eye on, watch out, required, to do, todo, left, remaining, until, till, day until, day till, late, time for, time to,
     attention, up to date, valid, behind, forgetting, missing, have to, must, book, ahead`,
   need: 'need, needed, needing',
   next: 'next',
   should: 'should, ought, supposed',
   future: 'will, going to, forecast, predict, projection, expect, estimate',
   prepare: `prepare, preparing, preparation, prep, get ready, ready, checklist, need for, check before, do before, know before, bring, plan for, tip,
-    advice, ask for, ask the garage, ask the mechanic, tell the garage, tell the mechanic`,
+    advice, should i ask, ask for, ask the garage, ask the mechanic, tell the garage, tell the mechanic`,
   condition:
     'condition, still good, still fine, good enough, holding up, wear, worn, wearing, worn out, state, health, healthy, shape, life, status, ok, okay, alright',
   summary: `summary, summarise, summarize, sum up, overview, recap, rundown, story, explain, describe,
-    tell me about, what did i do, report, know about, big picture, review, happened, stats, statistic`,
+    tell me about, walk me through, what did i do, report, know about, big picture, review, happened, stats, statistic`,
   history: 'history',
   search:
     'find, search, look for, look up, mention, mentioned, mentioning, containing, contain, talk about, refer to, note, noted, wrote, write',
-  list: 'list, show, display, see, view, record, entry, receipt, invoice, recent, recently, lately, activity',
+  list: 'list, show, display, see, view, record, entry, receipt, invoice, recent, recently, lately, activity, log, logged, recorded, entered',
   specification: `vin, chassis number, plate, number plate, license plate, licence plate, registration,
     registration number, fiscal power, horsepower, spec, specification, model year, what year is,  
     fuel type, type of fuel, kind of fuel, what fuel does, which fuel does, make and model,
     what model, how many car, how many vehicle, what cars do, which cars do, what vehicles do,
     which vehicles do, list my car, list my vehicle`,
+  detail: 'size, big, capacity, number, reference, brand, grade, viscosity, level, value, pressure',
+  document: `document, paper, paperwork, certificate, registration document, carte grise, photo, picture,
+    scan, pdf, attachment, attached`,
 
+  how: 'how',
+  negation: 'not, no, never, nothing, cant, dont, didnt, doesnt, havent, hasnt, isnt, wasnt',
   except:
     'except, excluding, exclude, apart from, other than, aside from, besides, without, not counting, not including, minus, but not, non',
   and: 'and, or, plus, &, including',
@@ -110,7 +121,7 @@ const CUE_PHRASES = {
   thanks: 'thanks, thank you, thx, cheers, merci',
   help: 'help, what can you, what can i ask, who are you, what do you do, how do you work',
   unsupported:
-    'why, a new vehicle, a new car, sell, worth, resale, speed, fast, weather, near me, nearby, nearest, co2, emission, how do i change, how to change, how do i replace, how to replace',
+    'why, purchase price, buy the vehicle, buy the car, a new vehicle, a new car, sell, worth, resale, speed, fast, weather, near me, nearby, nearest, co2, emission, how do i change, how to change, how do i replace, how to replace',
 };
 
 export const CUE_ENTRIES = [

@@ -1,31 +1,40 @@
-// Words that change nothing in the answer. Any word outside the vocabulary is searched for instead.
-export const FILLER_WORDS = `a, an, the, this, my, our, your, his, her, their, its, me, i, we, us, you, mine,
-  myself, is, are, am, be, been, being, do, has, have, having, can, could, would, may, might, shall,
-  ive, im, whats, whens, dont, didnt, not, no, yes, what, which, how, much, many, to, of, on, in, for,
-  at, by, with, from, about, into, onto, over, up, out, off, down, back, per, as, so, so far, thus far,
-  to date, until now, up to now, up until now, if, but, during, across, around, within, through,
-  throughout, between, among, towards, toward, regarding, concerning, related, please, pls, plz, tell,
-  give, remind me, let, know, need to know, want, wanna, like, wonder, wondering, curious, check, look,
-  looking, say, said, think, remember, forgot, calculate, work out, figure, get, got, gotten, getting,
-  go, goes, going, went, gone, take, took, taken, taking, make, made, put, keep, kept, keeping, run,
-  ran, running, own, owned, owning, ownership, buy, bought, buying, purchased, come, came, coming,
-  give me, gave, end up, ended up, log, logged, recorded, entered, logbook, car, vehicle, auto, thing,
-  stuff, something, anything, everything, nothing, any, some, all, every, each, whole, entire, full,
-  combined, together, grand, time, long, date, now, right now, current, at the moment, still, already,
-  yet, again, well, very, quite, really, too, lot, bit, kind, sort, type, way, number, info,
-  information, detail, data, quick, brief, short, rough, approx, exact, real, actual, general, good,
-  bad, great, better, worse, high, higher, low, lower, big, major, main, normal, right, sure, old,
-  visit, visited, stop, session, appointment, carried, performed, added, shown, showing, here, u, ur,
-  um, hmm, oh, ah, sorry, idea, question, answer, period, past, aware, worry, item, task,
-  improving, improved, improve, increased, decreased, happen, level, value, set, pair, policy,
-  roughly, approximately, exactly, actually, currently, presently, generally, basically, simply, quickly,
-  briefly, honestly, kindly, possibly, probably, previously, finally, totally, precisely, fully, single,
-  these days, nowadays, at present, i need the, i need a, i need my, able, maybe, perhaps, else, other,
-  another, own, such, some time, sometime, anyway, though, even, like to, love, wish, hope, guess, reckon,
-  recall, forget, see if, find out, pull up, bring up, provide, share, get me, look like, sort of, kind of,
-  cant, doesnt, havent, hasnt, isnt, wasnt, id, ill, thats, theres, hows, y, thru, w, us, ours, yours,
-  motor, place, point, moment, course, span, window, result, side, situation, things like,
-  incurred, accumulated, achieved, achieve, manage, managed, averaged out, reach, reached, stand, sit,
-  sitting, read, reads, eaten, eat, ate, sunk, blown, blew,
-  dropped, thrown, poured, pumped, sent, seen, saw, brought, found, told, received, require, worked,
-  there, ups, on file, anything that, something that, everything that, grade, viscosity, brand, size`;
+// Words that change nothing in any answer. A word that could name a thing or a property, or limit or
+// negate the question, does not belong here: outside the vocabulary, it is searched for or refused.
+export const FILLER_WORDS = [
+  // Articles, pronouns and quantifiers
+  `a, an, the, this, my, our, your, his, her, their, its, me, i, we, us, you, mine, ours, yours, myself,
+    what, which, much, many, there, here, thing, stuff, something, anything, everything, any, some, all,
+    every, each, whole, entire, full, single, else, other, another, such, anything that, something that,
+    everything that, things like, u, ur, y`,
+  // Auxiliaries
+  `is, are, r, am, be, been, being, do, has, have, having, can, could, would, may, might, shall, able,
+    ive, im, id, ill, whats, whens, thats, theres, hows`,
+  // Prepositions and conjunctions
+  `to, of, on, in, for, at, by, with, w, from, about, into, onto, over, up, ups, out, off, down, back, per,
+    as, so, if, but, during, across, around, within, through, thru, throughout, between, among, towards,
+    toward, regarding, concerning, related, though, even, anyway`,
+  // Asking
+  `please, pls, plz, kindly, sorry, yes, um, hmm, oh, ah, well, tell, told, give, gave, given, give me, get me,
+    remind me, let, know, need to know, i need the, i need a, i need my, want, wanna, like, like to, love,
+    wish, hope, wonder, wondering, curious, check, look, looking, look like, say, said, think, guess,
+    reckon, remember, recall, forget, forgot, sure, aware, worry, idea, question, answer, calculate,
+    work out, figure, find out, see if, pull up, bring up, provide, share, not remember, not recall,
+    not know, not sure, cant remember, dont remember, dont know, no idea, or not, info, information,
+    detail, data, quick, brief, short, general`,
+  // Verbs that only link the owner to the subject
+  `get, got, gotten, getting, go, goes, going, went, gone, take, took, taken, taking, make, made, put,
+    keep, kept, keeping, run, ran, running, own, owned, owning, ownership, buy, bought, buying, purchased,
+    come, came, coming, end up, ended up, visit, visited, stop, carried, performed, added, shown, showing,
+    happen, incurred, accumulated, achieve, achieved, manage, managed, averaged out, reach, reached, sit,
+    sitting, read, reads, eat, ate, eaten, sunk, blew, blown, dropped, thrown, poured, pumped, sent, saw,
+    seen, brought, found, received, require, worked`,
+  // What every question is about
+  `logbook, on file, car, vehicle, auto, item, task, session, appointment, time, date, period, past, long,
+    set of, pair of, sort of, kind of, type of, way, lot, a bit`,
+  // Adverbs
+  `now, right now, current, currently, presently, at present, at the moment, these days, nowadays, so far,
+    thus far, to date, until now, up to now, up until now, still, already, yet, again, at once, some time,
+    sometime, previously, finally, combined, together, grand, very, quite, really, too, real, actual,
+    actually, rough, roughly, approx, approximately, exact, exactly, precisely, generally, basically,
+    simply, quickly, briefly, honestly, possibly, probably, maybe, perhaps, totally, fully`,
+].join(',');

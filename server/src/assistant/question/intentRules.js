@@ -1,12 +1,8 @@
-// A rule passes when the question has a feature of each list in `all`, and none in `none`. A feature
-// is a cue, or one of those that intents.js derives from the rest of the query. The first rule that
-// passes decides, so the specific ones come first. A test checks that each `example` reaches its rule.
+import { DISTANCE, GROUP, MONEY, RANK, TIME_RATE } from './features.js';
 
-const MONEY = ['money', 'costlier', 'dearest', 'cheapest', 'price'];
-const RANK = ['most', 'least', 'dearest', 'cheapest'];
-const GROUP = ['byMonth', 'byYear', 'byVendor', 'byCategory', 'whichVehicle'];
-const TIME_RATE = ['perDay', 'perWeek', 'perMonth', 'perYear'];
-const DISTANCE = ['distance', 'mileage', 'drive'];
+// features.js says when a rule passes. The first one that does decides, so the specific ones come
+// first. A test checks that each `example` reaches its rule.
+
 const DUE = ['due', 'next'];
 
 const defineRule = (intent, example, all, none = []) => ({
@@ -20,6 +16,8 @@ export const INTENT_RULES = [
   defineRule('unsupported', 'Why is it so loud?', [['unsupported']]),
   defineRule('specification', 'What is the VIN?', [['specification']], [MONEY]),
   defineRule('specification', 'How old is it?', [['age']], [MONEY, 'subject']),
+  defineRule('document', 'Show my documents', [['document']], [MONEY, DUE, 'prepare']),
+  defineRule('detail', 'What is the tyre size?', [['detail']], [MONEY]),
 
   defineRule('prepare', 'How do I prepare?', [['prepare']]),
   defineRule('prepare', 'Cost of the next service', [DUE, MONEY]),
@@ -28,6 +26,7 @@ export const INTENT_RULES = [
   defineRule('condition', 'How long will the tyres last?', [['lifetime']]),
   defineRule('due', 'What is due?', [[...DUE, 'should', 'future']], [MONEY, 'last', 'condition']),
   defineRule('due', 'What does it need?', [['need']], [MONEY, 'last', 'condition', 'howMuch']),
+  defineRule('due', 'Oil change interval', [['interval'], ['otherTopic']], ['average', 'past']),
 
   defineRule('costPerDistance', 'Cost per km', [['perDistance', 'perHundred'], MONEY]),
   defineRule('economy', 'Consumption', [['economy', 'perHundred', 'range']]),
@@ -65,7 +64,7 @@ export const INTENT_RULES = [
   ),
 
   defineRule('trips', 'Business km', [['trip', 'business', 'personal']], [MONEY]),
-  defineRule('frequency', 'How often do I fill up?', [['frequency']]),
+  defineRule('frequency', 'How often do I fill up?', [['frequency', 'interval']]),
   defineRule('spending', 'Where do I usually park?', [
     ['where', 'byVendor'],
     ['average', 'most', 'use'],
@@ -76,6 +75,12 @@ export const INTENT_RULES = [
     ['count'],
     ['severalTopics'],
   ]),
+  defineRule(
+    'list',
+    'What was done since the MOT?',
+    [['since']],
+    [DISTANCE, 'odometer', 'when', 'count'],
+  ),
   defineRule('occurrence', 'Last oil change', [['last', 'first'], ['subject']]),
   defineRule('occurrence', 'Latest entry', [['last', 'first']], [DISTANCE, 'odometer']),
   defineRule('quantity', 'How many litres?', [['quantity']], [MONEY, 'otherTopic']),
@@ -92,10 +97,11 @@ export const INTENT_RULES = [
     [MONEY, 'past', 'done', 'summary'],
   ),
   defineRule('extreme', 'Biggest bill', [RANK], [GROUP, DISTANCE, 'where']),
+  defineRule('occurrence', 'When did I pay the tax?', [['subject'], ['when']], [RANK, 'count']),
   defineRule(
     'occurrence',
-    'When was the MOT?',
-    [['subject'], ['when', 'where', 'age']],
+    'Where was the MOT?',
+    [['subject'], ['ever', 'where', 'age']],
     [MONEY, RANK, 'count'],
   ),
   defineRule(
@@ -124,12 +130,12 @@ export const INTENT_RULES = [
 
 /** For a question that passes none of INTENT_RULES and does not follow up the previous one. */
 export const DEFAULT_INTENT_RULES = [
-  defineRule('spending', 'Tolls in 2025', [
+  defineRule('spending', 'Tolls by month', [
     ['fuelTopic', 'otherTopic'],
-    [...TIME_RATE, ...GROUP, 'period', 'average', 'compare'],
+    [...TIME_RATE, ...GROUP, 'average', 'compare'],
   ]),
-  defineRule('list', 'Tolls', [['fuelTopic', 'otherTopic']]),
-  defineRule('keywords', 'Sunroof', [['terms']]),
+  defineRule('list', 'Tolls', [['fuelTopic', 'otherTopic']], ['how']),
+  defineRule('keywords', 'Sunroof', [['terms']], ['pronoun', 'how']),
   defineRule('summary', '2025', [['period', 'vehicle']], ['when', 'where']),
   defineRule('thanks', 'Thank you', [['thanks']]),
   defineRule('help', 'Hello', [['greeting', 'help']]),

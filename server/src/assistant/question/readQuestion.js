@@ -1,10 +1,9 @@
-import { parseTypedNumber } from '../../../../domain/numbers.js';
+import { extractAmountBounds, findCurrencySymbol } from './amounts.js';
 import { CUE_ENTRIES } from './cues.js';
 import { PERIOD_WORDS } from './periodPatterns.js';
 import { extractPeriods } from './periods.js';
 import { correctName, correctSpelling } from './spelling.js';
 import { isWithinTopic, TOPIC_ENTRIES } from './topics.js';
-import { listUnknownWords } from './unknownWords.js';
 import { createVehicleNames } from './vehicleNames.js';
 import { createPhraseMatcher, removePlural, splitWords } from './words.js';
 
@@ -26,6 +25,7 @@ const ABBREVIATIONS = new Map(
     wks: 'weeks',
     mi: 'miles',
     maint: 'maintenance',
+    wen: 'when',
   }),
 );
 const INTERJECTION_PATTERN =
@@ -33,23 +33,11 @@ const INTERJECTION_PATTERN =
 const QUOTATION_PATTERN = /["“”«»]([^"“”«»]+)["“”«»]/g;
 // The word after "at" names a vendor, even one called Total or Renault.
 const VENDOR_PATTERN =
-  /(?<!look |looking )\bat (?!(?:the|an?|my|our|all|what|which|how|least|most|present|its?|last|now)\b)(\p{L}\S*)/gu;
-const AMOUNT_PATTERN =
-  /\b(?:(over|above|more than|at least)|under|below|less than|at most) (?:[€$£] )?(\d[\d.,]*)(?: (?:[€$£]|euros?|eur|dollars?|pounds?))?(?= |$)(?! (?:km|kilomet|mile|l\b|lit|kwh|gal|day|week|month|year))/;
+  /(?<!look |looking )\bat (?!(?:the|an?|my|our|all|what|which|how|least|most|present|its?|last|now|once)\b)(\p{L}\S*)/gu;
 const RECORD_COUNT_PATTERN = /\b(last|latest|top|first) (\d{1,2}|two|three|four|five|ten)\b/;
 const RECORD_COUNT_WORDS = { two: 2, three: 3, four: 4, five: 5, ten: 10 };
 const COMMAND_PATTERN =
   /^(?:(?:please|can you|could you) )*(?:add(?! up)|log|create|delete|remove|edit|set|remind me to)\b/;
-
-function extractAmountBounds(text) {
-  const [phrase = '', isMinimum, digits = ''] = AMOUNT_PATTERN.exec(text) ?? [];
-  const amount = parseTypedNumber(digits, { preferGrouping: true });
-  if (amount === null) return { text, amountBounds: null };
-  return {
-    text: text.replace(phrase, ''),
-    amountBounds: isMinimum ? { min: amount } : { max: amount },
-  };
-}
 
 function extractRecordCount(text) {
   const count = RECORD_COUNT_PATTERN.exec(text)?.[2];
@@ -70,27 +58,31 @@ function listTopics(tokens) {
   );
 }
 
-function listTokenCues({ text, meaning }, nextToken) {
+/** Lists the cue of the token at `index`, and those that depend on its words or its neighbour. */
+function listTokenCues({ text, meaning }, index, tokens) {
+  const nextToken = tokens[index + 1];
   return [
     meaning?.cue,
+    index === 0 && text === 'and' && 'leadingAnd',
     // "how much petrol" asks for a quantity, "how much on petrol" for an amount.
     ['how much', 'amount of'].includes(text) && nextToken?.meaning?.topic && 'howMuchOf',
     /^(?:which|what)$/.test(text) && /garage|workshop|mechanic/.test(nextToken?.text) && 'where',
     /lit(?:re|er)|gallon/.test(text) && 'inVolume',
     /kwh|kilowatt/.test(text) && 'inKwh',
     /fill|tank|refuel|charges?$/.test(text) && 'fill',
+    /^(?:overdue|late|behind)$/.test(text) && 'overdue',
   ].filter(Boolean);
 }
 
-function readTokens(tokens, question) {
+function readTokens(tokens, literalWords) {
   const exceptIndex = tokens.findIndex(({ meaning }) => meaning?.cue === 'except');
   const splitIndex = exceptIndex === -1 ? tokens.length : exceptIndex;
-  const cues = tokens.flatMap((token, index) => listTokenCues(token, tokens[index + 1]));
+  const unknownWords = tokens.filter(({ meaning }) => !meaning).map(({ text }) => text);
   return {
-    cues: [...new Set(cues)],
+    cues: [...new Set(tokens.flatMap(listTokenCues))],
     topics: listTopics(tokens.slice(0, splitIndex)),
     excludedTopics: listTopics(tokens.slice(splitIndex)),
-    unknownWords: listUnknownWords(tokens, question),
+    terms: [...literalWords, ...unknownWords],
   };
 }
 
@@ -109,8 +101,8 @@ function readVehicles(typedWords, vehicles) {
 }
 
 /**
- * Reads what `question` says, without deciding what it asks: its `cues`, `topics`, `excludedTopics`,
- * `periods`, `vehicleIds`, `amountBounds`, `recordCount`, `literalWords` and `unknownWords`.
+ * Reads what `question` says, without deciding what it asks: a Query without its `intent`, and
+ * `isCommand`. `periods` is null if a date is impossible or ambiguous.
  */
 export function readQuestion(question, { vehicles, today }) {
   const literalWords = [];
@@ -128,13 +120,12 @@ export function readQuestion(question, { vehicles, today }) {
   const { periods, text: textWithCount } = extractPeriods(textWithPeriods, today);
   const { recordCount, text } = extractRecordCount(textWithCount);
   return {
-    ...readTokens(matchVocabulary(splitWords(text)), question),
+    ...readTokens(matchVocabulary(splitWords(text)), literalWords),
     periods,
     vehicleIds,
     amountBounds,
     recordCount,
-    literalWords,
+    currencySymbol: findCurrencySymbol(words.join(' ')),
     isCommand: COMMAND_PATTERN.test(plainText),
-    startsWithAnd: typedWords[0] === 'and',
   };
 }

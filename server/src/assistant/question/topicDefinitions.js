@@ -41,7 +41,7 @@ export const TOPICS = {
   insurance: defineCategory(
     'insurance',
     'insurance',
-    'insurance, insure, insured, insuring, insurer, premium, assurance',
+    'insurance, insure, insured, insuring, insurer, insurance policy, policy, premium, assurance',
   ),
   tolls: defineCategory(
     'tolls',
@@ -76,7 +76,7 @@ export const TOPICS = {
   maintenance: {
     label: 'maintenance',
     kind: 'maintenance',
-    phrases: `maintenance, maintain, maintained, maintaining, service, serviced, servicing, repair,
+    phrases: `maintenance, maintainance, maintain, maintained, maintaining, service, serviced, servicing, repair,
       repaired, repairing, fix, fixed, fixing, upkeep, mechanic, garage, workshop, work done,
       thing done, done to, done on, the shop, the dealer, work was done, work has been done, work on, worked on, job, part, tune up, entretien, revision`,
   },

@@ -5,7 +5,10 @@ const WORD_PATTERN = /\d{4}-\d\d-\d\d|\d+(?:[.,/]\d+)+|[\p{L}\p{N}]+|[€$£&]/g
 
 /** Splits `text` into words without case, accents, punctuation or contractions. */
 export function splitWords(text) {
-  const foldedText = foldText(text).replace(CONTRACTION_PATTERN, '').replaceAll("n't", ' not');
+  const foldedText = foldText(text)
+    .replace(CONTRACTION_PATTERN, '')
+    .replaceAll("can't", 'can not')
+    .replaceAll("n't", ' not');
   return foldedText.match(WORD_PATTERN) ?? [];
 }
 

@@ -40,7 +40,7 @@ function createScope(
     query,
     today,
     vehicles: selectVehicles(vehicles, query.vehicleIds, vehicleId),
-    logbook: createLogbookReader(context, { today, utcOffsetMs }),
+    logbook: createLogbookReader(context, { today, utcOffsetMs, units: user.units }),
     formatter: createFormatter(locale, user),
     currency: user.currency,
   };
@@ -59,11 +59,13 @@ async function requestModelAnswer({ modelClient, logger }, prompt) {
   }
 }
 
-async function wordAnswer(context, scope, questions) {
+async function wordAnswer(context, user, scope, questions) {
   const answer = createAnswer(scope);
   const ruleAnswer = { text: answer.text, citedRecordIds: answer.recordIds };
   if (!context.modelClient) return ruleAnswer;
-  const prompt = createPrompt(scope, collectFacts(scope, answer), questions);
+  const facts = await collectFacts(scope, answer);
+  assertConsent(findUserById(context, user.id));
+  const prompt = createPrompt(scope, facts, questions);
   return (await requestModelAnswer(context, prompt)) ?? ruleAnswer;
 }
 
@@ -77,7 +79,7 @@ export async function answerQuestion(context, user, body) {
 
   const previousExchange = findLatestExchange(context, user);
   const scope = createScope(context, user, { ...body, vehicleId }, previousExchange);
-  const { text: answer, citedRecordIds } = await wordAnswer(context, scope, {
+  const { text: answer, citedRecordIds } = await wordAnswer(context, user, scope, {
     question,
     previousQuestion: previousExchange?.question,
   });

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, isNotNull, lte } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, isNotNull, lte, ne } from 'drizzle-orm';
 import { getInitialReading } from '../../../../domain/odometer.js';
 import { listPartConditions } from '../../../../domain/parts/wear.js';
 import { createServiceHistory, listSampleInstants } from '../../../../domain/reminders/history.js';
@@ -23,12 +23,13 @@ function listNeighbouringReadings({ database }, vehicleId, instant) {
   ];
 }
 
-function getServiceHistory(context, vehicle) {
+/** Returns the history of the services that pass `condition`. */
+function getServiceHistory(context, vehicle, condition) {
   const { id, date, recordedAt, odometer, reminderIds, partIds } = records;
   const serviceRecords = context.database
     .select({ id, date, recordedAt, odometer, reminderIds, partIds })
     .from(records)
-    .where(and(eq(records.vehicleId, vehicle.id), IS_SERVICE_RECORD))
+    .where(and(eq(records.vehicleId, vehicle.id), IS_SERVICE_RECORD, condition))
     .all();
   const sources = { serviceRecords, ...getOdometerSources(context, vehicle) };
   const sampledReadings = listSampleInstants(sources).flatMap((instant) =>
@@ -43,13 +44,19 @@ function listVehicleRows({ database }, table, vehicle) {
 
 /** Returns the result of `deriveReminders` for the stored `vehicle` on the date `today`. */
 export function listDerivedReminders(context, vehicle, today) {
-  const history = getServiceHistory(context, vehicle);
+  const history = getServiceHistory(context, vehicle, ne(records.reminderIds, []));
   return deriveReminders(listVehicleRows(context, reminders, vehicle), { ...history, today });
 }
 
-/** Returns the result of `listPartConditions` for the stored `vehicle` on the date `today`. */
-export function listDerivedParts(context, vehicle, today) {
-  const { services, odometer } = getServiceHistory(context, vehicle);
+/** Returns the result of `listPartConditions` for the stored `vehicle` on `today`, in a user's `units`. */
+export function listDerivedParts(context, vehicle, today, units) {
+  const { services, odometer } = getServiceHistory(context, vehicle, ne(records.partIds, []));
   const storedParts = listVehicleRows(context, parts, vehicle);
-  return listPartConditions({ vehicle: { ...vehicle, odometer }, storedParts, services, today });
+  return listPartConditions({
+    vehicle: { ...vehicle, odometer },
+    storedParts,
+    services,
+    today,
+    units,
+  });
 }

@@ -35,7 +35,7 @@ function findFirstRecordDate(database, vehicles) {
  * Returns the read-only view of the database that answers use. The caller passes it only vehicles
  * that the user may read. Lists are newest first, and ranges inclusive, in the user's local days.
  */
-export function createLogbookReader(context, { today, utcOffsetMs }) {
+export function createLogbookReader(context, { today, utcOffsetMs, units }) {
   const { database } = context;
   const getDayStartMs = (date) => Date.parse(date) - utcOffsetMs;
   const toUserDate = (instant) => toIsoTime(Date.parse(instant) + utcOffsetMs).slice(0, 10);
@@ -46,7 +46,7 @@ export function createLogbookReader(context, { today, utcOffsetMs }) {
     listEconomyIntervals: (vehicle, range) => listIntervalsInRange(database, vehicle, range),
     listTrips: (vehicles, range) => listTrips(database, vehicles, range),
     listReminders: (vehicle) => listDerivedReminders(context, vehicle, today),
-    listParts: (vehicle) => listDerivedParts(context, vehicle, today),
+    listParts: (vehicle) => listDerivedParts(context, vehicle, today, units),
     getOdometer: (vehicle) => getVehicleOdometer(context, vehicle).odometer,
 
     /** Returns the date of the first record or reading of `vehicles`. */

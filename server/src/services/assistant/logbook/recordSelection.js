@@ -20,10 +20,10 @@ const GROUPING_COLUMNS = {
   category: { kind: records.kind, category: records.category },
 };
 
-/** Lists the records of `ids`, in that order. */
+/** Lists the records of `ids` that still exist, in that order. */
 export function listRecordsById(database, ids) {
   const rows = database.select(RECORD_COLUMNS).from(records).where(inArray(records.id, ids)).all();
-  return ids.map((id) => rows.find((row) => row.id === id));
+  return ids.flatMap((id) => rows.filter((row) => row.id === id));
 }
 
 /** Returns the queries on the records that match the RecordFilter `filter`. */

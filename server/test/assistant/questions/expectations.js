@@ -54,7 +54,6 @@ export const expectEarliest = fromRecords((rows) => describeRecord(rows[0]));
 export const expectLargest = fromRecords((rows) => describeRecord(sortByAmount(rows).at(-1)));
 export const expectSmallest = fromRecords((rows) => describeRecord(sortByAmount(rows)[0]));
 
-export const expectSecondLatest = fromRecords((rows) => describeRecord(rows.at(-2)));
 export const expectLargestQuantity = fromRecords((rows) =>
   describeRecord(rows.toSorted((a, b) => a.quantity - b.quantity).at(-1)),
 );

@@ -1,12 +1,12 @@
 import { vi } from 'vitest';
-import { seedDemoAccount } from '../../../dev/demo/seedDemoAccount.mjs';
-import { startDevServer } from '../../../dev/server/startDevServer.mjs';
-import { listOccurrenceDates } from '../../../domain/recurrence.js';
-import { records, recurringExpenses } from '../../src/db/schema/records.js';
-import { tripSummaries } from '../../src/db/schema/trips.js';
-import { createTestClock, START_TIME_MS } from '../support/testServer.js';
+import { seedDemoAccount } from '../../../../dev/demo/seedDemoAccount.mjs';
+import { startDevServer } from '../../../../dev/server/startDevServer.mjs';
+import { listOccurrenceDates } from '../../../../domain/recurrence.js';
+import { records, recurringExpenses } from '../../../src/db/schema/records.js';
+import { tripSummaries } from '../../../src/db/schema/trips.js';
+import { createTestClock, START_TIME_MS } from '../../support/testServer.js';
 
-export const TODAY = '2026-06-15';
+const TODAY = '2026-06-15';
 
 /** Creates the records that the app generates from each recurring expense when it opens. */
 async function createOccurrences(api, database) {

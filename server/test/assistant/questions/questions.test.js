@@ -1,9 +1,15 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { MAX_CITATION_COUNT } from '../../../domain/assistant.js';
+import { MAX_CITATION_COUNT } from '../../../../domain/assistant.js';
+import { COST_ANALYSIS_QUESTIONS } from './costAnalysis.js';
 import { startDemoLogbook } from './demoLogbook.js';
-import { DESIGN_QUESTIONS } from './designQuestions.js';
-import { FINAL_QUESTIONS } from './finalQuestions.js';
-import { LATER_QUESTIONS } from './laterQuestions.js';
+import { DISTANCE_QUESTIONS } from './distance.js';
+import { FOLLOW_UP_QUESTIONS } from './followUps.js';
+import { FUEL_QUESTIONS } from './fuel.js';
+import { HISTORY_QUESTIONS } from './history.js';
+import { REMINDER_QUESTIONS } from './reminders.js';
+import { SEARCH_QUESTIONS } from './search.js';
+import { SPENDING_QUESTIONS } from './spending.js';
+import { UNANSWERABLE_QUESTIONS } from './unanswerable.js';
 
 const FIGURE_PATTERN = /€|\d km|\d (L|kWh)/;
 
@@ -23,9 +29,15 @@ async function askConversation(conversation) {
 }
 
 describe.each([
-  ['design questions', DESIGN_QUESTIONS],
-  ['later questions', LATER_QUESTIONS],
-  ['final questions', FINAL_QUESTIONS],
+  ['history', HISTORY_QUESTIONS],
+  ['spending', SPENDING_QUESTIONS],
+  ['cost analysis', COST_ANALYSIS_QUESTIONS],
+  ['fuel', FUEL_QUESTIONS],
+  ['distance', DISTANCE_QUESTIONS],
+  ['reminders', REMINDER_QUESTIONS],
+  ['search', SEARCH_QUESTIONS],
+  ['follow-ups', FOLLOW_UP_QUESTIONS],
+  ['unanswerable', UNANSWERABLE_QUESTIONS],
 ])('%s', (_name, questions) => {
   test.each(questions)('%s', async (conversation, getExpected) => {
     const { texts, recordIds, isRefusal } = getExpected(logbook);
