@@ -19,13 +19,31 @@ function createMessageClasses(app) {
 }
 
 /**
+ * Returns a request listener that passes one request to `handleRequest` in each iteration of the
+ * event loop. Node accepts one connection an iteration, so iterations that each served every open
+ * connection would keep new ones waiting for seconds.
+ */
+function queueRequests(handleRequest) {
+  const queue = [];
+  function handleNextRequest() {
+    const { request, response } = queue.shift();
+    if (queue.length > 0) setImmediate(handleNextRequest);
+    if (!request.socket.destroyed) handleRequest(request, response);
+  }
+  return (request, response) => {
+    if (queue.length === 0) setImmediate(handleNextRequest);
+    queue.push({ request, response });
+  };
+}
+
+/**
  * Serves the Express `app`, directly or through `handleRequest`, and returns `{ url, close }`.
  * `close` gives open requests `gracePeriodMs` to finish.
  */
 export async function startHttpServer(app, { host, port, gracePeriodMs, handleRequest = app }) {
-  const server = createServer(createMessageClasses(app), handleRequest).listen(port, host);
+  const server = createServer(createMessageClasses(app), queueRequests(handleRequest));
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  await once(server, 'listening');
+  await once(server.listen(port, host), 'listening');
 
   async function close() {
     const timer = setTimeout(() => server.closeAllConnections(), gracePeriodMs);
