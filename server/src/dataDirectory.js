@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 export function getDataPaths(dataDirectory) {
@@ -9,9 +9,20 @@ export function getDataPaths(dataDirectory) {
   };
 }
 
-/** Creates the directories, readable by the server's user only, and returns their paths. */
+/** Makes every file and directory that this process creates private to its user. */
+export function restrictFileModes() {
+  process.umask(0o077);
+}
+
+/** Creates the directories and returns their paths. */
 export function prepareDataDirectory(dataDirectory) {
   const paths = getDataPaths(dataDirectory);
-  mkdirSync(paths.fileDirectory, { recursive: true, mode: 0o700 });
+  mkdirSync(paths.fileDirectory, { recursive: true });
+  // With a new database, the server would remove every stored file as an orphan.
+  if (!existsSync(paths.databasePath) && readdirSync(paths.fileDirectory).length > 0) {
+    throw new Error(
+      `${paths.databasePath} is missing, but ${paths.fileDirectory} holds files. Put the database back, or restore a backup to an empty directory.`,
+    );
+  }
   return paths;
 }

@@ -8,7 +8,7 @@ import { createLogger } from './adapters/logger.js';
 import { createMapAdapters } from './adapters/mapAdapters.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { createApp } from './app.js';
-import { prepareDataDirectory } from './dataDirectory.js';
+import { prepareDataDirectory, restrictFileModes } from './dataDirectory.js';
 import { closeDatabase, openDatabase } from './db/database.js';
 import { startHttpServer } from './httpServer.js';
 import { startJobs } from './jobs.js';
@@ -68,6 +68,7 @@ async function startServer(settings) {
   context.logger.info({ url: httpServer.url }, 'Listening');
 }
 
+restrictFileModes();
 try {
   await startServer(readSettings(serverSettingsSchema, process.env));
 } catch (error) {

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { systemClock } from '../adapters/clock.js';
+import { restrictFileModes } from '../dataDirectory.js';
 import { readSettings, storageSettingsSchema } from '../settings/settings.js';
 import { backupCommands } from './backup.js';
 import { mapCommands } from './map.js';
@@ -33,6 +34,7 @@ async function runCommand([name, ...commandArguments]) {
   return command.run({ dataDirectory, clock: systemClock }, ...commandArguments);
 }
 
+restrictFileModes();
 try {
   console.log(await runCommand(process.argv.slice(2)));
 } catch (error) {

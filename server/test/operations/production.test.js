@@ -1,6 +1,9 @@
 import { once } from 'node:events';
+import { statSync, writeFileSync } from 'node:fs';
 import { request as createHttpRequest } from 'node:http';
+import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
+import { getDataPaths, prepareDataDirectory } from '../../src/dataDirectory.js';
 import { createTemporaryDirectory, startProductionServer } from '../support/processes.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 import { createClient } from '../support/testServer.js';
@@ -51,4 +54,18 @@ test('invalid settings stop the start and are all named', async () => {
   await expect(startServers({ PORT: 'http', MAIL_FROM: '' })).rejects.toThrow(
     /Exit code 1.*PORT.*MAIL_FROM/s,
   );
+});
+
+test('stored files without their database stop the start', async () => {
+  const dataDirectory = createTemporaryDirectory();
+  writeFileSync(join(prepareDataDirectory(dataDirectory).fileDirectory, 'invoice.pdf'), 'content');
+  await expect(startServers({ DATA_DIRECTORY: dataDirectory })).rejects.toThrow(
+    /Exit code 1.*kilomark.sqlite is missing/s,
+  );
+});
+
+test("only the server's user can read the database", async () => {
+  const dataDirectory = createTemporaryDirectory();
+  await startServers({ DATA_DIRECTORY: dataDirectory });
+  expect(statSync(getDataPaths(dataDirectory).databasePath).mode & 0o777).toBe(0o600);
 });
