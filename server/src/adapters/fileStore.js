@@ -1,4 +1,4 @@
-import { open, rm, writeFile } from 'node:fs/promises';
+import { open, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 async function syncDirectory(directory) {
@@ -26,5 +26,11 @@ export function createFileStore(directory) {
     }
   }
 
-  return { directory, getPath, write, remove };
+  /** Gives the file that `write` stored at `filePath` the durable name `storagePath`. */
+  async function move(filePath, storagePath) {
+    await rename(filePath, getPath(storagePath));
+    await syncDirectory(directory);
+  }
+
+  return { directory, getPath, write, move, remove };
 }

@@ -12,6 +12,8 @@ function toApiError(error) {
   if (error.status === 413) {
     return new ApiError(413, 'payload_too_large', `The body exceeds ${error.limit} bytes`);
   }
+  // The error of `response.sendFile`, whose message holds the file's path on the server.
+  if (error.status === 404) return new ApiError(404, 'not_found', 'The stored file is missing');
   // Express and its body parser give a 4xx status to errors in the request's encoding.
   if (error.status >= 400 && error.status < 500) {
     return new ApiError(error.status, 'bad_request', error.message);
@@ -30,6 +32,8 @@ export function handleErrors({ logger }) {
     if (apiError.status >= 500) {
       logger.error({ err: error, method: request.method, path: request.path }, 'Request failed');
     }
-    response.status(apiError.status).json({ error: apiError });
+    // A download has described its file before it fails.
+    response.removeHeader('Content-Disposition');
+    response.status(apiError.status).type('json').json({ error: apiError });
   };
 }

@@ -5,6 +5,10 @@ import {
   UNATTACHED_LIFETIME_MS,
 } from '../../src/services/documents/cleanup.js';
 import {
+  MIN_ORPHAN_AGE_MS,
+  removeOrphanedFiles,
+} from '../../src/services/documents/orphanedFiles.js';
+import {
   addMember,
   addVehicle,
   describeError,
@@ -102,11 +106,30 @@ test('an old file that no document names is removed', async () => {
   await expect.poll(() => listStoredFiles(server)).toHaveLength(2);
   const documentFiles = await listStoredFiles(server);
   await fileStore.write('orphan.jpg', 'bytes');
-  const oldTime = new Date(clock.now() - UNATTACHED_LIFETIME_MS - 1000);
+  const oldTime = new Date(clock.now() - MIN_ORPHAN_AGE_MS - 1000);
   for (const name of await listStoredFiles(server))
     await utimes(fileStore.getPath(name), oldTime, oldTime);
 
-  await deleteExpiredUploads(server.context);
+  await removeOrphanedFiles(server.context);
 
   expect(await listStoredFiles(server)).toEqual(documentFiles);
+});
+
+test('a new file that no document names yet is kept', async () => {
+  const { server } = await startServer();
+  const { fileStore, clock } = server.context;
+  await fileStore.write('upload.tmp', 'bytes');
+  await utimes(fileStore.getPath('upload.tmp'), new Date(clock.now()), new Date(clock.now()));
+  await removeOrphanedFiles(server.context);
+  expect(await listStoredFiles(server)).toEqual(['upload.tmp']);
+});
+
+test("a missing file gives a JSON error without the server's paths", async () => {
+  const { server, owner } = await startServer();
+  const { fileStore } = server.context;
+  const { id } = await addDocument(owner);
+  for (const name of await listStoredFiles(server)) await fileStore.remove(name);
+  const response = await owner.get(`/documents/${id}`);
+  expect(response).toMatchObject(describeError(404, 'not_found'));
+  expect(response.text).not.toContain(fileStore.directory);
 });

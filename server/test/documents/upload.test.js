@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import { request as sendRequest } from 'node:http';
 import { expect, test } from 'vitest';
 import { DOCUMENT_LIMITS } from '../../../domain/documents/documents.js';
@@ -101,6 +102,17 @@ test('an interrupted upload leaves no file', async () => {
   await once(request.destroy(), 'error');
 
   await expect.poll(() => listStoredFiles(server)).toEqual([]);
+});
+
+test('an upload whose received file is removed during its processing stores nothing', async () => {
+  const { server, owner, vehicle } = await startServer();
+  const { fileProcessor } = server.context;
+  const { prepareFile } = fileProcessor;
+  // A disconnection removes the file.
+  fileProcessor.prepareFile = ({ filePath }) => rm(filePath).then(prepareFile);
+  await uploadFile(owner, { vehicleId: vehicle.id });
+  expect(await listStoredFiles(server)).toEqual([]);
+  expect((await getChanges(owner, vehicle)).items).toEqual([]);
 });
 
 test('concurrent uploads of one id store one document', async () => {

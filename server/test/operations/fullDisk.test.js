@@ -1,7 +1,7 @@
 import { existsSync, openSync } from 'node:fs';
 import { expect, test, vi } from 'vitest';
 import { createLogger } from '../../src/adapters/logger.js';
-import { createFastOverrides, uploadFile } from '../documents/documentFixtures.js';
+import { createFastOverrides, listStoredFiles, uploadFile } from '../documents/documentFixtures.js';
 import {
   addRecord,
   buildRecord,
@@ -56,6 +56,13 @@ test('an upload gives 507 and stores no document', async () => {
   vi.spyOn(server.context.fileStore, 'write').mockRejectedValue(error);
   expect(await uploadFile(owner, { vehicleId: vehicle.id })).toMatchObject(STORAGE_FULL);
   expect((await getChanges(owner, vehicle)).items).toEqual([]);
+});
+
+test('an upload that the database refuses leaves no file', async () => {
+  const { server, owner, vehicle } = await startServerWithVehicle(createFastOverrides());
+  server.database.$client.pragma('query_only = ON');
+  await uploadFile(owner, { vehicleId: vehicle.id });
+  await expect.poll(() => listStoredFiles(server)).toEqual([]);
 });
 
 test.runIf(existsSync('/dev/full'))('a log on a full disk does not stop the server', async () => {

@@ -1,5 +1,7 @@
+import { DAY_MS } from '../../../../domain/dates.js';
 import { startPeriodicJob } from '../periodicJob.js';
 import { deleteExpiredUploads } from './cleanup.js';
+import { removeOrphanedFiles } from './orphanedFiles.js';
 import { startScanQueue } from './scanQueue.js';
 
 const EXPIRY_INTERVAL_MS = 3_600_000;
@@ -10,6 +12,11 @@ export function startDocumentJobs(context) {
     intervalMs: EXPIRY_INTERVAL_MS,
     run: () => deleteExpiredUploads(context),
   });
+  const stopOrphanRemoval = startPeriodicJob(context, {
+    name: 'orphaned file removal',
+    intervalMs: DAY_MS,
+    run: () => removeOrphanedFiles(context),
+  });
   const stopScanQueue = startScanQueue(context);
-  return () => Promise.all([stopExpiry(), stopScanQueue()]);
+  return () => Promise.all([stopExpiry(), stopOrphanRemoval(), stopScanQueue()]);
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import {
   FILE_EXTENSIONS_BY_MIME,
   normalizeDocumentName,
@@ -7,14 +6,12 @@ import {
 import { runTransaction } from '../../db/queries.js';
 import { ApiError, createFieldError } from '../../errors.js';
 import { documentResource } from '../../resources/documents.js';
-import { purgeDeletedFiles } from '../fileDeletions.js';
 import { findAuthor } from '../sync/authors.js';
 import { assertNotDeleted, buildEntity, insertEntity } from '../sync/entities.js';
 import { createFieldTimes } from '../sync/fieldMerge.js';
 import { getCurrentInstant } from '../time.js';
 import { authorizeVehicle } from '../vehicles/access.js';
 import { assertVehicleWritable } from '../vehicles/planLimits.js';
-import { scheduleDocumentFileDeletion } from './cleanup.js';
 import { findDocument, getGuardingVehicleId, updateDocument } from './documents.js';
 import { assertStorageAvailable } from './storageLimit.js';
 
@@ -44,8 +41,15 @@ function authorizeUpload(context, user, document) {
   return access;
 }
 
+/** Removes files that no row names. It needs no write to the database, which a full disk refuses. */
+async function discardFiles({ fileStore }, { storagePath, thumbnailPath }) {
+  await fileStore.remove(storagePath);
+  if (thumbnailPath) await fileStore.remove(thumbnailPath);
+}
+
 /** Stores the file without its metadata, and its thumbnail. Returns their columns. */
-async function storeFiles({ fileProcessor, fileStore }, { path, mime, size }) {
+async function storeFiles(context, { path, mime, size }) {
+  const { fileProcessor, fileStore } = context;
   const prepared = await fileProcessor.prepareFile({ filePath: path, mime });
   if (!prepared) {
     throw new ApiError(
@@ -60,9 +64,10 @@ async function storeFiles({ fileProcessor, fileStore }, { path, mime, size }) {
   const thumbnailPath = thumbnailBytes && `${baseName}-thumbnail.jpg`;
   try {
     if (thumbnailPath) await fileStore.write(thumbnailPath, thumbnailBytes);
-    await fileStore.write(storagePath, cleanedBytes ?? createReadStream(path));
+    if (cleanedBytes) await fileStore.write(storagePath, cleanedBytes);
+    else await fileStore.move(path, storagePath);
   } catch (error) {
-    if (thumbnailPath) await fileStore.remove(thumbnailPath);
+    await discardFiles(context, { storagePath, thumbnailPath });
     throw error;
   }
   return { mime, sizeBytes: cleanedBytes?.length ?? size, pageCount, storagePath, thumbnailPath };
@@ -108,9 +113,6 @@ export async function storeUpload(context, user, { file, body }) {
     );
     return document;
   } finally {
-    if (document?.storagePath !== storedFiles.storagePath) {
-      scheduleDocumentFileDeletion(context, storedFiles);
-      await purgeDeletedFiles(context);
-    }
+    if (document?.storagePath !== storedFiles.storagePath) await discardFiles(context, storedFiles);
   }
 }
