@@ -16,7 +16,7 @@ import { validateRequest } from './middleware/validateRequest.js';
  * @property {string} [bodyLimit] The maximum size of a JSON body; the default is '100kb'.
  * @property {{ schema, createParser: Function }} [multipart] Replaces the JSON parser with the
  *   middleware `createParser(context)`. `schema` describes the whole form, with its files.
- * @property {{ limit: number, windowMs: number, getKey?: Function }[]} [rateLimits]
+ * @property {object[]} [rateLimits] Each holds the options of `limitRate`.
  * @property {{ status: number, schema?, contentTypes?: string[] }} response
  * @property {Function} handle `(context, { user, access, params, query, body, request, response })`
  *   returns the JSON body or its promise. With `response.contentTypes`, it sends the response itself.

@@ -3,8 +3,19 @@ import { ApiError } from '../errors.js';
 
 export const HOUR_MS = 3_600_000;
 
-/** Allows `limit` requests per `windowMs` for each `getKey(input)`; by default, each client IP. */
-export function limitRate({ rateLimitMultiplier = 1 }, { limit, windowMs, getKey }) {
+// Not `skipFailedRequests`, which also skips a request whose client disconnects early.
+const SKIP_UNAVAILABLE_OPTIONS = {
+  skipSuccessfulRequests: true,
+  requestWasSuccessful: (_request, response) => response.statusCode === 503,
+};
+
+/**
+ * Allows `limit` requests per `windowMs` for each `getKey(input)`; by default, each client IP.
+ * With `skipsUnavailable`, a request answered with 503 does not count, so that the retries during
+ * an outage do not lock the user out after it.
+ */
+export function limitRate({ rateLimitMultiplier = 1 }, options) {
+  const { limit, windowMs, getKey, skipsUnavailable } = options;
   const message = `More than ${limit * rateLimitMultiplier} requests in ${windowMs / 1000} s`;
   return rateLimit({
     limit: limit * rateLimitMultiplier,
@@ -12,6 +23,7 @@ export function limitRate({ rateLimitMultiplier = 1 }, { limit, windowMs, getKey
     standardHeaders: true,
     legacyHeaders: false,
     ...(getKey && { keyGenerator: (_request, response) => getKey(response.locals) }),
+    ...(skipsUnavailable && SKIP_UNAVAILABLE_OPTIONS),
     handler: (_request, _response, next) => next(new ApiError(429, 'rate_limited', message)),
   });
 }

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { DAY_MS } from '../../../domain/dates.js';
-import { SIGN_IN_CODE_LENGTH } from '../../../domain/preferences.js';
 import { getEmailKey, HOUR_MS } from '../middleware/limitRate.js';
 import { initialPreferencesSchema, sessionSchema } from '../schemas/users.js';
 import { emailSchema } from '../schemas/values.js';
@@ -16,8 +15,8 @@ export const authRoutes = [
     request: { body: z.strictObject({ email: emailSchema }) },
     rateLimits: [
       { limit: 100, windowMs: HOUR_MS },
-      { limit: 8, windowMs: HOUR_MS, getKey: getEmailKey },
-      { limit: 20, windowMs: DAY_MS, getKey: getEmailKey },
+      { limit: 8, windowMs: HOUR_MS, getKey: getEmailKey, skipsUnavailable: true },
+      { limit: 20, windowMs: DAY_MS, getKey: getEmailKey, skipsUnavailable: true },
     ],
     response: { status: 204 },
     handle: (context, { body }) => sendSignInCode(context, body.email),
@@ -30,7 +29,7 @@ export const authRoutes = [
     request: {
       body: z.strictObject({
         email: emailSchema,
-        code: z.string().trim().length(SIGN_IN_CODE_LENGTH),
+        code: z.string().trim(),
         preferences: initialPreferencesSchema,
       }),
     },

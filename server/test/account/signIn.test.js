@@ -48,6 +48,12 @@ describe('codes', () => {
     },
   );
 
+  test('a code of another length is a wrong code', async () => {
+    const server = await startTestServer();
+    const code = await requestCode(server);
+    expect(await verifyCode(server, code.slice(1))).toMatchObject(INVALID_CODE);
+  });
+
   test('a code works once', async () => {
     const server = await startTestServer();
     const code = await requestCode(server);

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createSmtpMailer } from '../../src/adapters/smtpMailer.js';
 import { readAllRows } from '../support/database.js';
 import { describeError, inviteMember, startServerWithVehicle } from '../support/fixtures.js';
@@ -30,7 +30,7 @@ test.each([
   );
 });
 
-test.each([
+const MAIL_REQUESTS = [
   ['a code', requestCode],
   [
     'an invitation',
@@ -41,13 +41,31 @@ test.each([
     'a transfer',
     ({ owner, vehicle }) => owner.post(`/vehicles/${vehicle.id}/transfer`, { toEmail: EMAIL }),
   ],
-])('while SMTP is down, %s gives 503 and stores nothing', async (_name, sendRequest) => {
-  const fixture = await startServers();
-  await fixture.smtp.close();
-  const rows = readAllRows(fixture.server.database);
-  expect(await sendRequest(fixture)).toMatchObject(MAIL_UNAVAILABLE);
-  expect(readAllRows(fixture.server.database)).toEqual(rows);
-});
+];
+
+test.each(MAIL_REQUESTS)(
+  'while SMTP is down, %s gives 503 and stores nothing',
+  async (_name, sendRequest) => {
+    const fixture = await startServers();
+    await fixture.smtp.close();
+    const rows = readAllRows(fixture.server.database);
+    expect(await sendRequest(fixture)).toMatchObject(MAIL_UNAVAILABLE);
+    expect(readAllRows(fixture.server.database)).toEqual(rows);
+  },
+);
+
+test.each(MAIL_REQUESTS)(
+  'retries during an outage do not use up the limit of %s',
+  async (_name, sendRequest) => {
+    const fixture = await startServerWithVehicle({ rateLimitMultiplier: 1 });
+    const send = vi
+      .spyOn(fixture.server.context.mailer, 'send')
+      .mockRejectedValue(new Error('Down'));
+    for (let index = 0; index < 31; index += 1) await sendRequest(fixture).expect(503);
+    send.mockRestore();
+    expect((await sendRequest(fixture)).ok).toBe(true);
+  },
+);
 
 test('a failed resend leaves the previous code valid', async () => {
   const fixture = await startServers();
