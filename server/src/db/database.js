@@ -11,6 +11,8 @@ export function openDatabase(path) {
   const client = new Database(path);
   client.pragma('journal_mode = WAL');
   client.pragma('synchronous = FULL');
+  // Otherwise a deleted account stays readable in the file's free pages.
+  client.pragma('secure_delete = ON');
   // SQLite's default of 2 MB, not better-sqlite3's 16 MB: the operating system caches the file too.
   client.pragma('cache_size = -2000');
   const database = drizzle({ client, casing: 'snake_case' });

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { runTransaction } from '../db/queries.js';
 import { signInCodes, users } from '../db/schema/accounts.js';
 import { memberships, transfers } from '../db/schema/sharing.js';
@@ -12,10 +12,17 @@ import { removeUserTripSummaries } from './trips/tripSummaries.js';
 import { listOwnedVehicles } from './vehicles/access.js';
 import { removeVehicle } from './vehicles/vehicles.js';
 
+/** An invitation or transfer that another account claimed with its code belongs to that account. */
 function deleteRowsWithEmail({ database }, email) {
   database.delete(signInCodes).where(eq(signInCodes.email, email)).run();
-  database.delete(memberships).where(eq(memberships.invitedEmail, email)).run();
-  database.delete(transfers).where(eq(transfers.toEmail, email)).run();
+  database
+    .delete(memberships)
+    .where(and(eq(memberships.invitedEmail, email), isNull(memberships.userId)))
+    .run();
+  database
+    .delete(transfers)
+    .where(and(eq(transfers.toEmail, email), isNull(transfers.toUserId)))
+    .run();
 }
 
 function removeUser(context, user) {

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { dumpRowsAsText } from '../support/database.js';
 import {
@@ -9,11 +10,13 @@ import {
   buildReceipt,
   describeError,
   getChanges,
+  getLatestInvitationCode,
   inviteMember,
   listVehicles,
   startServerWithVehicle,
   startTransfer,
 } from '../support/fixtures.js';
+import { createTemporaryDirectory } from '../support/processes.js';
 import { getInstantBeforeStart, startTestServer } from '../support/testServer.js';
 
 describe('PATCH /me', () => {
@@ -59,6 +62,30 @@ describe('DELETE /me', () => {
     const rowsText = dumpRowsAsText(server.database);
     expect(rowsText).not.toContain(owner.user.id);
     expect(rowsText).not.toContain(owner.user.email);
+  });
+
+  test("leaves none of the account's text in the database file", async () => {
+    const dataDirectory = createTemporaryDirectory();
+    const { server, owner, vehicle } = await startServerWithVehicle({ dataDirectory });
+    await addRecord(owner, vehicle, { notes: 'Private note '.repeat(300) });
+    await owner.delete('/me').expect(200);
+    const client = server.database.$client;
+    client.pragma('wal_checkpoint(TRUNCATE)');
+    expect(readFileSync(client.name).includes('Private note')).toBe(false);
+  });
+
+  test.each([
+    ['an invitation', inviteMember, '/vehicles'],
+    ['a transfer', startTransfer, '/transfers'],
+  ])('keeps %s to its address that another account claimed', async (_name, send, listPath) => {
+    const { server, owner, vehicle } = await startServerWithVehicle();
+    const [spareAccount, mainAccount] = [server.signIn(), server.signIn()];
+    await send(owner, vehicle, spareAccount.user.email);
+    await mainAccount
+      .post('/invitations/redeem', { code: getLatestInvitationCode(server) })
+      .expect(200);
+    await spareAccount.delete('/me').expect(200);
+    expect((await mainAccount.get(listPath)).body.items).toHaveLength(1);
   });
 
   test('ends every session', async () => {
