@@ -6,6 +6,8 @@ import { getEnergyTypes } from '../../../domain/vehicles.js';
 import { records } from '../db/schema/records.js';
 import { ApiError, createFieldError } from '../errors.js';
 import { recordFields } from '../schemas/records.js';
+import { idSchema } from '../schemas/values.js';
+import { listAttachmentIds } from '../services/documents/attachments.js';
 import { defineSyncedResource } from '../services/sync/defineSyncedResource.js';
 import { assertNotDeleted, findEntity } from '../services/sync/entities.js';
 import { getPublicName } from '../services/users.js';
@@ -75,6 +77,12 @@ export const recordResource = defineSyncedResource({
   // completeFields supplies recordedAt and authorName.
   defaults: { ...RECORD_DEFAULTS, recordedAt: undefined },
   readOnlyFields: { authorName: z.string().nullable() },
+  derivedFields: {
+    attachmentIds: z
+      .array(idSchema)
+      .meta({ description: 'The documents with this recordId. Absent in the change feed.' }),
+  },
+  deriveFields: (context, record) => ({ attachmentIds: listAttachmentIds(context, record) }),
   completeFields,
   checkWrite,
 });

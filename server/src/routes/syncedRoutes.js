@@ -5,6 +5,7 @@ import {
   deleteEntity,
   findEntity,
   getEntity,
+  serializeEntity,
   updateEntity,
 } from '../services/sync/entities.js';
 
@@ -34,7 +35,7 @@ export function createSyncedRoutes(path, resource) {
       request: { body: resource.createSchema },
       response: { status: 201, schema },
       handle: (context, { access, body }) =>
-        resource.serialize(createEntity(context, resource, access, body)),
+        serializeEntity(context, resource, createEntity(context, resource, access, body)),
     },
     {
       method: 'get',
@@ -43,7 +44,8 @@ export function createSyncedRoutes(path, resource) {
       access: createEntityAccess(resource, 'read'),
       request: { params: idParamsSchema },
       response: { status: 200, schema },
-      handle: (context, { params }) => resource.serialize(getEntity(context, resource, params.id)),
+      handle: (context, { params }) =>
+        serializeEntity(context, resource, getEntity(context, resource, params.id)),
     },
     {
       method: 'patch',
@@ -54,7 +56,7 @@ export function createSyncedRoutes(path, resource) {
       response: { status: 200, schema },
       handle(context, { access, params, body }) {
         const input = { ...getUpdateFields(params, body), id: params.id };
-        return resource.serialize(updateEntity(context, resource, access, input));
+        return serializeEntity(context, resource, updateEntity(context, resource, access, input));
       },
     },
     {

@@ -31,7 +31,7 @@ const copiedVehicleFields = {
 
 /** Strict, so that a client cannot store a route or a location by mistake. */
 export const tripSummaryInputSchema = z.strictObject({
-  ...makeFieldsOptional(tripFields, ['startAt', 'endAt']),
+  ...makeFieldsOptional(tripFields, ['tripId', 'startAt', 'endAt']),
   formerVehicle: z.strictObject(copiedVehicleFields).optional().meta({
     description:
       'With a null vehicleId, stores a new summary detached; a stored one keeps its vehicle.',

@@ -14,7 +14,7 @@ test('an entity appears once, in its current state', async () => {
   const { id } = await addRecord(owner, vehicle);
   const { body: data } = await owner.patch(`/records/${id}`, { notes: 'Edited' });
   expect((await getChanges(owner, vehicle)).items).toEqual([
-    { resource: 'record', id, deleted: false, data },
+    { resource: 'record', id, deleted: false, data: { ...data, attachmentIds: undefined } },
   ]);
 });
 

@@ -31,6 +31,12 @@ describe('odometer', () => {
     expect(await getOdometer(owner, vehicle)).toBe(50_012);
   });
 
+  test('a trip without tripId counts', async () => {
+    const { owner, vehicle } = await startServerWithVehicle();
+    await addTripSummary(owner, vehicle, { tripId: undefined });
+    expect(await getOdometer(owner, vehicle)).toBe(50_012);
+  });
+
   test('a trip that spans a reading counts for its share after it', async () => {
     const { owner, vehicle } = await startServerWithVehicle();
     await addTripSummary(owner, vehicle, { distanceKm: 100 });

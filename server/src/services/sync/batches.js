@@ -2,7 +2,7 @@ import { runTransaction } from '../../db/queries.js';
 import { ApiError } from '../../errors.js';
 import { parseInput } from '../../schemas/parse.js';
 import { authorizeVehicle } from '../vehicles/access.js';
-import { createEntity, deleteEntity, findEntity } from './entities.js';
+import { createEntity, deleteEntity, findEntity, serializeEntity } from './entities.js';
 
 /** Returns the item's result. Only a refusal is caught: any other failure aborts the batch. */
 function runBatchItem(id, writeItem) {
@@ -18,7 +18,7 @@ function createBatchItem(context, resource, user, item) {
   const input = parseInput(resource.createSchema, item, 'item');
   const access = authorizeVehicle(context, user, input.vehicleId, 'write');
   const row = createEntity(context, resource, access, input);
-  return { id: row.id, status: 201, data: resource.serialize(row) };
+  return { id: row.id, status: 201, data: serializeEntity(context, resource, row) };
 }
 
 function deleteBatchItem(context, resource, user, id) {

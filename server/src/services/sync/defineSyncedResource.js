@@ -20,6 +20,9 @@ import { defineChangesQuery } from './pagination.js';
  * @property {object} fields The zod shape of the fields that clients write.
  * @property {object} [defaults] The value of each field that a create may leave out.
  * @property {object} [readOnlyFields] The zod shape of the response's columns that the server sets.
+ * @property {object} [derivedFields] The zod shape of the fields that follow from other entities.
+ *   They change without a new revision, so the change feed omits them.
+ * @property {Function} [deriveFields] `(context, row)` returns the values of `derivedFields`.
  * @property {Function} [completeFields] `(context, { fields, previous, author, access })` returns
  *   the fields to write, with those that follow from them. An insert has `author`, not `previous`.
  * @property {Function} [checkWrite] `(context, { entity, previous, access })` throws to refuse an
@@ -27,7 +30,7 @@ import { defineChangesQuery } from './pagination.js';
  * @property {Function} [onDelete] `(context, row)`
  */
 
-function createSchemas({ name, fields, defaults, readOnlyFields }) {
+function createSchemas({ name, fields, defaults, readOnlyFields, derivedFields }) {
   const entitySchema = z.object({
     id: idSchema,
     vehicleId: idSchema,
@@ -38,7 +41,9 @@ function createSchemas({ name, fields, defaults, readOnlyFields }) {
     updatedAt: instantSchema,
   });
   return {
-    schema: entitySchema.meta({ id: name[0].toUpperCase() + name.slice(1) }),
+    schema: entitySchema
+      .extend(makeFieldsOptional(derivedFields))
+      .meta({ id: name[0].toUpperCase() + name.slice(1) }),
     serialize: (row) => pickSchemaFields(entitySchema, row),
     createSchema: z.strictObject({
       id: idSchema.optional(),
@@ -68,6 +73,6 @@ function defineQueries(table) {
 
 /** @param {SyncedResourceDefinition} definition */
 export function defineSyncedResource(definition) {
-  const resource = { defaults: {}, ...definition };
+  const resource = { defaults: {}, derivedFields: {}, ...definition };
   return { ...resource, ...createSchemas(resource), ...defineQueries(resource.table) };
 }

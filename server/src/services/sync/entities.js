@@ -29,6 +29,11 @@ export function getEntity(context, resource, id) {
   throw createNotFoundError(resource.name, id);
 }
 
+/** Returns `row` as the resource's own routes do, with its derived fields. */
+export function serializeEntity(context, resource, row) {
+  return Object.assign(resource.serialize(row), resource.deriveFields?.(context, row));
+}
+
 /** Builds a new row from a create's input, without its revision. */
 export function buildEntity(context, resource, { id, createdAt, editedAt, ...values }) {
   const editedAtMs = capClientTimeMs(context, editedAt);

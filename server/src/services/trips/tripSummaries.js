@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { getRecordedAt } from '../../../../domain/records.js';
 import { copyVehicleFields } from '../../../../domain/trips/trips.js';
@@ -41,7 +42,8 @@ function prepareMerge(context, previous, { editedAt, ...fields }) {
 }
 
 /** Returns the write of a POST, whose `formerVehicle` counts for a new summary only. */
-export function prepareTripCreate(context, user, { tripId, formerVehicle, editedAt, ...input }) {
+export function prepareTripCreate(context, user, body) {
+  const { tripId = randomUUID(), formerVehicle, editedAt, ...input } = body;
   const previous = findOwnTripSummary(context, user, tripId);
   const fields = { ...input, ...resolveTimes(context, input, previous) };
   if (previous) {
