@@ -26,6 +26,7 @@ export const INITIAL_DETECTOR_STATE = {
 
 const toPoint = ({ lat, lng, timeMs }) => ({ lat, lng, timeMs });
 export const isManual = (state) => state.manualStartMs !== null;
+const isRecording = (state) => state.trip !== null || isManual(state);
 
 /** Runs `mutate` on a result that holds a shallow copy of `state`. */
 function runTransition(state, mutate) {
@@ -168,10 +169,6 @@ export function startManualTrip(state, nowMs) {
 /** Ends the open trip now. */
 export function stopTrip(state) {
   return runTransition(state, endTrip);
-}
-
-export function isRecording(state) {
-  return state.trip !== null || isManual(state);
 }
 
 /** Whether a trip or a candidate is open, or coarse fixes have just shown a move. */
