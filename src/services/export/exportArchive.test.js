@@ -4,8 +4,10 @@ import JSZip from 'jszip';
 import { createDevice, createOfflineDevice, syncDevices } from '../../../dev/testing/devices';
 import { exportLogbook, importContent, previewImport } from '../../../dev/testing/importFlow';
 import { addRecord, addVehicle, createRecordValues } from '../../../dev/testing/logbookFixtures';
+import { applyTextEdits, textEditsArbitrary } from '../../../dev/testing/textEdits';
 import { ARCHIVE_TABLES, RECORDS_TABLE, toTableRows } from '../../../domain/archive/tables';
 import { addDays } from '../../../domain/dates';
+import { ImportError } from '../../../domain/import/problems';
 import { ENERGY_TYPES, EXPENSE_CATEGORIES } from '../../../domain/records';
 import { listRecords } from '../../db/records';
 import { undoImport } from '../import/lastImport';
@@ -133,6 +135,46 @@ test('a damaged row of the ZIP is rejected with its file and number', async () =
   expect(draft.rejectedArchiveRows).toMatchObject([
     { entry: { fileName: 'trips.csv', rowNumber: 2 }, problem: { code: 'outOfRange' } },
   ]);
+});
+
+describe('a damaged ZIP is refused with an ImportError, or previewed', () => {
+  let account;
+  let bytes;
+
+  beforeAll(async () => {
+    ({ account } = await createOfflineDevice());
+    await fillLogbook(account);
+    ({ bytes } = await exportLogbook(account));
+  });
+
+  const isHandled = (content) =>
+    previewImport(account, content).then(
+      () => true,
+      (error) => error instanceof ImportError || Promise.reject(error),
+    );
+
+  test('with any bytes changed', async () => {
+    const changesArbitrary = fc.array(fc.tuple(fc.nat(bytes.length - 1), fc.nat(255)));
+    await fc.assert(
+      fc.asyncProperty(changesArbitrary, (changes) =>
+        isHandled(Object.assign(bytes.slice(), Object.fromEntries(changes))),
+      ),
+      { numRuns: 50 },
+    );
+  });
+
+  test('with any edit of a table', async () => {
+    const tables = [RECORDS_TABLE, ...Object.values(ARCHIVE_TABLES)];
+    await fc.assert(
+      fc.asyncProperty(fc.constantFrom(...tables), textEditsArbitrary, async (table, edits) => {
+        const zip = await JSZip.loadAsync(bytes);
+        const text = await zip.file(table.fileName).async('string');
+        zip.file(table.fileName, applyTextEdits(text, edits));
+        return isHandled(await zip.generateAsync({ type: 'uint8array' }));
+      }),
+      { numRuns: 50 },
+    );
+  });
 });
 
 test('export, then import, gives the same records', async () => {

@@ -12,6 +12,7 @@ import {
   SPREADSHEET,
   SPRITMONITOR_EXPORT,
 } from '../../../dev/testing/importFixtures';
+import { applyTextEdits, textEditsArbitrary } from '../../../dev/testing/textEdits';
 import { isCalendarDate } from '../../../domain/dates.js';
 import {
   describeImportError,
@@ -110,18 +111,6 @@ test('a damaged export gives valid records or a described error, never a crash',
     LUBELOGGER_FUEL_EXPORT,
     SPREADSHEET,
   ];
-  const edit = fc.record({
-    position: fc.nat(),
-    deletedLength: fc.nat(60),
-    insertedText: fc.oneof(
-      fc.string({ unit: fc.constantFrom(...'",;\n#-.e09\\'), maxLength: 4 }),
-      fc.constantFrom('constructor', '__proto__', '1e99'),
-    ),
-  });
-  const applyEdit = (text, { position, deletedLength, insertedText }) => {
-    const index = position % (text.length + 1);
-    return text.slice(0, index) + insertedText + text.slice(index + deletedLength);
-  };
   const isValid = ({ date, odometer, quantity, amountMinor }) =>
     isCalendarDate(date) &&
     odometer >= 0 &&
@@ -129,8 +118,8 @@ test('a damaged export gives valid records or a described error, never a crash',
     Number.isSafeInteger(amountMinor ?? 0);
 
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom(...exports), fc.array(edit), (text, edits) =>
-      listRecords(edits.reduce(applyEdit, text)).then(
+    fc.asyncProperty(fc.constantFrom(...exports), textEditsArbitrary, (text, edits) =>
+      listRecords(applyTextEdits(text, edits)).then(
         (records) => records.every(isValid),
         (error) => error instanceof ImportError && describeImportError(error) !== '',
       ),
