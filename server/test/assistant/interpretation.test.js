@@ -43,6 +43,15 @@ test.each([
 });
 
 test.each([
+  ['parking fines', ['fines']],
+  ['parking, fines', ['parking', 'fines']],
+  ['brake repairs', ['brakes']],
+  ['brakes and other repairs', ['brakes', 'maintenance']],
+])('"%s" has the topics %j', (text, topics) => {
+  expect(interpretText(`What did I spend on ${text}?`).topics).toEqual(topics);
+});
+
+test.each([
   ['over 200 euros', { min: 200 }],
   ['under €1,500', { max: 1500 }],
   ['between 10 and 20.50 euros', { min: 10, max: 20.5 }],

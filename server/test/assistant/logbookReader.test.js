@@ -31,7 +31,9 @@ function toRow(vehicle, fields) {
   return { ...RECORD_DEFAULTS, ...syncFields, ...identity, ...fields };
 }
 
-/** Stores lists of records with the arbitrary `fields`, and calls `check` on each with an `input`. */
+/**
+ * Stores lists of records with the arbitrary `fields`, and calls `check` on each with an `input`.
+ */
 async function checkProperty(fields, inputArbitrary, check) {
   const { server, vehicle } = await startServerWithVehicle();
   const logbook = createLogbookReader(server.context, { today: TODAY, utcOffsetMs: 0 });

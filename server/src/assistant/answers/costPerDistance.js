@@ -20,7 +20,9 @@ function describeRate({ formatter }, totals, distanceKm) {
   return `${rates.join(' + ')} per ${formatter.distanceSymbol} (${formatTotal(totals, formatter)} over ${formatter.formatDistance(distanceKm)})`;
 }
 
-/** Counts the distance of only the vehicles with such a cost: petrol is not spread over an EV's km. */
+/**
+ * Counts the distance of only the vehicles with such a cost: petrol is not spread over an EV's km.
+ */
 export function answerCostPerDistance(fullScope) {
   const selection = selectRecords(fullScope, 'amount');
   const totals = selection.listTotals();

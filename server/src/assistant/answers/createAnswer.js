@@ -134,7 +134,9 @@ function answerPeriods(scope) {
   return answers.find(({ isUnderstood }) => isUnderstood === false) ?? joinAnswers(answers);
 }
 
-/** Answers by rule the Scope `scope`, less its period. Returns `{ text, recordIds, isUnderstood }`. */
+/**
+ * Answers by rule the Scope `scope`, less its period. Returns `{ text, recordIds, isUnderstood }`.
+ */
 export function createAnswer(scope) {
   const { lines, recordIds, isUnderstood = true } = findObjection(scope) ?? answerPeriods(scope);
   return {

@@ -43,7 +43,9 @@ function answerFillGroups(scope, isUsable, getKey, answerGroup) {
   );
 }
 
-/** Follows `sentence` with the fill that `direction` ranks first by `getValue`; at 0, the latest. */
+/**
+ * Follows `sentence` with the fill that `direction` ranks first by `getValue`; at 0, the latest.
+ */
 function answerRankedFill(scope, sentence, fills, { name, getValue, direction }) {
   const { id } = fills.reduce((leader, fill) =>
     direction * (getValue(fill) - getValue(leader)) < 0 ? fill : leader,

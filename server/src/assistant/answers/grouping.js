@@ -52,7 +52,9 @@ export function groupItems(items, getKey) {
   return [...groups];
 }
 
-/** Lists the rows of `items` by a key of GROUPINGS. `summarize(group)` returns `{ value, text }`. */
+/**
+ * Lists the rows of `items` by a key of GROUPINGS. `summarize(group)` returns `{ value, text }`.
+ */
 export function listGroupRows(scope, items, grouping, summarize) {
   const { getKey, formatKey } = GROUPINGS[grouping];
   return groupItems(items, getKey).map(([key, group]) => ({

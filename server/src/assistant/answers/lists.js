@@ -33,7 +33,9 @@ export function answerList(fullScope) {
   return recordCount ? answer : { ...answer, recordIds: selection.listCitedIds() };
 }
 
-/** A size, a brand or a number has no field of its own, but the notes on its subject may hold it. */
+/**
+ * A size, a brand or a number has no field of its own, but the notes on its subject may hold it.
+ */
 export function answerDetail(scope) {
   const records = hasSubject(scope.query)
     ? selectRecords(scope, 'notes').listLatest(DEFAULT_LIST_LENGTH)

@@ -1,8 +1,8 @@
 import { RECORD_LIMITS } from '../../../../domain/records.js';
 
 /**
- * @typedef {object} Scope What an answer function takes. It returns `{ lines, recordIds }`, the text
- * and the records that it cites, with `isUnderstood: false` if it has no answer.
+ * @typedef {object} Scope What an answer function takes. It returns `{ lines, recordIds }`, the
+ * text and the records that it cites, with `isUnderstood: false` if it has no answer.
  * @property {object} query See interpretQuestion.js.
  * @property {object[]} vehicles Those that the answer covers.
  * @property {?{ startDate: string, endDate: string }} period One of the query's, or null.
@@ -21,7 +21,9 @@ export const ALL_TIME = {
 
 export const hasCue = ({ query }, ...cues) => cues.some((cue) => query.cues.includes(cue));
 
-/** Returns the record selection that the scope's query is about, within a filter's `requirement`. */
+/**
+ * Returns the record selection that the scope's query is about, within a filter's `requirement`.
+ */
 export function selectRecords({ logbook, vehicles, range, currency, query }, requirement) {
   return logbook.selectRecords({ ...query, vehicles, range, currency, requirement });
 }

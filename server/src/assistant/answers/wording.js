@@ -33,7 +33,7 @@ export function describePeriod({ period, formatter: { formatDate, formatMonth } 
   return `from ${formatDate(startDate)} to ${formatDate(endDate)}`;
 }
 
-export const describeTopics = (topics, conjunction) =>
+const describeTopics = (topics, conjunction) =>
   joinList(
     topics.map((topic) => TOPICS[topic].label),
     conjunction,

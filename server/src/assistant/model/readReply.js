@@ -37,7 +37,8 @@ function listNumbers(text) {
 
 /**
  * Returns the `{ text, citedRecordIds }` of a model's reply `content`, without the citations that
- * `prompt` did not supply. Throws if it is malformed or states a number that `prompt` does not hold.
+ * `prompt` did not supply. Throws if it is malformed or states a number that `prompt` does not
+ * hold.
  */
 export function readReply(content, prompt) {
   const json = content.replace(REASONING_PATTERN, '').replace(CODE_FENCE_PATTERN, '');

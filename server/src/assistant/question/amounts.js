@@ -19,7 +19,9 @@ export function findCurrencySymbol(text) {
   return CURRENCY_SYMBOLS[word] ?? word ?? null;
 }
 
-/** Returns `text` without its limits on an amount, and those `amountBounds`: `{ min, max }` or null. */
+/**
+ * Returns `text` without its limits on an amount, and those `amountBounds`: `{ min, max }` or null.
+ */
 export function extractAmountBounds(text) {
   let amountBounds = null;
   function takeBounds(phrase, ...match) {

@@ -1,8 +1,9 @@
 import { findRule, GROUP, MONEY, RANK, TIME_RATE } from './features.js';
 
-// A condition is a part of a question that changes its right answer. Each intent lists those that its
-// answer function applies, and a question with any other is refused: ignoring it would answer another
-// question. `description` completes "I can’t take … into account"; features.js explains `all` and `none`.
+// A condition is a part of a question that changes its right answer. Each intent lists those that
+// its answer function applies, and a question with any other is refused: ignoring it would answer
+// another question. `description` completes "I can’t take … into account"; features.js explains
+// `all` and `none`.
 
 const defineCondition = (description, all, none = []) => ({ description, all, none });
 

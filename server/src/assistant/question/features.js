@@ -1,7 +1,7 @@
 import { isWithinTopic } from './topics.js';
 
-// A feature of a query is one of its cues, or one of those that `listFeatures` derives. A rule passes
-// when the query has a feature of each list in its `all`, and none of its `none`.
+// A feature of a query is one of its cues, or one of those that `listFeatures` derives. A rule
+// passes when the query has a feature of each list in its `all`, and none of its `none`.
 
 export const MONEY = ['money', 'costlier', 'dearest', 'cheapest', 'price'];
 export const RANK = ['most', 'least', 'dearest', 'cheapest'];

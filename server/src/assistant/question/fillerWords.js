@@ -1,5 +1,6 @@
-// Words that change nothing in any answer. A word that could name a thing or a property, or limit or
-// negate the question, does not belong here: outside the vocabulary, it is searched for or refused.
+// Words that change nothing in any answer. A word that could name a thing or a property, or limit
+// or negate the question, does not belong here: outside the vocabulary, it is searched for or
+// refused.
 export const FILLER_WORDS = [
   // Articles, pronouns and quantifiers
   `a, an, the, this, my, our, your, his, her, their, its, me, i, we, us, you, mine, ours, yours, myself,

@@ -54,7 +54,10 @@ function inheritPeriods({ cues, periods }, previous) {
   return periods.length > 0 ? periods : previous.periods;
 }
 
-/** "And tolls?" replaces the subject and keeps the limits; "And how much was the battery?" keeps neither. */
+/**
+ * "And tolls?" replaces the subject and keeps the limits; "And how much was the battery?" keeps
+ * neither.
+ */
 function inheritFilters(query, ownIntent, previous) {
   const keepsSubject = !hasSubject(query) && !SUBJECT_FREE_INTENTS.includes(ownIntent);
   const { topics, terms, excludedTopics } = previous;

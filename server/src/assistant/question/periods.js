@@ -51,8 +51,9 @@ function boundPeriod({ startDate, endDate }, preposition, isFromEnd, today) {
 }
 
 /**
- * Replaces each period in the space-separated words of `text` with "period". Returns that `text` and
- * `periods`, inclusive date ranges in the order written, or null if one names an impossible or ambiguous date.
+ * Replaces each period in the space-separated words of `text` with "period". Returns that `text`
+ * and `periods`, inclusive date ranges in the order written, or null if one names an impossible or
+ * ambiguous date.
  */
 export function extractPeriods(text, today) {
   const periods = [];

@@ -3,7 +3,7 @@ import { CUE_ENTRIES } from './cues.js';
 import { PERIOD_WORDS } from './periodPatterns.js';
 import { extractPeriods } from './periods.js';
 import { correctName, correctSpelling } from './spelling.js';
-import { isWithinTopic, TOPIC_ENTRIES } from './topics.js';
+import { isWithinTopic, listTopicsInText, TOPIC_ENTRIES } from './topics.js';
 import { createVehicleNames } from './vehicleNames.js';
 import { createPhraseMatcher, removePlural, splitWords } from './words.js';
 
@@ -34,10 +34,19 @@ const QUOTATION_PATTERN = /["“”«»]([^"“”«»]+)["“”«»]/g;
 // The word after "at" names a vendor, even one called Total or Renault.
 const VENDOR_PATTERN =
   /(?<!look |looking )\bat (?!(?:the|an?|my|our|all|what|which|how|least|most|present|its?|last|now|once)\b)(\p{L}\S*)/gu;
+const LIST_SEPARATOR_PATTERN = /(\p{L}+) ?[,;/+] ?(?=(\p{L}+))/gu;
 const RECORD_COUNT_PATTERN = /\b(last|latest|top|first) (\d{1,2}|two|three|four|five|ten)\b/;
 const RECORD_COUNT_WORDS = { two: 2, three: 3, four: 4, five: 5, ten: 10 };
 const COMMAND_PATTERN =
   /^(?:(?:please|can you|could you) )*(?:add(?! up)|log|create|delete|remove|edit|set|remind me to)\b/;
+
+/** Punctuation is dropped later, and "parking, fines" must not become "parking fines". */
+function spellOutTopicLists(question) {
+  const isTopic = (word) => listTopicsInText(word).length > 0;
+  return question.replace(LIST_SEPARATOR_PATTERN, (match, word, nextWord) =>
+    isTopic(word) && isTopic(nextWord) ? `${word} and ` : match,
+  );
+}
 
 function extractRecordCount(text) {
   const count = RECORD_COUNT_PATTERN.exec(text)?.[2];
@@ -110,9 +119,8 @@ export function readQuestion(question, { vehicles, today }) {
     literalWords.push(...splitWords(text));
     return '';
   }
-  const plainText = splitWords(question.replace(QUOTATION_PATTERN, takeLiteral))
-    .join(' ')
-    .replace(INTERJECTION_PATTERN, '');
+  const unquotedText = spellOutTopicLists(question.replace(QUOTATION_PATTERN, takeLiteral));
+  const plainText = splitWords(unquotedText).join(' ').replace(INTERJECTION_PATTERN, '');
   const typedWords = splitWords(plainText.replace(VENDOR_PATTERN, takeLiteral));
 
   const { words, vehicleIds } = readVehicles(typedWords, vehicles);

@@ -20,7 +20,9 @@ export function hasTerms(text, terms) {
   });
 }
 
-/** Lists the letters that any text with `term` has, in order. A "y" can be the "ies" of a plural. */
+/**
+ * Lists the letters that any text with `term` has, in order. A "y" can be the "ies" of a plural.
+ */
 export function listRequiredLetters(term) {
   return [...getStem(term)].filter((letter) => letter !== 'y');
 }

@@ -1,8 +1,8 @@
 import { getPartLabel } from '../../../../domain/parts/catalog.js';
 
-// A topic is what a question is about. `label` follows "spent on"; `phrases` name it in a question or
-// a record's title, with the French that garages print; `parent` is the broader topic; and `kind`,
-// `energyType`, `category` or `partKey` is the record field that decides a match.
+// A topic is what a question is about. `label` follows "spent on"; `phrases` name it in a question
+// or a record's title, with the French that garages print; `parent` is the broader topic; and
+// `kind`, `energyType`, `category` or `partKey` is the record field that decides a match.
 
 const defineEnergy = (energyType, label, phrases) => ({
   label,

@@ -27,9 +27,9 @@ function listNames({ make, model, plate, type, fuelType }, vehicles) {
 }
 
 /**
- * Returns the `words` of the names of `vehicles`, and `extractVehicles(words)`, which replaces those
- * names with "vehicle" and lists the `vehicleIds` that they mean. A name in the Set `commonWords`, such as the "Up"
- * of "fill up", counts only after "the" or "my".
+ * Returns the `words` of the names of `vehicles`, and `extractVehicles(words)`, which replaces
+ * those names with "vehicle" and lists the `vehicleIds` that they mean. A name in the Set
+ * `commonWords`, such as the "Up" of "fill up", counts only after "the" or "my".
  */
 export function createVehicleNames(vehicles, commonWords) {
   const idsByName = new Map();

@@ -69,7 +69,9 @@ async function wordAnswer(context, user, scope, questions) {
   return (await requestModelAnswer(context, prompt)) ?? ruleAnswer;
 }
 
-/** Answers the question in `body` from the logbook that `user` may read, and returns the exchange. */
+/**
+ * Answers the question in `body` from the logbook that `user` may read, and returns the exchange.
+ */
 export async function answerQuestion(context, user, body) {
   assertConsent(user);
   assertPremium(context, user);

@@ -3,7 +3,10 @@ import { MAX_EXCHANGE_COUNT } from '../../../../domain/assistant.js';
 import { chatExchanges, chatExchangeVehicles } from '../../db/schema/assistant.js';
 import { listVehicleAccess } from '../vehicles/access.js';
 
-/** Selects the user's exchanges, newest first, without those on a vehicle that they can no longer read. */
+/**
+ * Selects the user's exchanges, newest first, without those on a vehicle that they can no longer
+ * read.
+ */
 function selectExchanges(context, user, condition) {
   const { database } = context;
   const readableIds = listVehicleAccess(context, user).map(({ vehicle }) => vehicle.id);
@@ -35,7 +38,9 @@ export function findExchange(context, user, questionId) {
   return selectExchanges(context, user, eq(chatExchanges.questionId, questionId)).get();
 }
 
-/** Stores an exchange on `vehicleIds`, and drops the oldest beyond the limit. Call in a transaction. */
+/**
+ * Stores an exchange on `vehicleIds`, and drops the oldest beyond the limit. Call in a transaction.
+ */
 export function storeExchange({ database }, values, vehicleIds) {
   const isOwn = eq(chatExchanges.userId, values.userId);
   // A retry can overlap the request that it repeats; the later answer stays.

@@ -48,7 +48,10 @@ export function listDerivedReminders(context, vehicle, today) {
   return deriveReminders(listVehicleRows(context, reminders, vehicle), { ...history, today });
 }
 
-/** Returns the result of `listPartConditions` for the stored `vehicle` on `today`, in a user's `units`. */
+/**
+ * Returns the result of `listPartConditions` for the stored `vehicle` on `today`, in a user's
+ * `units`.
+ */
 export function listDerivedParts(context, vehicle, today, units) {
   const { services, odometer } = getServiceHistory(context, vehicle, ne(records.partIds, []));
   const storedParts = listVehicleRows(context, parts, vehicle);

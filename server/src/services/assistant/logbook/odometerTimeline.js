@@ -33,7 +33,8 @@ const nextReadingQuery = defineReadingQuery(
 
 /**
  * Returns an odometer timeline that equals the one of all the readings of `vehicle` at each of
- * `timesMs`. It holds only the readings around those times that `createOdometerTimeline` would keep.
+ * `timesMs`. It holds only the readings around those times that `createOdometerTimeline` would
+ * keep.
  */
 export function sampleOdometerTimeline(context, vehicle, timesMs) {
   const { database } = context;

@@ -29,7 +29,9 @@ const REQUIREMENTS = {
 // People log parts and fees under either kind.
 const TITLED_KINDS = ['maintenance', 'expense'];
 
-/** Naming the kinds, even all of them, lets SQLite seek the dates in the records_kind_date index. */
+/**
+ * Naming the kinds, even all of them, lets SQLite seek the dates in the records_kind_date index.
+ */
 export function matchVehicleKinds(vehicles, kinds = RECORD_KINDS) {
   const vehicleIds = vehicles.map(({ id }) => id);
   return and(inArray(records.vehicleId, vehicleIds), inArray(records.kind, kinds));

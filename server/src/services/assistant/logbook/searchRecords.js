@@ -18,7 +18,10 @@ function matchCandidates(terms) {
   );
 }
 
-/** Lists each distinct `text` that holds `terms` among the records of `condition`, with their `rowIds`. */
+/**
+ * Lists each distinct `text` that holds `terms` among the records of `condition`, with their
+ * `rowIds`.
+ */
 export function searchRecords(database, condition, terms) {
   return database
     .select({
