@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import openApiDocument from '../../openapi.json';
 import { routes } from '../../src/routes/index.js';
 import { createOpenApiDocument } from '../../src/openapi/createOpenApiDocument.js';
+import { createFastOverrides, uploadFile } from '../documents/documentFixtures.js';
 import { roleCases } from '../roles/roleCases.js';
 import { startServerWithVehicle } from '../support/fixtures.js';
 import {
@@ -124,3 +125,23 @@ test.each(operations.filter(({ parameters, requestBody }) => requestBody || para
     expect(await listFailures(fixture, method, boundary, (status) => status !== 500)).toEqual([]);
   },
 );
+
+test('POST /documents refuses invalid form fields and never gives 500', async () => {
+  const { owner, vehicle } = await startServerWithVehicle(createFastOverrides());
+  const { content } = openApiDocument.paths['/documents'].post.requestBody;
+  const { file, ...fieldSchemas } = content['multipart/form-data'].schema.properties;
+  async function listStatuses(listValues) {
+    const statuses = [];
+    for (const [name, schema] of Object.entries(fieldSchemas)) {
+      for (const value of listValues(schema)) {
+        statuses.push((await uploadFile(owner, { vehicleId: vehicle.id, [name]: value })).status);
+      }
+    }
+    return statuses;
+  }
+
+  expect(new Set(await listStatuses(listOutOfRangeValues))).toEqual(new Set([400]));
+  expect(
+    await listStatuses(() => BOUNDARY_VALUES.filter((value) => typeof value === 'string')),
+  ).not.toContain(500);
+});
