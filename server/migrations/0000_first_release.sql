@@ -100,6 +100,9 @@ CREATE TABLE `documents` (
 --> statement-breakpoint
 CREATE INDEX `documents_revision` ON `documents` (`vehicle_id`,`revision`);--> statement-breakpoint
 CREATE INDEX `documents_author` ON `documents` (`author_id`);--> statement-breakpoint
+CREATE INDEX `documents_record` ON `documents` (`vehicle_id`,`record_id`);--> statement-breakpoint
+CREATE INDEX `documents_storage_path` ON `documents` (`storage_path`);--> statement-breakpoint
+CREATE INDEX `documents_thumbnail_path` ON `documents` (`thumbnail_path`);--> statement-breakpoint
 CREATE TABLE `scan_jobs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
@@ -176,7 +179,7 @@ CREATE TABLE `records` (
 --> statement-breakpoint
 CREATE INDEX `records_revision` ON `records` (`vehicle_id`,`revision`);--> statement-breakpoint
 CREATE INDEX `records_author` ON `records` (`author_id`);--> statement-breakpoint
-CREATE INDEX `records_kind_date` ON `records` (`vehicle_id`,`kind`,`date`);--> statement-breakpoint
+CREATE INDEX `records_kind_date` ON `records` (`vehicle_id`,`kind`,`date`,`currency`,`category`,`amount_minor`);--> statement-breakpoint
 CREATE INDEX `records_odometer` ON `records` (`vehicle_id`,`odometer`,`recorded_at`);--> statement-breakpoint
 CREATE INDEX `records_reading_time` ON `records` (`vehicle_id`,`recorded_at`) WHERE odometer is not null;--> statement-breakpoint
 CREATE INDEX `records_services` ON `records` (`vehicle_id`) WHERE (reminder_ids <> '[]' or part_ids <> '[]');--> statement-breakpoint

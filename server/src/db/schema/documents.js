@@ -21,7 +21,12 @@ export const documents = sqliteTable(
     thumbnailPath: text(),
     uploadedAt: text().notNull(),
   },
-  (table) => createSyncedIndexes('documents', table),
+  (table) => [
+    ...createSyncedIndexes('documents', table),
+    index('documents_record').on(table.vehicleId, table.recordId),
+    index('documents_storage_path').on(table.storagePath),
+    index('documents_thumbnail_path').on(table.thumbnailPath),
+  ],
 );
 
 export const scanJobs = sqliteTable(

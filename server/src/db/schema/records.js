@@ -33,7 +33,15 @@ export const records = sqliteTable(
   },
   (table) => [
     ...createSyncedIndexes('records', table),
-    index('records_kind_date').on(table.vehicleId, table.kind, table.date),
+    // The last three columns let the assistant total a logbook without reading its rows.
+    index('records_kind_date').on(
+      table.vehicleId,
+      table.kind,
+      table.date,
+      table.currency,
+      table.category,
+      table.amountMinor,
+    ),
     index('records_odometer').on(table.vehicleId, table.odometer, table.recordedAt),
     index('records_reading_time')
       .on(table.vehicleId, table.recordedAt)
