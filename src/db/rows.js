@@ -31,8 +31,25 @@ export async function deleteRowsIn(db, table, column, values, condition = sql`tr
   }
 }
 
+function toDriverValue(column, value = column.default ?? null) {
+  return value === null ? null : column.mapToDriverValue(value);
+}
+
+/**
+ * Starts an insert that takes `rows` as one JSON parameter: Drizzle's `values` builds an SQL object
+ * for each cell, which costs more than the insert.
+ */
+function buildInsert(db, table, rows) {
+  const columns = Object.entries(getTableColumns(table));
+  const cells = rows.map((row) => columns.map(([key, column]) => toDriverValue(column, row[key])));
+  const selection = sql.raw(columns.map((_, index) => `value ->> ${index}`).join());
+  // Without a WHERE clause, SQLite reads ON CONFLICT as the condition of a join.
+  const query = sql`select ${selection} from json_each(${JSON.stringify(cells)}) where true`;
+  return db.insert(table).select(query);
+}
+
 export async function insertRows(db, table, rows) {
-  for (const chunk of splitIntoChunks(rows)) await db.insert(table).values(chunk);
+  for (const chunk of splitIntoChunks(rows)) await buildInsert(db, table, chunk);
 }
 
 /** Returns the conflict clause that overwrites a row, unless that would leave it as it is. */
@@ -48,6 +65,6 @@ export function createOverwriteClause(table, target) {
 /** Inserts whole `rows`, replacing those with the same `id`. Keys without a column are ignored. */
 export async function upsertRows(db, table, rows) {
   for (const chunk of splitIntoChunks(rows)) {
-    await db.insert(table).values(chunk).onConflictDoUpdate(createOverwriteClause(table, table.id));
+    await buildInsert(db, table, chunk).onConflictDoUpdate(createOverwriteClause(table, table.id));
   }
 }
