@@ -108,6 +108,18 @@ describe('writes', () => {
       fiscalPower: 6,
     });
   });
+
+  test("a former member's summary does not get the vehicle's later plate", async () => {
+    const { server, owner, vehicle } = await startServerWithVehicle();
+    const editor = addMember(server, vehicle, 'editor');
+    await addTripSummary(editor, vehicle);
+    await owner.delete(`/vehicles/${vehicle.id}/members/${editor.membershipId}`).expect(204);
+    await owner.patch(`/vehicles/${vehicle.id}`, { plate: 'ZZ-999-ZZ' }).expect(200);
+    await owner.delete(`/vehicles/${vehicle.id}`).expect(204);
+    expect((await getOwnFeed(editor)).items).toMatchObject([
+      { data: { vehicleId: null, vehiclePlate: vehicle.plate } },
+    ]);
+  });
 });
 
 describe("the author's feed", () => {

@@ -7,6 +7,8 @@ import { tripSummaries } from '../../db/schema/trips.js';
 import { createFieldError, createForbiddenError, createNotFoundError } from '../../errors.js';
 import { createFieldTimes, getLatestFieldInstant, mergeFields } from '../sync/fieldMerge.js';
 import { capClientTimeMs } from '../time.js';
+import { findUserById } from '../users.js';
+import { findRole } from '../vehicles/access.js';
 import { assertVehicleWritable } from '../vehicles/planLimits.js';
 import { findTripSummary, removeTripSummary, storeTripSummary } from './tripSummaryStore.js';
 
@@ -99,11 +101,15 @@ function listTripSummaries({ database }, condition) {
   return database.select().from(tripSummaries).where(condition).all();
 }
 
-/** Leaves each summary with its author alone, with the vehicle's final details. Call in a transaction. */
+/**
+ * Leaves each summary with its author alone. It gets the vehicle's final details, unless its author
+ * is a former member, who may no longer read them. Call in a transaction, before any revocation.
+ */
 export function detachTripSummaries(context, vehicle) {
-  const vehicleFields = { ...copyVehicleFields(vehicle), vehicleId: null };
   for (const summary of listTripSummaries(context, eq(tripSummaries.vehicleId, vehicle.id))) {
-    storeTripSummary(context, { ...summary, ...vehicleFields }, summary);
+    const role = findRole(context, findUserById(context, summary.userId), vehicle);
+    const vehicleFields = role && copyVehicleFields(vehicle);
+    storeTripSummary(context, { ...summary, ...vehicleFields, vehicleId: null }, summary);
   }
 }
 

@@ -63,7 +63,7 @@ export function listUserMemberships({ database }, { id, email }) {
 }
 
 /** Returns 'owner', 'editor', 'viewer' or null. */
-function findRole(context, user, vehicle) {
+export function findRole(context, user, vehicle) {
   if (vehicle.ownerId === user.id) return 'owner';
   const membership = listUserMemberships(context, user).find(
     ({ vehicleId }) => vehicleId === vehicle.id,
