@@ -1,8 +1,9 @@
 import { open, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-async function syncDirectory(directory) {
-  const handle = await open(directory, 'r');
+/** Flushes the file or directory at `path` to the disk. */
+export async function syncPath(path) {
+  const handle = await open(path, 'r');
   try {
     await handle.sync();
   } finally {
@@ -19,7 +20,7 @@ export function createFileStore(directory) {
   async function write(storagePath, content) {
     try {
       await writeFile(getPath(storagePath), content, { flush: true });
-      await syncDirectory(directory);
+      await syncPath(directory);
     } catch (error) {
       await remove(storagePath);
       throw error;
@@ -29,7 +30,7 @@ export function createFileStore(directory) {
   /** Gives the file that `write` stored at `filePath` the durable name `storagePath`. */
   async function move(filePath, storagePath) {
     await rename(filePath, getPath(storagePath));
-    await syncDirectory(directory);
+    await syncPath(directory);
   }
 
   return { directory, getPath, write, move, remove };

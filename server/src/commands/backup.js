@@ -1,18 +1,14 @@
 import { existsSync } from 'node:fs';
-import { copyFile, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { copyFile, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import Database from 'better-sqlite3';
+import { syncPath } from '../adapters/fileStore.js';
 import { getDataPaths, prepareDataDirectory } from '../dataDirectory.js';
 import { closeDatabase, openDatabase } from '../db/database.js';
 import { renewEpoch } from '../db/epoch.js';
 
 // A backup has the layout of a data directory. Both commands give the database its final name
 // last, so an interrupted run never leaves a directory that looks complete.
-
-async function syncPath(path) {
-  const handle = await open(path, 'r');
-  await handle.sync().finally(() => handle.close());
-}
 
 /** Stored files are immutable, so a copy of equal size is complete. */
 async function copyMissingFile(sourcePath, targetPath) {

@@ -28,5 +28,3 @@ export const documentResource = defineSyncedResource({
   },
   onDelete: scheduleDocumentFileDeletion,
 });
-
-export const documentResources = [documentResource];

@@ -31,5 +31,3 @@ export const partResource = defineSyncedResource({
   defaults: { lifeKm: null, lifeMonths: null },
   checkWrite: requireEitherField('lifeKm', 'lifeMonths'),
 });
-
-export const reminderResources = [reminderResource, partResource];

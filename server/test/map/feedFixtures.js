@@ -1,8 +1,7 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { onTestFinished } from 'vitest';
 import { createRowReport } from '../../src/map/feeds/feedRows.js';
+import { createTemporaryDirectory } from '../support/processes.js';
 
 export const LYON_BOUNDS = { south: 45.7, west: 4.76, north: 45.82, east: 4.93 };
 
@@ -22,9 +21,7 @@ export async function readFeedText(readItems, text) {
 
 /** Writes `content` to a file that is deleted after the test, and returns its path. */
 export function writeTemporaryFile(fileName, content) {
-  const directory = mkdtempSync(join(tmpdir(), 'kilomark-map-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  const path = join(directory, fileName);
+  const path = join(createTemporaryDirectory(), fileName);
   writeFileSync(path, content);
   return path;
 }

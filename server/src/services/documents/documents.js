@@ -21,6 +21,13 @@ export function getGuardingVehicleId(document, user) {
   return document.vehicleId;
 }
 
+/** Refuses a request that would move a document to the vehicle `requestedId`. */
+export function assertSameVehicle(currentId, requestedId) {
+  if (requestedId && requestedId !== currentId) {
+    throw createFieldError('vehicleId', `Cannot change from ${currentId} to ${requestedId}`);
+  }
+}
+
 function attachDocument(context, document, vehicle) {
   assertVehicleWritable(context, vehicle);
   assertStorageAvailable(context, vehicle.ownerId, document);
@@ -31,9 +38,7 @@ function attachDocument(context, document, vehicle) {
 /** Merges `fields` into the document, and attaches it to the vehicle of `access` if it has none. */
 export function updateDocument(context, access, { id, vehicleId, ...fields }) {
   if (access === null) throw createFieldError('vehicleId', 'Required for an unattached document');
-  if (vehicleId !== undefined && vehicleId !== access.vehicle.id) {
-    throw createFieldError('vehicleId', `Cannot change from ${access.vehicle.id} to ${vehicleId}`);
-  }
+  assertSameVehicle(access.vehicle.id, vehicleId);
   return runTransaction(context.database, () => {
     const document = getDocument(context, id);
     if (document.vehicleId === null) attachDocument(context, document, access.vehicle);

@@ -4,7 +4,7 @@ import {
   normalizeDocumentName,
 } from '../../../../domain/documents/documents.js';
 import { runTransaction } from '../../db/queries.js';
-import { ApiError, createFieldError } from '../../errors.js';
+import { ApiError } from '../../errors.js';
 import { documentResource } from '../../resources/documents.js';
 import { findAuthor } from '../sync/authors.js';
 import { assertNotDeleted, buildEntity, insertEntity } from '../sync/entities.js';
@@ -12,7 +12,12 @@ import { createFieldTimes } from '../sync/fieldMerge.js';
 import { getCurrentInstant } from '../time.js';
 import { authorizeVehicle } from '../vehicles/access.js';
 import { assertVehicleWritable } from '../vehicles/planLimits.js';
-import { findDocument, getGuardingVehicleId, updateDocument } from './documents.js';
+import {
+  assertSameVehicle,
+  findDocument,
+  getGuardingVehicleId,
+  updateDocument,
+} from './documents.js';
 import { assertStorageAvailable } from './storageLimit.js';
 
 /** Returns the document that an earlier upload of `id` stored, attached to `vehicleId` if given. */
@@ -22,9 +27,7 @@ function findReplayedUpload(context, user, { id, vehicleId, kind, recordId, file
   const currentVehicleId = getGuardingVehicleId(document, user);
   if (currentVehicleId !== null) {
     authorizeVehicle(context, user, currentVehicleId, 'write');
-    if (vehicleId && vehicleId !== currentVehicleId) {
-      throw createFieldError('vehicleId', `Cannot change from ${currentVehicleId} to ${vehicleId}`);
-    }
+    assertSameVehicle(currentVehicleId, vehicleId);
   }
   if (currentVehicleId !== null || vehicleId === null) return document;
   const access = authorizeVehicle(context, user, vehicleId, 'write');

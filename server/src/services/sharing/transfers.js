@@ -17,11 +17,13 @@ import { changeOwner } from './changeOwner.js';
 import { generateInvitationCode, hashInvitationCode } from './invitationCodes.js';
 import { createTransferMail } from './invitationMail.js';
 
-const isAddressedTo = (user) =>
-  or(
+function listIncomingTransfers({ database }, user) {
+  const isAddressedToUser = or(
     eq(transfers.toUserId, user.id),
     and(isNull(transfers.toUserId), eq(transfers.toEmail, user.email)),
   );
+  return database.select().from(transfers).where(isAddressedToUser).all();
+}
 
 /** Expiry is derived from the clock, so no job has to run on time. */
 export function getTransferStatus(context, { status, expiresAt }) {
@@ -49,7 +51,7 @@ function getTransfer({ database }, id) {
 
 /** Lists the pending transfers to `user`, then the latest one that they sent of each own vehicle. */
 export function listTransfers(context, user) {
-  const incoming = context.database.select().from(transfers).where(isAddressedTo(user)).all();
+  const incoming = listIncomingTransfers(context, user);
   const latest = listOwnedVehicles(context, user.id).map(({ id }) =>
     findLatestTransfer(context, id),
   );
@@ -105,9 +107,7 @@ export async function startTransfer(context, access, toEmail) {
 
 function getIncomingTransfer(context, user, id) {
   const transfer = getTransfer(context, id);
-  const isRecipient = transfer.toUserId
-    ? transfer.toUserId === user.id
-    : transfer.toEmail === user.email;
+  const isRecipient = listIncomingTransfers(context, user).some((incoming) => incoming.id === id);
   if (!isRecipient) throw createForbiddenError(`transfer ${id} is addressed to another user`);
   return transfer;
 }
