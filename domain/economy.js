@@ -52,9 +52,11 @@ function listIntervalsOfEnergyType(fills) {
 export function listEconomyIntervals(records) {
   const fills = records.filter(({ kind }) => kind === 'fuel');
   const energyTypes = [...new Set(fills.map(({ energyType }) => energyType))];
-  return energyTypes
-    .flatMap((type) => listIntervalsOfEnergyType(fills.filter((fill) => fill.energyType === type)))
-    .map((interval) => ({ ...interval, economy: getAverageEconomy([interval]) }));
+  const intervals = energyTypes.flatMap((type) =>
+    listIntervalsOfEnergyType(fills.filter((fill) => fill.energyType === type)),
+  );
+  for (const interval of intervals) interval.economy = getAverageEconomy([interval]);
+  return intervals;
 }
 
 /** Returns total quantity over total distance of same-energy `intervals`, or null without any. */
