@@ -11,7 +11,7 @@ import { answerOccurrence } from './occurrence.js';
 import { answerCondition } from './parts.js';
 import { answerPrepare } from './preparation.js';
 import { answerDue } from './reminders.js';
-import { ALL_TIME } from './scope.js';
+import { ALL_TIME, changeQuery, hasCue } from './scope.js';
 import { answerSpecification } from './specification.js';
 import { answerSpending } from './spending.js';
 import { answerSummary } from './summary.js';
@@ -134,11 +134,28 @@ function answerPeriods(scope) {
   return answers.find(({ isUnderstood }) => isUnderstood === false) ?? joinAnswers(answers);
 }
 
+/** An overview names each of its items, so it cannot be mistaken for a figure about the terms. */
+function isOverview(scope) {
+  const isGeneral = scope.query.topics.every((topic) => topic === 'maintenance');
+  return isGeneral && hasCue(scope, 'due', 'prepare', 'summary') && !hasCue(scope, 'money', 'when');
+}
+
+function answerQuery(scope) {
+  const { terms } = scope.query;
+  const answer = findObjection(scope) ?? answerPeriods(scope);
+  if (answer.isUnderstood !== false || terms.length === 0 || !isOverview(scope)) return answer;
+
+  const overview = answerQuery(changeQuery(scope, { terms: [] }));
+  if (overview.isUnderstood === false) return answer;
+  const notice = createTextAnswer(`I found nothing about ${quoteTerms(terms)}. Leaving that out:`);
+  return { ...joinAnswers([notice, overview]), isUnderstood: false };
+}
+
 /**
  * Answers by rule the Scope `scope`, less its period. Returns `{ text, recordIds, isUnderstood }`.
  */
 export function createAnswer(scope) {
-  const { lines, recordIds, isUnderstood = true } = findObjection(scope) ?? answerPeriods(scope);
+  const { lines, recordIds, isUnderstood = true } = answerQuery(scope);
   return {
     text: lines.join('\n'),
     recordIds: [...new Set(recordIds)].slice(0, MAX_CITATION_COUNT),

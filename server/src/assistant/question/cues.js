@@ -74,14 +74,14 @@ const CUE_PHRASES = {
 
   due: `due, overdue, upcoming, coming up, come up, soon, expire, expiring, expiry, expiration, renew,
     renewal, run out, reminder, deadline, schedule, scheduled, planned, pending, outstanding, urgent,
-    before my holiday, before my vacation, before my trip, before a long trip, before a road trip,
+    before my holiday, before my vacation, before my trip, before a long trip, before a road trip, before a long road trip,
     approaching, sort out, take care of, deal with, look after, keep an eye on, watch out, required, to do, todo, left, remaining, until, till, day until, day till, late, time for, time to,
     attention, up to date, valid, behind, forgetting, missing, have to, must, book, ahead`,
   need: 'need, needed, needing',
   next: 'next',
   should: 'should, ought, supposed',
   future: 'will, going to, forecast, predict, projection, expect, estimate',
-  prepare: `prepare, preparing, preparation, prep, get ready, ready, checklist, need for, check before, do before, know before, bring, plan for, tip,
+  prepare: `prepare, preparing, preparation, prep, get ready, ready, checklist, need for, check before, do before, know before, bring, plan, planning, tip,
     advice, should i ask, ask for, ask the garage, ask the mechanic, tell the garage, tell the mechanic`,
   condition:
     'condition, still good, still fine, good enough, holding up, wear, worn, wearing, worn out, state, health, healthy, shape, life, status, ok, okay, alright',

@@ -13,7 +13,8 @@ const ORDINAL_WORDS = ['first', 'second', 'third', 'fourth'];
 const UNIT_OFFSETS = { this: 0, current: 0, last: -1, previous: -1, prior: -1, next: 1, coming: 1 };
 const SEASON_NAMES = Object.keys(SEASON_START_MONTHS);
 
-const COUNT = `(?<count>\\d{1,3}|${NUMBER_WORDS.join('|')}|couple of)`;
+const APPROXIMATE_COUNTS = { 'couple of': 2, few: 3 };
+const COUNT = `(?<count>\\d{1,3}|${NUMBER_WORDS.join('|')}|couple of|few)`;
 const UNIT = '(?<unit>day|week|month|quarter|year)s?';
 const RELATIVE = `(?<relative>${Object.keys(UNIT_OFFSETS).join('|')})`;
 const MONTH = `(?<month>${MONTH_NAMES.join('|')}|${MONTH_NAMES.map((name) => name.slice(0, 3)).join('|')}|sept)`;
@@ -32,7 +33,7 @@ export const PERIOD_WORDS = [
 
 function parseCount(text) {
   if (text === undefined || text === 'a') return 1;
-  return text === 'couple of' ? 2 : NUMBER_WORDS.indexOf(text) + 1 || Number(text);
+  return APPROXIMATE_COUNTS[text] ?? (NUMBER_WORDS.indexOf(text) + 1 || Number(text));
 }
 
 const parseMonth = (text) => MONTH_NAMES.findIndex((name) => name.startsWith(text)) + 1;

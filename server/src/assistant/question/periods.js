@@ -8,7 +8,8 @@ const RANGE_PATTERN =
   /between (?:the )?@(\d+) and (?:the )?@(\d+)|(?:from |since )?@(\d+) (?:to|until|till|through) (?:the )?@(\d+)/g;
 const BOUND_PATTERN =
   /\b(since|after|before|until|till|up to|by) (?:the )?(?:(?:beginning|start|(end)) of )?@(\d+)/g;
-const FUTURE_PATTERN = /\b(?:due|upcoming|will|expires?|planned|scheduled|need)\b/;
+const FUTURE_PATTERN =
+  /\b(?:due|upcoming|will|expires?|planned|scheduled|need|should|must|prepare|get ready|coming up)\b/;
 // `[pattern, replacement]`: each spells out the period that a comparison leaves implicit.
 const COMPARISON_REWRITES = [
   [/\b(this (week|month|quarter|year)\b.* (?:than|with|to|vs|versus|or) last)$/, '$1 $2'],
