@@ -8,6 +8,7 @@ import { generateFuelReceipt } from '../../../dev/scans/generateFuelReceipt.mjs'
 import { photographPage } from '../../../dev/scans/photographPage.mjs';
 import { createRandom } from '../../../dev/random.mjs';
 import { createExtractor } from '../../src/adapters/extractor.js';
+import { createFacturX } from './facturXml.js';
 import { TODAY } from './transcripts.js';
 
 const OCR_TEST_OPTIONS = { timeout: 120_000 };
@@ -19,24 +20,6 @@ const INVOICE_ROWS = [
   ['Plaquettes de frein avant', '180,00'],
 ];
 const TOTAL_ROWS = [['Total TTC', '216,00 €']];
-
-const createFacturX = (
-  typeCode,
-) => `<rsm:CrossIndustryInvoice xmlns:rsm="r" xmlns:ram="a" xmlns:udt="u">
-  <rsm:ExchangedDocument><ram:TypeCode>${typeCode}</ram:TypeCode>
-    <ram:IssueDateTime><udt:DateTimeString format="102">20260411</udt:DateTimeString></ram:IssueDateTime>
-  </rsm:ExchangedDocument>
-  <rsm:SupplyChainTradeTransaction>
-    <ram:ApplicableHeaderTradeAgreement>
-      <ram:SellerTradeParty><ram:Name>Pièces &amp; Pneus</ram:Name></ram:SellerTradeParty>
-    </ram:ApplicableHeaderTradeAgreement>
-    <ram:ApplicableHeaderTradeSettlement><ram:InvoiceCurrencyCode>CHF</ram:InvoiceCurrencyCode>
-      <ram:SpecifiedTradeSettlementHeaderMonetarySummation>
-        <ram:GrandTotalAmount currencyID="CHF">233.45</ram:GrandTotalAmount>
-      </ram:SpecifiedTradeSettlementHeaderMonetarySummation>
-    </ram:ApplicableHeaderTradeSettlement>
-  </rsm:SupplyChainTradeTransaction>
-</rsm:CrossIndustryInvoice>`;
 
 async function extractValues(bytes, mime, extractorOptions) {
   const directory = await mkdtemp(join(tmpdir(), 'kilomark-test-'));
@@ -74,6 +57,12 @@ test('Factur-X data overrides the printed text, which completes it', async () =>
     vendor: 'Pièces & Pneus',
     odometer: 61_200,
   });
+});
+
+test('a malformed Factur-X attachment leaves the printed total', async () => {
+  const facturXml = createFacturX(380).slice(0, -5);
+  const values = await extractPdfValues([INVOICE_ROWS, TOTAL_ROWS], { facturXml });
+  expect(values.amountMinor).toBe(21_600);
 });
 
 test('a Factur-X credit note has a negative amount', async () => {

@@ -97,6 +97,10 @@ test("the make in an owner's name loses to field D.1", () => {
   expect(readValues('C.1 RENAULT LOCATION\nD.1 DACIA').make).toBe('DACIA');
 });
 
+test('a dash under a caption is no value', () => {
+  expect(readValues('D.1 Marque    P.3 Énergie\nTESLA         —')).toEqual({ make: 'TESLA' });
+});
+
 test('unrelated text gives no field', () => {
   expect(readValues('Shopping list\nbread and milk')).toEqual({});
 });

@@ -6,7 +6,7 @@ import { findAmounts } from './printedNumbers.js';
 // the total. What is due ranks below the gross total, because a deposit reduces it.
 const AMOUNT_ROLES = [
   { name: 'change', pattern: /\b(rendue?|a rendre|monnaie|change|ruckgeld)\b(?! [a-z]{4})/ },
-  { name: 'tendered', pattern: /\b(especes?|cash|tender(ed)?|gegeben)\b/ },
+  { name: 'tendered', pattern: /\b(especes?|cash|tender(ed)?|accepted|gegeben)\b/ },
   {
     name: 'unrelated',
     pattern: /\b(capital|indemnite|penalites?|max(imum)?|plafond)\b|\bpre-?auth?ori/,
@@ -37,7 +37,8 @@ const AMOUNT_ROLES = [
   },
   {
     name: 'net',
-    pattern: /\b(ht|hors taxes?|(sub|sous)[ -]?total|net(to)?|ex(cl\w*)?\W+(vat|tax|gst))\b/,
+    pattern:
+      /\b(ht|hors taxes?|taxable|(sub|sous)[ -]?total|net(to)?|ex(cl\w*)?\W+(vat|tax|gst))\b/,
   },
   { name: 'tax', pattern: /\b(tva|vat|tax(es?)?|mwst|ust|iva|btw|[ghp]st)(?![a-z])/ },
   { name: 'total', points: 3, pattern: /\b(t[o0]ta[l1i]e?|tot|summe|totaal)\b/ },
@@ -45,7 +46,8 @@ const AMOUNT_ROLES = [
   {
     name: 'payment',
     points: 2,
-    pattern: /\b(cb|carte|card|visa|mastercard|debit|credit|paye|paid|regle(ment)?|cheque)\b/,
+    pattern:
+      /\b(cb|carte|card|visa|mastercard|debit|credit|paye|paid|payment|paiement|regle(ment)?|cheque)\b/,
   },
 ];
 const UNLABELLED = { name: 'unlabelled', points: 0 };

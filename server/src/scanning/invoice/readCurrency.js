@@ -1,3 +1,4 @@
+import { getCurrencyDecimalCount } from '../../../../domain/money.js';
 import { sumBy } from '../../../../domain/numbers.js';
 import { DOUBTFUL_EVIDENCE, VERIFIED_SCORE } from '../electField.js';
 import { containsText, findMatches } from '../text/findMatches.js';
@@ -15,13 +16,21 @@ const CURRENCY_CLUES = {
 };
 const CODE_VOTES = 3;
 const CONTEXT_VOTES = 2;
+// OCR also reads a stray "@" or "E" as a sign, so a lone sign decides nothing.
+const MIN_CLEAR_LEAD = 2;
+// "RON 95" and "95 RON" are petrol, not Romanian lei.
+const OCTANE_RATING = /ron ?(9\d|100)(?![\d.,])|(?<![\d.,])(9\d|100) ?ron/;
+const TOTAL_WITH_CENTS = /total.*\d[.,]\d\d(?![\d%])/;
 
 function countBesideNumbers(lines, source) {
   const pattern = new RegExp(
     `(?<=\\d {0,2})(${source})(?![a-z])|(?<![a-z])(${source})(?= {0,2}-?\\d)`,
     'g',
   );
-  return findMatches(lines, pattern).length;
+  return findMatches(lines, pattern).filter(
+    ({ before, text, after }) =>
+      !OCTANE_RATING.test(`${before.slice(-4)}${text}${after.slice(0, 6)}`),
+  ).length;
 }
 
 function countVotes(lines, currency) {
@@ -35,12 +44,19 @@ function countVotes(lines, currency) {
 
 /** Returns the candidate for the ISO 4217 currency, from the signs and words of all `transcripts`. */
 export function readCurrency(transcripts) {
-  const [winner, runnerUp] = CURRENCY_CODES.map((currency) => ({
-    currency,
-    voteCount: sumBy(transcripts, (lines) => countVotes(lines, currency)) / transcripts.length,
-  })).sort((a, b) => b.voteCount - a.voteCount);
+  // A misread "¥" would otherwise drop the cents from the total.
+  const hasCents = transcripts.some((lines) => containsText(lines, TOTAL_WITH_CENTS));
+  const currencies = CURRENCY_CODES.filter(
+    (code) => !hasCents || getCurrencyDecimalCount(code) > 0,
+  );
+  const [winner, runnerUp] = currencies
+    .map((currency) => ({
+      currency,
+      voteCount: sumBy(transcripts, (lines) => countVotes(lines, currency)) / transcripts.length,
+    }))
+    .sort((a, b) => b.voteCount - a.voteCount);
   if (!(winner.voteCount > 0)) return [];
   const lead = winner.voteCount - runnerUp.voteCount;
-  const evidence = lead >= 1 ? Math.min(0.6 + 0.08 * lead, 1) : DOUBTFUL_EVIDENCE;
+  const evidence = lead >= MIN_CLEAR_LEAD ? Math.min(0.6 + 0.08 * lead, 1) : DOUBTFUL_EVIDENCE;
   return [{ value: winner.currency, evidence, score: VERIFIED_SCORE }];
 }

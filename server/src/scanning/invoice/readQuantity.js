@@ -73,6 +73,9 @@ const GALLON_WORD = /(?<![a-z])gal(lons?|s)?(?![a-z])|\d ?g(?![a-z])/;
 const MIN_UNIT_PRICE = 0.1;
 const MAX_UNIT_PRICE = 30;
 
+/** British pumps print the price in pence. */
+const isInPence = ({ after }) => /^ ?p(pl|\/|\b)/.test(after);
+
 function isFuelReceipt(lines) {
   return containsText(lines, FUEL_WORD) && !containsText(lines, WORKSHOP_WORD);
 }
@@ -101,12 +104,13 @@ export function findFuelSales(lines) {
   return numbers
     .filter(({ lineIndex }) => !OTHER_LIQUID.test(lines[lineIndex].text))
     .map((number) => {
+      const isMarked = isMarkedAsQuantity(number);
       const unitPrices = numbers
         .filter((other) => other !== number && /[.,]/.test(other.text))
-        // British pumps print the price in pence.
-        .map(({ value, after }) => (/^ ?p(pl|\/|\b)/.test(after) ? value / 100 : value))
+        // Among a shop's amounts, some product matches by chance; only fuel has such a price.
+        .filter((other) => isMarked || /[.,] ?\d{3}/.test(other.text) || isInPence(other))
+        .map((other) => (isInPence(other) ? other.value / 100 : other.value))
         .filter((price) => price >= MIN_UNIT_PRICE && price <= MAX_UNIT_PRICE && price !== 1);
-      const isMarked = isMarkedAsQuantity(number);
       // Without a unit or a label, the larger factor of the product is taken as the quantity.
       const usablePrices = unitPrices.filter(
         (price) => isMarked || (price < number.value && /[.,]/.test(number.text)),

@@ -8,7 +8,15 @@ import { findFuelSales } from './readQuantity.js';
 const CREDIT_NOTE_TITLE =
   /(^| {2})(facture d'avoir|avoir|credit note|credit memo|gutschrift)( {2}|$| n|.{0,8}\d)/;
 const ROUNDING_TOLERANCE = 0.011;
-const POINTS = { taxCheck: 3, fuelCheck: 1.5, largest: 1, repeated: 0.5, computed: 1.5 };
+const POINTS = {
+  cashCheck: 4,
+  taxCheck: 3,
+  subtotal: 2,
+  fuelCheck: 1.5,
+  largest: 1,
+  repeated: 0.5,
+  computed: 1.5,
+};
 
 const isClose = (a, b) => Math.abs(a - b) < ROUNDING_TOLERANCE;
 
@@ -29,21 +37,32 @@ function listImpliedTotals(amounts, taxRates) {
   );
 }
 
+/** Returns what was paid, by the change given. It includes any rounding to the smallest coin. */
 function listCashTotals(amounts) {
-  return listValues(amounts, 'tendered').flatMap((tendered) =>
-    listValues(amounts, 'change').map((change) => roundTo(tendered - change, 2)),
-  );
+  const changes = listValues(amounts, 'change');
+  const cashAmounts = listValues(amounts, 'tendered');
+  return (cashAmounts.length > 0 ? cashAmounts : listValues(amounts, 'payment'))
+    .flatMap((tendered) => changes.map((change) => roundTo(tendered - change, 2)))
+    .filter((value) => value > 0);
 }
 
-function rankTotals(lines) {
-  const amounts = findAmountsWithRoles(lines);
+/** A payment line may be negative on an ordinary invoice, so only the best label's sign counts. */
+function isNegativeTotal(occurrences) {
+  const [best] = occurrences.toSorted((a, b) => b.role.points - a.role.points);
+  return /(^| )[-−][€£$]?$/.test(best.before ?? '');
+}
+
+function rankTotals(lines, amounts, cashTotals) {
   const taxRates = findPercentages(lines).map(({ value }) => value / 100);
   const taxes = listValues(amounts, 'tax', 'includedTax');
   const impliedTotals = listImpliedTotals(amounts, taxRates);
   const fuelSales = findFuelSales(lines);
-  const cashTotals = listCashTotals(amounts);
   const eligibleAmounts = [
     ...amounts.filter(({ role, value }) => role.points !== undefined && value > 0),
+    // Where prices include tax, the "subtotal" can be the only total.
+    ...amounts
+      .filter(({ role, value }) => role.name === 'net' && cashTotals.includes(value))
+      .map((amount) => ({ ...amount, role: { points: POINTS.subtotal } })),
     // Stands in for a total that the OCR missed or misread.
     ...impliedTotals
       .filter(({ matchesRate }) => matchesRate)
@@ -53,30 +72,35 @@ function rankTotals(lines) {
 
   const totals = values.map((value) => {
     const occurrences = eligibleAmounts.filter((amount) => amount.value === value);
-    const isSum =
-      cashTotals.includes(value) || impliedTotals.some((implied) => implied.value === value);
+    const isCashTotal = cashTotals.includes(value);
+    const isSum = impliedTotals.some((implied) => implied.value === value);
     const includesTax = taxes.some((tax) =>
       taxRates.some((rate) => rate > 0 && isClose((value * rate) / (1 + rate), tax)),
     );
     const isFuelCost = fuelSales.some(({ cost }) => cost === value);
     const points =
       Math.max(...occurrences.map(({ role }) => role.points)) +
+      (isCashTotal ? POINTS.cashCheck : 0) +
       (isSum || includesTax ? POINTS.taxCheck : 0) +
       (isFuelCost ? POINTS.fuelCheck : 0) +
       (value === Math.max(...values) ? POINTS.largest : 0) +
       (occurrences.length > 1 ? POINTS.repeated : 0);
     const ocrScore = Math.max(...occurrences.map(({ score }) => score));
-    const isNegative = occurrences.some(({ before }) => /(^| )[-−][€£$]?$/.test(before ?? ''));
-    return { value, points, isNegative, score: isSum || isFuelCost ? VERIFIED_SCORE : ocrScore };
+    const score = isCashTotal || isSum || isFuelCost ? VERIFIED_SCORE : ocrScore;
+    return { value, points, score, isNegative: isNegativeTotal(occurrences) };
   });
   return totals.sort((a, b) => b.points - a.points || b.value - a.value);
 }
 
 /** Returns the candidate for the total with tax, in major units; negative on a credit note. */
 export function readTotal(lines) {
-  const [total, runnerUp] = rankTotals(lines);
+  const amounts = findAmountsWithRoles(lines);
+  const cashTotals = listCashTotals(amounts);
+  const [total, runnerUp] = rankTotals(lines, amounts, cashTotals);
   if (!total) return [];
-  const isClear = total.points >= 3 && total.points - (runnerUp?.points ?? 0) >= 1;
+  const contradictsChange = cashTotals.length > 0 && !cashTotals.includes(total.value);
+  const isClear =
+    total.points >= 3 && total.points - (runnerUp?.points ?? 0) >= 1 && !contradictsChange;
   const isCredit = total.isNegative || containsText(lines, CREDIT_NOTE_TITLE);
   return [
     {

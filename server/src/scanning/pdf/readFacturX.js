@@ -1,7 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 
 import { isCalendarDate } from '../../../../domain/dates.js';
-import { isCurrencyCode, toMinorUnits } from '../../../../domain/money.js';
+import { isCurrencyCode, MAX_AMOUNT_MINOR, toMinorUnits } from '../../../../domain/money.js';
 import { RECORD_LIMITS } from '../../../../domain/records.js';
 import { foldText } from '../../../../domain/text.js';
 import { electField, omitMissingFields } from '../electField.js';
@@ -20,9 +20,18 @@ const xmlParser = new XMLParser({
 
 const toExactField = (value, isValid) => (isValid ? { value, confidence: 1 } : null);
 
-/** Returns the invoice fields in the Cross Industry Invoice `xml`; none for other XML. */
-function parseFacturX(xml) {
-  const invoice = xmlParser.parse(xml).CrossIndustryInvoice;
+function parseInvoiceElement(xml) {
+  try {
+    return xmlParser.parse(xml).CrossIndustryInvoice;
+  } catch {
+    // A malformed attachment must not fail the scan: the printed text has the same fields.
+    return undefined;
+  }
+}
+
+/** Returns the invoice fields in the Cross Industry Invoice `xml`; none for other text. */
+export function parseFacturX(xml) {
+  const invoice = parseInvoiceElement(xml);
   const header = invoice?.ExchangedDocument;
   const transaction = invoice?.SupplyChainTradeTransaction;
   const settlement = transaction?.ApplicableHeaderTradeSettlement;
@@ -34,6 +43,7 @@ function parseFacturX(xml) {
     settlement?.SpecifiedTradeSettlementHeaderMonetarySummation?.GrandTotalAmount,
   );
   const signedTotal = CREDIT_NOTE_TYPE_CODES.includes(header?.TypeCode) ? -Math.abs(total) : total;
+  const amountMinor = toMinorUnits(signedTotal, currency);
   const sellerName = transaction?.ApplicableHeaderTradeAgreement?.SellerTradeParty?.Name;
   const vendor = typeof sellerName === 'string' ? sellerName.replace(/\s+/g, ' ') : '';
   const descriptions = (transaction?.IncludedSupplyChainTradeLineItem ?? []).map((item) =>
@@ -42,7 +52,7 @@ function parseFacturX(xml) {
 
   return omitMissingFields({
     date: toExactField(date, isCalendarDate(date)),
-    amountMinor: toExactField(toMinorUnits(signedTotal, currency), Number.isFinite(total)),
+    amountMinor: toExactField(amountMinor, Math.abs(amountMinor) <= MAX_AMOUNT_MINOR),
     currency: toExactField(currency, isCurrencyCode(currency)),
     vendor: toExactField(vendor.slice(0, RECORD_LIMITS.maxVendorLength), vendor !== ''),
     partKeys: electField(readPartKeysFromDescriptions(descriptions)),

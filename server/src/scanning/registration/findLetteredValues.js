@@ -51,7 +51,9 @@ const CELL = /(?<=^| {2})(?<value>\S+(?: \S+)*)/g;
 /** Returns `{ text, score, lineIndex }` of the folded text after, else under, the label of `name`. */
 export function findLetteredValues(lines, name) {
   const { labelAndValue, captionCell } = PATTERNS[name];
-  const cellsBelow = findMatches(lines, CELL).filter(({ above }) => captionCell.test(above));
+  const cellsBelow = findMatches(lines, CELL).filter(
+    ({ text, above }) => /\w/.test(text) && captionCell.test(above),
+  );
   // In a row of captions, what follows one caption is the next one.
   const matchesBeside = findMatches(lines, labelAndValue).filter(
     ({ groups }) => !isCaption(groups.value),

@@ -1,7 +1,7 @@
 const MAX_CAPTION_DISTANCE_IN_HEIGHTS = 3;
 
 /** Returns the folded text of the cell that stands just above the span from `left` to `right`. */
-function findCaptionAbove(lines, lineIndex, { left, right }) {
+export function findCaptionAbove(lines, lineIndex, { left, right }) {
   const line = lines[lineIndex];
   const minBottom = line.top - MAX_CAPTION_DISTANCE_IN_HEIGHTS * (line.bottom - line.top);
   for (const lineAbove of lines.slice(Math.max(0, lineIndex - 2), lineIndex).reverse()) {
