@@ -52,6 +52,11 @@ describe('amountMinor', () => {
     expect(isDoubtfulField(amountMinor)).toBe(true);
   });
 
+  test('is doubtful when more is due', () => {
+    const { amountMinor } = readFields('Total inc. VAT  14.50\nGrand total  14.50\nTo pay  14.90');
+    expect(isDoubtfulField(amountMinor)).toBe(true);
+  });
+
   test('is doubtful when the OCR passes disagree', () => {
     expect(isDoubtfulField(readOcrFields('Total  86,00', 'Total  36,00').amountMinor)).toBe(true);
   });
@@ -111,6 +116,8 @@ describe('currency', () => {
     ['follows the tax words without a sign', 'Total TTC 58,00', 'EUR'],
     ['tells Canadian dollars by their tax', 'HST 13%  $1.30\nTotal  $11.30', 'CAD'],
     ['is absent without a clue', 'Total 58.00', undefined],
+    ['follows a US address', 'Salem, OR 97301\nTotal 58.00', 'USD'],
+    ['does not take any number for a US address', 'Bill no 97301\nTotal 58.00', undefined],
     ['is not an octane rating', 'RON 95  50.00\n98 RON  20.00', undefined],
     ['is the Romanian code beside an amount', 'Total RON 95.00', 'RON'],
   ]);

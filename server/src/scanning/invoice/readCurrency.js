@@ -1,15 +1,21 @@
 import { getCurrencyDecimalCount } from '../../../../domain/money.js';
 import { sumBy } from '../../../../domain/numbers.js';
 import { DOUBTFUL_EVIDENCE, VERIFIED_SCORE } from '../electField.js';
-import { containsText, findMatches } from '../text/findMatches.js';
+import { containsText, findMatches, matchAnyWord } from '../text/findMatches.js';
 
 const CURRENCY_CODES = 'EUR GBP USD CHF CAD AUD NZD SEK NOK DKK PLN CZK HUF RON MAD JPY'.split(' ');
+
+const US_STATE =
+  'a[klrz]|c[aot]|d[ce]|fl|ga|hi|i[adln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy]';
 
 // OCR confuses €, £ and $, and several countries use $, so the address and the tax words vote too.
 const CURRENCY_CLUES = {
   EUR: { sign: '€|euros?', context: /\b(siret|ttc|rcs|tva|carte bancaire|mwst|iva|btw)\b/ },
   GBP: { sign: '£', context: /\b[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}$|\bvat (no|reg)/ },
-  USD: { sign: '\\$', context: /\b[a-z]{2} \d{5}(-\d{4})?$|\bsales tax\b|\bgallons\b/ },
+  USD: {
+    sign: '\\$',
+    context: matchAnyWord([`(${US_STATE}) \\d{5}(-\\d{4})?$`, 'sales tax', 'gallons']),
+  },
   CAD: { sign: '\\$', context: /\b(hst|tps|tvq|[a-z]\d[a-z] \d[a-z]\d)\b/ },
   AUD: { sign: '\\$', context: /\babn\b/ },
   JPY: { sign: '¥' },

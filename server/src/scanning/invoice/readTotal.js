@@ -98,9 +98,12 @@ export function readTotal(lines) {
   const cashTotals = listCashTotals(amounts);
   const [total, runnerUp] = rankTotals(lines, amounts, cashTotals);
   if (!total) return [];
-  const contradictsChange = cashTotals.length > 0 && !cashTotals.includes(total.value);
+  const isContradicted =
+    (cashTotals.length > 0 && !cashTotals.includes(total.value)) ||
+    // A deposit lowers what is due; nothing raises it above the total.
+    listValues(amounts, 'due').some((due) => due > total.value);
   const isClear =
-    total.points >= 3 && total.points - (runnerUp?.points ?? 0) >= 1 && !contradictsChange;
+    total.points >= 3 && total.points - (runnerUp?.points ?? 0) >= 1 && !isContradicted;
   const isCredit = total.isNegative || containsText(lines, CREDIT_NOTE_TITLE);
   return [
     {
