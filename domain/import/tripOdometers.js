@@ -7,6 +7,8 @@ import { hasValue, parseNumberCell } from './numberCells.js';
 // Many drivers note only the trip counter: the distance since the previous fill. Economy needs
 // odometers, so they are derived. `rows` are one vehicle's `{ entry, record }` in file order.
 
+const [FORWARD, BACKWARD] = [1, -1];
+
 export function readTripKm(entry, { decimalSeparator, distanceUnit }) {
   const distance = parseNumberCell(entry.tripDistance, decimalSeparator)?.value;
   return distance > 0 ? toKm(distance, getDistanceUnit(entry) ?? distanceUnit) : null;
@@ -28,39 +30,30 @@ function setDerivedOdometer(row, odometerKm) {
 
 const hasOdometer = ({ record }) => record.odometer !== null;
 
-/**
- * Derives each missing odometer from the next fill's, where `getStepKm(nextFill)` is not null.
- * No derived odometer falls below an earlier reading.
- */
-function deriveBackward(fills, getStepKm) {
-  let highestKm = 0;
-  const minOdometersKm = fills.map(
-    ({ record }) => (highestKm = Math.max(highestKm, record.odometer)),
-  );
-  for (let index = fills.length - 2; index >= 0; index -= 1) {
-    const [fill, nextFill] = [fills[index], fills[index + 1]];
-    if (hasOdometer(fill) || !hasOdometer(nextFill)) continue;
-    const stepKm = getStepKm(nextFill);
-    const odometerKm = nextFill.record.odometer - stepKm;
-    if (stepKm !== null && odometerKm >= minOdometersKm[index])
-      setDerivedOdometer(fill, odometerKm);
-  }
+/** Returns, for each of `fills`, the next stated odometer, or `endKm` after the last one. */
+function listNextOdometersKm(fills, endKm) {
+  let nextKm = endKm;
+  return [...fills]
+    .reverse()
+    .map(({ record }) => (nextKm = record.odometer ?? nextKm))
+    .reverse();
 }
 
-/** The mirror of deriveBackward, where `getStepKm(fill)` is not null. */
-function deriveForward(fills, getStepKm) {
-  let lowestKm = RECORD_LIMITS.maxOdometerKm;
-  const maxOdometersKm = [...fills]
-    .reverse()
-    .map(({ record }) => (lowestKm = Math.min(lowestKm, record.odometer ?? Infinity)))
-    .reverse();
-  for (let index = 1; index < fills.length; index += 1) {
-    const [previousFill, fill] = [fills[index - 1], fills[index]];
-    if (hasOdometer(fill) || !hasOdometer(previousFill)) continue;
-    const stepKm = getStepKm(fill);
-    const odometerKm = previousFill.record.odometer + stepKm;
-    if (stepKm !== null && odometerKm <= maxOdometersKm[index])
-      setDerivedOdometer(fill, odometerKm);
+/**
+ * Derives each missing odometer from that of the fill before it in `direction`, and never past a
+ * stated one. `getStepKm(fill)` is the distance driven up to `fill`, or null when it is unknown.
+ */
+function deriveRuns(fills, direction, getStepKm) {
+  const isForward = direction === FORWARD;
+  const orderedFills = isForward ? fills : [...fills].reverse();
+  const limitsKm = listNextOdometersKm(orderedFills, isForward ? RECORD_LIMITS.maxOdometerKm : 0);
+  for (let index = 1; index < orderedFills.length; index += 1) {
+    const [knownFill, fill] = [orderedFills[index - 1], orderedFills[index]];
+    if (hasOdometer(fill) || !hasOdometer(knownFill)) continue;
+    const stepKm = getStepKm(isForward ? fill : knownFill);
+    const odometerKm = knownFill.record.odometer + direction * stepKm;
+    const isWithinLimit = direction * (limitsKm[index] - odometerKm) >= 0;
+    if (stepKm !== null && isWithinLimit) setDerivedOdometer(fill, odometerKm);
   }
 }
 
@@ -70,7 +63,7 @@ function deriveFromLastOdometer(fills, lastOdometerKm, answers) {
     record.missedFill ||= Boolean(entry.isFirstFill) || readTripKm(entry, answers) === null;
   }
   setDerivedOdometer(fills.at(-1), lastOdometerKm);
-  deriveBackward(fills, ({ entry }) => readTripKm(entry, answers) ?? 0);
+  deriveRuns(fills, BACKWARD, ({ entry }) => readTripKm(entry, answers) ?? 0);
 }
 
 /**
@@ -82,8 +75,8 @@ export function deriveOdometers(rows, answers) {
   if (fills.some(hasOdometer)) {
     const getStepKm = ({ entry, record }) =>
       record.missedFill || entry.isFirstFill ? null : readTripKm(entry, answers);
-    deriveForward(fills, getStepKm);
-    deriveBackward(fills, getStepKm);
+    deriveRuns(fills, FORWARD, getStepKm);
+    deriveRuns(fills, BACKWARD, getStepKm);
     return;
   }
   const lastOdometerKm = answers.lastOdometersKm?.get(fills[0]?.entry.vehicleKey);

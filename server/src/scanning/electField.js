@@ -3,7 +3,8 @@ import { foldText } from '../../../domain/text.js';
 
 // A candidate is one reading of a field: `{ value, evidence, score }`. `evidence` says how surely
 // the text is that field (its label, its format); `score` says how surely the text was read (the
-// OCR score, or VERIFIED_SCORE when arithmetic confirms it). Both run from 0 to 1.
+// OCR score, or VERIFIED_SCORE when arithmetic confirms it). Both run from 0 to 1. The optional
+// `isContradicted` means that other text denies the value, which a pass that missed it cannot know.
 
 export const VERIFIED_SCORE = 1;
 export const DOUBTFUL_EVIDENCE = 0.5;
@@ -30,10 +31,14 @@ function combineReadings(candidates) {
   const errorProbability = candidates.reduce((product, { score }) => product * (1 - score), 1);
   // Tesseract's score is optimistic for a word that no second reading confirms.
   const score = candidates.length === 1 ? best.score ** 3 : 1 - errorProbability;
+  const isContradicted = candidates.some((candidate) => candidate.isContradicted);
+  const evidence = isContradicted
+    ? DOUBTFUL_EVIDENCE
+    : Math.max(...candidates.map((candidate) => candidate.evidence));
   return {
     value: best.value,
     isVerified: best.score === VERIFIED_SCORE,
-    confidence: score * Math.max(...candidates.map(({ evidence }) => evidence)),
+    confidence: score * evidence,
   };
 }
 

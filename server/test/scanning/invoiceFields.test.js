@@ -52,6 +52,11 @@ describe('amountMinor', () => {
     expect(isDoubtfulField(amountMinor)).toBe(true);
   });
 
+  test('stays doubtful when only one OCR pass reads the contradiction', () => {
+    const fields = readOcrFields('Total  30.50\nCash  50.00\nChange  19.10', 'Total  30.50');
+    expect(isDoubtfulField(fields.amountMinor)).toBe(true);
+  });
+
   test('is doubtful when more is due', () => {
     const { amountMinor } = readFields('Total inc. VAT  14.50\nGrand total  14.50\nTo pay  14.90');
     expect(isDoubtfulField(amountMinor)).toBe(true);

@@ -47,8 +47,9 @@ export function createDraft(file, { mapping, preferences, nowMs }) {
   const archive = readArchive(source.format === 'kilomark' ? sheets : [], zipEntries);
   const sourceVehicles = listSourceVehicles(source, archive.lists);
   if (source.entries.length === 0 && sourceVehicles.length === 0) throw new ImportError('noRows');
-  if (sourceVehicles.length > IMPORT_LIMITS.maxVehicleCount)
+  if (sourceVehicles.length > IMPORT_LIMITS.maxVehicleCount) {
     throw new ImportError('tooManyVehicles');
+  }
   return {
     fileName: name,
     hasSeveralSheets: sheets.length > 1,

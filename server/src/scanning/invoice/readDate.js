@@ -78,13 +78,13 @@ export function readDate(lines, { currency, today }) {
   if (dates.length === 0) return [];
 
   const [{ value, rank, score, isAmbiguous }] = dates;
+  const otherDates = dates.filter((other) => other.value !== value);
   // The same day in another year is a misread digit.
-  const isRival = (other) =>
-    other.value !== value &&
-    (other.rank === rank || rank === 2 || other.value.slice(5) === value.slice(5));
+  const isContradicted = otherDates.some((other) => other.value.slice(5) === value.slice(5));
   const isDoubtful =
     rank === 1 ||
-    dates.some(isRival) ||
+    otherDates.some((other) => other.rank === rank || rank === 2) ||
     (isAmbiguous && CURRENCIES_WITH_UNKNOWN_ORDER.includes(currency));
-  return [{ value, score, evidence: isDoubtful ? DOUBTFUL_EVIDENCE : 0.56 + 0.1 * rank }];
+  const evidence = isDoubtful ? DOUBTFUL_EVIDENCE : 0.56 + 0.1 * rank;
+  return [{ value, score, evidence, isContradicted }];
 }

@@ -102,14 +102,14 @@ export function readTotal(lines) {
     (cashTotals.length > 0 && !cashTotals.includes(total.value)) ||
     // A deposit lowers what is due; nothing raises it above the total.
     listValues(amounts, 'due').some((due) => due > total.value);
-  const isClear =
-    total.points >= 3 && total.points - (runnerUp?.points ?? 0) >= 1 && !isContradicted;
+  const isClear = total.points >= 3 && total.points - (runnerUp?.points ?? 0) >= 1;
   const isCredit = total.isNegative || containsText(lines, CREDIT_NOTE_TITLE);
   return [
     {
       value: isCredit ? -total.value : total.value,
       evidence: isClear ? Math.min(0.6 + 0.05 * total.points, 1) : DOUBTFUL_EVIDENCE,
       score: total.score,
+      isContradicted,
     },
   ];
 }
