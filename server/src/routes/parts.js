@@ -27,7 +27,8 @@ export const partRoutes = [
     response: { status: 200, schema: createListSchema(partConditionSchema) },
     handle(context, { access }) {
       assertPremium(context, access.user);
-      const parts = listDerivedParts(context, access.vehicle, toLocalDate(context.clock.now()));
+      const today = toLocalDate(context.clock.now());
+      const parts = listDerivedParts(context, access.vehicle, today, access.user.units);
       return { items: parts.map(serializePartCondition) };
     },
   },
