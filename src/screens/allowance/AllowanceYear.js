@@ -8,8 +8,9 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/useAction';
 import { savePowerBand } from '../../services/allowance/allowance';
+import { PendingTripsNotice } from '../trips/PendingTripsNotice';
 import { ExportFooter } from './ExportFooter';
-import { PendingTripsNotice, ReportNotices } from './notices';
+import { ReportNotices } from './ReportNotices';
 import { ReportOptions } from './ReportOptions';
 import { ReportTripList } from './ReportTripList';
 import { ScaleCard } from './ScaleCard';
@@ -20,11 +21,16 @@ export function AllowanceYear({ year, scales, groups, powerBandIdsByVehicle, pen
   const navigation = useNavigation();
   const [vehicleKey, setVehicleKey] = useState(null);
   const selectPowerBand = useAction((key, id) => savePowerBand(account, key, id));
+  const pendingTripsNotice = (
+    <PendingTripsNotice tripCount={pendingTripCount}>
+      Only confirmed trips count.
+    </PendingTripsNotice>
+  );
 
   if (groups.every(({ trips }) => trips.length === 0)) {
     return (
       <ScrollBody>
-        <PendingTripsNotice tripCount={pendingTripCount} />
+        {pendingTripsNotice}
         <EmptyState
           icon={Briefcase}
           title={`No business trips in ${year}`}
@@ -49,7 +55,7 @@ export function AllowanceYear({ year, scales, groups, powerBandIdsByVehicle, pen
           onSelectVehicle={setVehicleKey}
           onSelectPowerBand={(id) => selectPowerBand.run(key, id)}
         />
-        <PendingTripsNotice tripCount={pendingTripCount} />
+        {pendingTripsNotice}
         <ReportNotices report={report} hasScales={scales.length > 0} />
         {report.scale ? <ScaleCard report={report} /> : null}
       </ReportTripList>

@@ -10,14 +10,14 @@ const BENEFITS = [
   {
     icon: InfinityIcon,
     tone: 'primary',
-    title: 'Unlimited vehicles and records',
-    subtitle: 'Every vehicle, with its whole history',
+    title: 'No limits',
+    subtitle: 'Every vehicle and every record',
   },
   {
     icon: ChartColumn,
     tone: 'fuel',
     title: 'Statistics',
-    subtitle: 'Where the money goes, month by month',
+    subtitle: 'See where the money goes',
   },
   {
     icon: Calculator,

@@ -14,6 +14,6 @@ export function usePlanDescription() {
     return `Free plan: ${formatCount(FREE_VEHICLE_LIMIT, 'vehicle')}, ${FREE_RECORD_LIMIT}\u00a0records`;
   }
   const date = formatter.formatDate(toLocalDate(premiumUntil));
-  if (!isPremium) return `Premium ended on ${date}`;
+  if (!isPremium) return `Premium ended ${date}`;
   return subscription?.willRenew ? `Renews on ${date}` : `Active until ${date}`;
 }

@@ -77,20 +77,20 @@ export function SettingsScreen({ navigation }) {
           <ListRow
             icon={Download}
             title="Import"
-            subtitle="From another app or a spreadsheet"
+            subtitle="From an app or a spreadsheet"
             onPress={() => navigation.navigate('Import', {})}
           />
           <ListRow
             icon={Upload}
             title="Export"
-            subtitle="Records and documents in a ZIP file"
+            subtitle="Records and files, in one ZIP"
             hasDivider
             onPress={() => navigation.navigate('Export', {})}
           />
           <ListRow
             icon={Ticket}
             title="Enter an invitation code"
-            subtitle="For a vehicle sent to another address"
+            subtitle="From a share or a transfer"
             hasDivider
             onPress={() => navigation.navigate('InvitationCode')}
           />

@@ -19,11 +19,16 @@ const RESTRICTION_MESSAGES = {
   records: `On the free plan, its first ${FREE_RECORD_LIMIT} records can be edited and the rest are read-only. Nothing is lost.`,
 };
 
+/** For a sender without a name, `fromName` only repeats the start of the address. */
+function describeSender({ fromName, fromEmail }) {
+  return fromEmail.startsWith(`${fromName}@`) ? fromEmail : `${fromName} (${fromEmail})`;
+}
+
 function IncomingTransfer({ transfer }) {
   const account = useAccount();
   const isPremium = useIsPremium();
   const ownedVehicleCount = useVehicles().filter(({ role }) => role === 'owner').length;
-  const { id, vehicleName, fromName, fromEmail, entityCounts } = transfer;
+  const { id, vehicleName, entityCounts } = transfer;
   const options = { errorMessages: SHARING_ERROR_MESSAGES };
 
   const accept = useAction(async () => {
@@ -44,7 +49,7 @@ function IncomingTransfer({ transfer }) {
   const decline = useAction(async () => {
     const isConfirmed = await askConfirmation({
       title: `Decline ${vehicleName}?`,
-      message: `It stays with ${fromName}.`,
+      message: `It stays with ${describeSender(transfer)}.`,
       confirmLabel: 'Decline',
     });
     if (isConfirmed) await decideTransfer(account, id, 'decline');
@@ -60,7 +65,7 @@ function IncomingTransfer({ transfer }) {
   return (
     <TransferCard
       transfer={transfer}
-      message={`${fromName} (${fromEmail}) wants to transfer this vehicle to you.`}
+      message={`${describeSender(transfer)} wants to transfer this vehicle to you.`}
     >
       <View style={styles.buttons}>
         <Button variant="secondary" label="Decline" {...getButtonProps(decline)} />

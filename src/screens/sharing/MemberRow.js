@@ -5,7 +5,6 @@ import Send from 'lucide-react-native/icons/send';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 
-import { joinDetails } from '../../../domain/formatting/records';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Avatar } from '../../components/Avatar';
 import { IconTile } from '../../components/IconTile';
@@ -87,7 +86,7 @@ export function MemberRow({ member, canManage, hasDivider }) {
           )
         }
         title={member.userId === userId ? `${name} (you)` : name}
-        subtitle={joinDetails(ROLE_TEXTS[member.role].label, detail)}
+        subtitle={[ROLE_TEXTS[member.role].label, detail].filter(Boolean).join('\n')}
         hasDivider={hasDivider}
         onPress={isEditable ? () => setIsMenuOpen(true) : undefined}
       />

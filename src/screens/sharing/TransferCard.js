@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
 
 import { toLocalDate } from '../../../domain/dates';
+import { joinDetails } from '../../../domain/formatting/records';
 import { formatCount } from '../../../domain/text';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -10,7 +11,6 @@ import { VehicleIllustration } from '../../components/illustrations/VehicleIllus
 import { Plate } from '../../components/vehicle/Plate';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
-import { joinDetails } from '../../../domain/formatting/records';
 
 const COUNTED_RESOURCES = ['record', 'document', 'reminder'];
 const NEUTRAL_PAINT_INDEX = 1;

@@ -16,6 +16,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { startTransfer } from '../../services/sharing';
 import { RecipientField, setRecipientError } from './RecipientField';
 import { TransferTerms } from './TransferTerms';
+import { UnconfirmedTripsWarning } from './UnconfirmedTripsWarning';
 
 const OUTCOME_MESSAGES = {
   declined: (email) => `${email} declined your last transfer.`,
@@ -48,6 +49,7 @@ export function TransferForm({ vehicle, previousTransfer, screenProps }) {
           {outcome}
         </Banner>
       ) : null}
+      <UnconfirmedTripsWarning />
       <RecipientField
         form={form}
         label="New owner’s e-mail"

@@ -27,11 +27,17 @@ import {
 } from '../../services/syncStatus';
 import { describeRejectedEdit } from './describeRejectedEdit';
 
+// The server never accepts a deleted id again.
+const PERMANENT_ERROR_CODES = ['deleted', 'vehicle_deleted'];
+
+const canRetryEdit = ({ errorCode }) => !PERMANENT_ERROR_CODES.includes(errorCode);
+
 function EditButtons({ edits, labelSuffix = '' }) {
   const account = useAccount();
+  const retriableEdits = edits.filter(canRetryEdit);
 
   const retry = useAction(async () => {
-    const failureCount = await retryRejectedEdits(account, edits);
+    const failureCount = await retryRejectedEdits(account, retriableEdits);
     if (failureCount > 0) {
       showToast(`${formatCount(failureCount, 'change')} can’t be retried: what it edits is gone.`, {
         isError: true,
@@ -57,13 +63,15 @@ function EditButtons({ edits, labelSuffix = '' }) {
         onPress={discard.run}
         style={styles.button}
       />
-      <Button
-        isCompact
-        label={`Retry${labelSuffix}`}
-        isLoading={retry.isRunning}
-        onPress={retry.run}
-        style={styles.button}
-      />
+      {retriableEdits.length > 0 ? (
+        <Button
+          isCompact
+          label={`Retry${labelSuffix}`}
+          isLoading={retry.isRunning}
+          onPress={retry.run}
+          style={styles.button}
+        />
+      ) : null}
     </View>
   );
 }

@@ -1,5 +1,6 @@
-import { getVehicleName } from '../../../domain/vehicles';
 import { formatRecordTitle, joinDetails } from '../../../domain/formatting/records';
+import { getVehicleName } from '../../../domain/vehicles';
+import { formatTripDistance } from '../../formatting/trips';
 
 const RESOURCE_NOUNS = {
   user: 'settings',
@@ -25,14 +26,14 @@ function describeName(resource, entity, formatter) {
 /** Returns the `title` and the `values` under which an edit appears in the "Not saved" list. */
 export function describeRejectedEdit({ resource, operation, entity, payload }, formatter) {
   const values = { ...entity, ...payload };
-  const distanceKm = values.odometer ?? values.distanceKm;
   return {
     title: `${OPERATION_PREFIXES[operation]} ${RESOURCE_NOUNS[resource]}`,
     values: joinDetails(
       describeName(resource, values, formatter),
       values.date && formatter.formatDate(values.date),
       hasValue(values.amountMinor) && formatter.formatMoney(values.amountMinor, values.currency),
-      hasValue(distanceKm) && formatter.formatDistance(distanceKm),
+      hasValue(values.odometer) && formatter.formatDistance(values.odometer),
+      hasValue(values.distanceKm) && formatTripDistance(values.distanceKm, formatter),
       values.vendor,
       values.notes,
     ),

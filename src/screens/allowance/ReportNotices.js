@@ -2,26 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Route from 'lucide-react-native/icons/route';
 
 import { formatCount } from '../../../domain/text';
 import { isMissingPurpose } from '../../../domain/trips/classification';
 import { Banner } from '../../components/Banner';
-
-export function PendingTripsNotice({ tripCount }) {
-  const navigation = useNavigation();
-  if (tripCount === 0) return null;
-  return (
-    <Banner
-      icon={Route}
-      tone="warning"
-      title={`${formatCount(tripCount, 'trip')} to confirm`}
-      action={{ label: 'Review', onPress: () => navigation.navigate('Trips') }}
-    >
-      Only confirmed trips count.
-    </Banner>
-  );
-}
 
 function MissingScaleNotice({ report: { year, powerBand }, hasScales }) {
   if (hasScales && !powerBand) {

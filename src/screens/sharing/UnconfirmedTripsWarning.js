@@ -1,0 +1,11 @@
+import { usePendingTripCount } from '../../hooks/useTrips';
+import { PendingTripsNotice } from '../trips/PendingTripsNotice';
+
+/** A trip can be confirmed only with a vehicle that is still in the Garage. */
+export function UnconfirmedTripsWarning() {
+  return (
+    <PendingTripsNotice tripCount={usePendingTripCount()}>
+      Confirm those in this vehicle while it’s still yours.
+    </PendingTripsNotice>
+  );
+}
