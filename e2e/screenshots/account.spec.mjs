@@ -16,7 +16,10 @@ test('Paywall', async ({ server, openPhone }) => {
   await phone.press('Close');
 
   await setPurchaseOutcome(phone, 'decline');
+  const releaseRequests = await phone.holdRequests(/billing/);
   await phone.press('Add vehicle');
+  await phone.capture('paywall-loading', { isLoading: true });
+  await releaseRequests();
   await phone.expectText('Annual');
   await phone.capture('paywall');
   await phone.scroll();

@@ -1,10 +1,10 @@
 import { createBusinessTrips } from '../support/accountFixtures.mjs';
 import { createVehicle, test } from '../support/fixtures.mjs';
-import { WITH_CONTROL_PANEL } from '../support/trips.mjs';
+import { hideControlPanel, WITH_CONTROL_PANEL } from '../support/trips.mjs';
 
 test('Allowance', async ({ server, openPhone }) => {
   const phone = await openPhone((await server.seedDemo()).api, WITH_CONTROL_PANEL);
-  await phone.page.addStyleTag({ content: '[aria-label="Control panel"] { opacity: 0 }' });
+  await hideControlPanel(phone);
   await phone.expectText('2 trips to confirm');
   await phone.openMenuItem('Mileage allowance');
   await phone.expectText('Allowance for');
@@ -12,6 +12,10 @@ test('Allowance', async ({ server, openPhone }) => {
   await phone.scroll(560);
   await phone.capture('allowance-trips');
   await phone.scroll(-2000);
+  await phone.press('Add');
+  await phone.press('Trade fair');
+  await phone.capture('allowance-purposes');
+  await phone.press('Back');
   await phone.press(/^Vehicle: /);
   await phone.capture('allowance-vehicles');
   await phone.press(/^Peugeot/, 'radio');

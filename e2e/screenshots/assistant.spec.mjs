@@ -27,11 +27,15 @@ test('Assistant', async ({ server, openPhone }) => {
   await askQuestion(phone, 'Why is the sky blue?', 'didn’t understand');
   await phone.capture('assistant-not-understood');
 
+  await phone.press('Clear conversation');
+  await phone.capture('assistant-clear');
+  await phone.press('Cancel');
+
   await phone.setOnline(false);
   await askQuestion(phone, 'What is due soon?', 'Retry');
   await phone.capture('assistant-retry');
   await phone.setOnline(true);
-  await phone.page.route('**/assistant/messages', () => {});
+  await phone.holdRequests('**/assistant/messages');
   await phone.press('Retry');
   await phone.capture('assistant-waiting');
 
@@ -48,7 +52,7 @@ test('Assistant on the free plan, and its consent in Settings', async ({ server,
   await phone.capture('assistant-locked');
   await phone.openMenuItem('Settings');
   await phone.press(/^AI consent/, 'switch');
-  await phone.capture('assistant-consent-sheet');
+  await phone.capture('assistant-consent-settings');
   await phone.press('Accept');
   await phone.expectText('Accepted on');
   await phone.press(/^AI consent/, 'switch');

@@ -71,6 +71,14 @@ test('documents: scanning a registration', async ({ server, openPhone }) => {
   await phone.press('Take a photo');
   await phone.capture('scan-camera-denied');
   await phone.press('Not now');
+  await phone.page.evaluate(() =>
+    globalThis.kilomark.adapters.imagePicker.store.setState({ interruptedPhoto: { uri: 'photo' } }),
+  );
+  await phone.press('Choose a photo');
+  await phone.capture('scan-recovered-photo');
+  await chooseFile(phone, 'Add another', { name: 'notes.txt', buffer: Buffer.from('Notes') });
+  await phone.capture('scan-refused-file');
+  await phone.expectNoText('isn’t a JPEG');
   await phone.setOnline(false);
   await phone.capture('scan-offline');
   await phone.setOnline(true);
@@ -106,7 +114,10 @@ test('documents: scanning an invoice', async ({ server, openPhone }) => {
   await phone.press(/^Maintenance/);
   server.context.extractor = { extractFields: async () => ({}) };
   await phone.press('Scan invoice');
+  await phone.page.route('**/documents', (route) => route.abort(), { times: 1 });
   await chooseFile(phone, 'Take a photo', photo);
+  await phone.capture('scan-interrupted');
+  await phone.press('Try again');
   await phone.expectText('We couldn’t read this one');
   await phone.capture('scan-failed');
 
@@ -117,4 +128,33 @@ test('documents: scanning an invoice', async ({ server, openPhone }) => {
   await phone.capture('scan-review-record');
   await phone.scroll();
   await phone.capture('documents-attachments');
+});
+
+test('documents: a file and an expense of a removed member', async ({ server, openPhone }) => {
+  const owner = await server.signIn();
+  const { id: vehicleId } = await createVehicle(owner);
+  const invitation = { invitedEmail: 'relative@example.com', role: 'editor' };
+  const member = await owner.post(`/vehicles/${vehicleId}/share`, invitation);
+  const phone = await openPhone(await server.signIn({ email: invitation.invitedEmail }));
+  await phone.setOnline(false);
+  await phone.press(/expense/i);
+  await phone.fill({ Amount: '23.78' });
+  await phone.press('Save');
+  await phone.openVehicle('Renault Clio', 'Documents');
+  await phone.press('Add a document');
+  await chooseFile(phone, 'Take a photo', await renderPhoto(generateFuelReceipt));
+  await phone.press('Save');
+  await phone.expectText('Waiting to upload');
+
+  await owner.delete(`/vehicles/${vehicleId}/members/${member.id}`);
+  await phone.setOnline(true);
+  await phone.press('Open the Garage');
+  await phone.press('Review');
+  await phone.expectText('New document');
+  await phone.capture('not-saved');
+  await phone.press('Discard all');
+  await phone.capture('not-saved-discard');
+  await phone.press('Discard');
+  await phone.expectText('Nothing left to review');
+  await phone.capture('not-saved-empty');
 });

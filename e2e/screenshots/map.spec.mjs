@@ -69,6 +69,20 @@ test('Map states', async ({ mapServer, openPhone }) => {
   await setLocationState(phone, { position: { lat: 52.52, lng: 13.4 } });
   await phone.press('Go to my location');
   await phone.capture('map-outside-coverage');
+  const releaseRequests = await phone.holdRequests(/chargepoints/);
+  await phone.press('EV', 'radio');
+  await phone.capture('map-searching');
+  await releaseRequests();
+  await phone.page.route(/professionals/, (route) =>
+    route.fulfill({
+      status: 500,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { code: 'internal_error' },
+    }),
+  );
+  await phone.press('Professionals', 'radio');
+  await phone.getButton('Try again').waitFor();
+  await phone.capture('map-error');
   await phone.setOnline(false);
   await phone.capture('map-offline');
 });

@@ -1,5 +1,6 @@
 import { openVehicleAction } from '../support/accountFixtures.mjs';
 import { createVehicle, test } from '../support/fixtures.mjs';
+import { hideControlPanel, WITH_CONTROL_PANEL } from '../support/trips.mjs';
 
 const NAME = 'Renault Clio';
 
@@ -46,15 +47,23 @@ test('Share', async ({ server, openPhone }) => {
   await phone.expectNoText('Invitation sent');
   await phone.press(/^relative@example.com/);
   await phone.capture('share-member-menu');
+  await phone.press('Cancel the invitation');
+  await phone.press(/Bookkeeping Department/);
+  await phone.press('Remove access');
+  await phone.capture('share-remove');
 
   const memberPhone = await openPhone(editor);
   await openVehicleAction(memberPhone, NAME, 'Members');
   await memberPhone.capture('share-as-member');
+  await memberPhone.press('Leave this vehicle');
+  await memberPhone.capture('share-leave');
 });
 
 test('Transfer', async ({ server, openPhone }) => {
   const { api } = await server.seedDemo();
-  const phone = await openPhone(api);
+  const phone = await openPhone(api, WITH_CONTROL_PANEL);
+  await hideControlPanel(phone);
+  await phone.expectText('2 trips to confirm');
   await openVehicleAction(phone, NAME, 'Transfer');
   await phone.fill({ 'New owner’s e-mail': 'buyer@example.com' });
   await phone.capture('transfer');
@@ -79,4 +88,17 @@ test('Transfer', async ({ server, openPhone }) => {
   await phone.sync();
   await phone.expectText('declined your last transfer');
   await phone.capture('transfer-declined');
+
+  await phone.fill({ 'New owner’s e-mail': 'buyer@example.com' });
+  await phone.press('Send transfer');
+  await phone.press('Transfer');
+  await phone.expectText('Waiting for buyer');
+  await buyerPhone.sync();
+  await buyerPhone.press('Accept');
+  await buyerPhone.expectText('Accept Renault Clio?');
+  await buyerPhone.press('Accept');
+  await buyerPhone.expectText('is now yours');
+  await phone.sync();
+  await phone.expectText('Transfer complete');
+  await phone.capture('transfer-complete');
 });

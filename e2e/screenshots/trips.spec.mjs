@@ -1,10 +1,18 @@
+import { addDays, getLocalDayStartMs, toLocalDate } from '../../domain/dates.js';
 import { createVehicle, test } from '../support/fixtures.mjs';
-import { setLocationAccess, WITH_CONTROL_PANEL } from '../support/trips.mjs';
+import {
+  deliverDrive,
+  hideControlPanel,
+  syntheticDrive,
+  turnOnAutoTrips,
+  setLocationAccess,
+  WITH_CONTROL_PANEL,
+} from '../support/trips.mjs';
 
 test('Trips of the demo account', async ({ server, openPhone }) => {
   test.slow();
   const phone = await openPhone((await server.seedDemo()).api, WITH_CONTROL_PANEL);
-  await phone.page.addStyleTag({ content: '[aria-label="Control panel"] { opacity: 0 }' });
+  await hideControlPanel(phone);
   await phone.press('2 trips to confirm');
   await phone.press(/^Automatic trips/, 'switch');
   await phone.capture('trips-permission');
@@ -16,6 +24,8 @@ test('Trips of the demo account', async ({ server, openPhone }) => {
   await phone.capture('trips-other-vehicle');
   await phone.press(/^Not my vehicle/, 'radio');
   await phone.press('Undo');
+  await phone.expectText('Trip restored.');
+  await phone.expectNoText('Trip restored.');
   await phone.press('Confirm several');
   await phone.getButton('Confirm with Renault Clio').waitFor();
   await phone.capture('trips-confirm-several');
@@ -33,6 +43,7 @@ test('Trips of the demo account', async ({ server, openPhone }) => {
   await phone.press('More actions');
   await phone.capture('trip-menu');
   await phone.press(/^Merge with the previous trip/);
+  await phone.capture('trip-merge');
   await phone.press('Merge');
   await phone.expectText('Trips merged.');
   await phone.press('Edit trip');
@@ -46,10 +57,10 @@ test('Trips of the demo account', async ({ server, openPhone }) => {
 
   await phone.press(/^Automatic trips are on/);
   await phone.capture('trips-settings');
-  await phone.press('Back');
   await phone.press(/^Your places/);
   await phone.getButton('Rename Home').waitFor();
   await phone.capture('trips-places');
+  await phone.press('Back');
   await phone.press('Back');
   await phone.press('Control panel');
   await phone.press('Replay it slowly, and watch');
@@ -100,4 +111,76 @@ test('Trips of a new account', async ({ server, openPhone }) => {
   await phone.press(/^To Saint-Remy/);
   await phone.expectText('There is no route here');
   await phone.capture('trip-without-route');
+});
+
+async function deliverDailyDrives(phone, dayCount) {
+  const { createMove } = syntheticDrive;
+  for (let daysAgo = dayCount; daysAgo > 0; daysAgo--) {
+    const dayStartMs = getLocalDayStartMs(addDays(toLocalDate(Date.now()), -daysAgo));
+    const legs = [0, 50, -30].map((turn) => createMove(6, 60, { heading: daysAgo * 40 + turn }));
+    await deliverDrive(phone, legs, { startMs: dayStartMs + 10.5 * 3_600_000 });
+  }
+}
+
+test('Trips of a tradesperson, in miles and with long texts', async ({ server, openPhone }) => {
+  test.slow();
+  const api = await server.signIn();
+  await api.patch('/me', { units: 'mi' });
+  const van = {
+    type: 'commercial',
+    make: 'Mercedes-Benz',
+    model: 'Sprinter 317 CDI Long Wheelbase',
+  };
+  const { id: vehicleId } = await createVehicle(api, van);
+  const phone = await openPhone(api, { locale: 'en-US' });
+  await turnOnAutoTrips(phone);
+  await deliverDailyDrives(phone, 8);
+  await phone.press('Trip settings');
+  await phone.press(/^Your places/);
+  await phone.capture('trips-places-empty');
+  await phone.press('Back');
+  await phone.press(/^Work hours/);
+  await phone.press(/^Use my work hours/, 'switch');
+  await phone.press('Sat');
+  await phone.press('Sun');
+  await phone.capture('trips-work-hours');
+  await phone.press('Save');
+  await phone.expectText('8 trips to confirm set to business');
+  await phone.press('Back');
+  await phone.capture('trips-business');
+
+  await phone.getButton('Name the destination').first().click();
+  await phone.fill({ Name: 'Riverside Industrial Estate, Unit 14B' });
+  await phone.press('Save');
+  await phone.getButton('Type a purpose').first().click();
+  await phone.fill({ Purpose: 'Emergency replacement of the boiler and of its expansion vessel' });
+  await phone.capture('trips-purpose');
+  await phone.press('Save');
+  await phone.capture('trips-long');
+  await phone.press('Confirm several');
+  await phone.page.getByRole('checkbox').nth(1).click();
+  await phone.press('Site visit');
+  await phone.capture('trips-confirm-week');
+  await phone.press(/^Confirm with/);
+  await phone.expectText('1 of 1 selected');
+  await phone.press('Back');
+
+  await api.delete(`/vehicles/${vehicleId}`);
+  await phone.sync();
+  await phone.expectNoText('logged for');
+  await phone.capture('trips-no-vehicle');
+  await phone.press(/^Month/);
+  await phone.capture('trips-months');
+  await phone.press(/\d{4}$/, 'radio');
+  await phone.press('Personal');
+  await phone.capture('trips-no-match');
+  await phone.press(/^Month/);
+  await phone.press('Any month', 'radio');
+  await phone.press('Personal');
+  await phone.scroll(400);
+  await phone.capture('trips-long-rows');
+  await phone.press(/^To Riverside/);
+  await phone.capture('trip-long');
+  await phone.press('Edit trip');
+  await phone.capture('trip-editor-locked');
 });

@@ -76,6 +76,19 @@ export class Phone {
     );
   }
 
+  /** Leaves the requests that match `urlPattern` unanswered, until the returned function is called. */
+  async holdRequests(urlPattern) {
+    const heldRoutes = [];
+    let isHolding = true;
+    await this.page.route(urlPattern, (route) =>
+      isHolding ? heldRoutes.push(route) : route.continue(),
+    );
+    return async () => {
+      isHolding = false;
+      await Promise.all(heldRoutes.map((route) => route.continue()));
+    };
+  }
+
   /** Ends the app without warning and starts it again. */
   async restart() {
     await this.page.reload();

@@ -37,3 +37,8 @@ export async function turnOnAutoTrips(phone) {
   await phone.press('Continue');
   await phone.expectText('Automatic trips are on. Routes');
 }
+
+/** Keeps the control panel's tab out of a screenshot. It can still be pressed. */
+export function hideControlPanel(phone) {
+  return phone.page.addStyleTag({ content: '[aria-label="Control panel"] { opacity: 0 }' });
+}

@@ -6,6 +6,22 @@ export const PRICE_NOT_AVAILABLE = 'Price not available';
 
 const PRICE_DECIMAL_COUNT = 3;
 const PRECISE_DISTANCE_LIMIT_KM = 10;
+const OPENING_HOURS_WORDS = {
+  Mo: 'Mon',
+  Tu: 'Tue',
+  We: 'Wed',
+  Th: 'Thu',
+  Fr: 'Fri',
+  Sa: 'Sat',
+  Su: 'Sun',
+  PH: 'Public holidays',
+  SH: 'School holidays',
+  off: 'closed',
+};
+const OPENING_HOURS_WORD_PATTERN = new RegExp(
+  `\\b(?:${Object.keys(OPENING_HOURS_WORDS).join('|')})\\b`,
+  'g',
+);
 
 export function formatFuelPrice(station, fuel, formatter) {
   return formatter.formatCurrency(station.prices[fuel], station.currency, PRICE_DECIMAL_COUNT);
@@ -50,7 +66,11 @@ export function formatProfessions({ professions }) {
   return professions.map((profession) => PROFESSION_LABELS[profession]).join(', ');
 }
 
-/** Puts each rule of OpenStreetMap's `opening_hours` syntax on its own line. */
+/** Writes OpenStreetMap's `opening_hours` syntax in plain words, with one rule a line. */
 export function formatOpeningHours({ openingHours }) {
-  return openingHours?.replace(/;\s*/g, '\n');
+  return openingHours
+    ?.replace(OPENING_HOURS_WORD_PATTERN, (word) => OPENING_HOURS_WORDS[word])
+    .replace(/-/g, '–')
+    .replace(/,\s*/g, ', ')
+    .replace(/;\s*/g, '\n');
 }

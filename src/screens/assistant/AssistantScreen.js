@@ -1,13 +1,10 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 
-import { Footer } from '../../components/Footer';
 import { PremiumLock } from '../../components/PremiumLock';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
 import { useIsPremium, useUser } from '../../context/AccountContext';
 import { ChatScreen } from './ChatScreen';
-import { CONSENT_TITLE, ConsentButtons, ConsentTerms } from './Consent';
-import { Introduction } from './Welcome';
+import { Consent } from './Consent';
 
 const BENEFITS = [
   'When something was last done, and what it cost',
@@ -24,15 +21,7 @@ export function AssistantScreen({ navigation }) {
   return (
     <Screen title="Assistant" leading="menu">
       {isPremium ? (
-        <>
-          <ScrollBody>
-            <Introduction title={CONSENT_TITLE} message="Nothing is sent to it until you accept." />
-            <ConsentTerms />
-          </ScrollBody>
-          <Footer>
-            <ConsentButtons onDecline={() => navigation.navigate('Garage')} />
-          </Footer>
-        </>
+        <Consent onDecline={() => navigation.navigate('Garage')} />
       ) : (
         <PremiumLock
           icon={MessageCircle}

@@ -37,12 +37,12 @@ export function ChatScreen() {
   const insets = useSafeAreaInsets();
   const filter = useVehicleFilter();
   const chat = useChat();
-  const clearing = useAction(async () => {
+  const clear = useAction(async () => {
     if (await askConfirmation(CLEAR_QUESTION)) await chat.clearHistory();
   });
   const isEmpty = !chat.history.data?.length && chat.pendingQuestion === null;
   const askQuestion = (text) => chat.askQuestion(text, filter.vehicleId);
-  const clearAction = { icon: Trash, label: 'Clear conversation', onPress: () => clearing.run() };
+  const clearAction = { icon: Trash, label: 'Clear conversation', onPress: () => clear.run() };
 
   return (
     <Screen

@@ -6,15 +6,16 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
+import { Footer } from '../../components/Footer';
 import { IconTile } from '../../components/IconTile';
+import { ScrollBody } from '../../components/ScrollBody';
 import { colors, spacing } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/useAction';
 import { acceptConsent } from '../../services/assistant';
-
-export const CONSENT_TITLE = 'Let the assistant read your logbook?';
+import { Introduction } from './Introduction';
 
 const TERMS = [
   {
@@ -49,9 +50,9 @@ const TERMS = [
   },
 ];
 
-export function ConsentTerms({ style }) {
+function ConsentTerms() {
   return (
-    <Card style={[styles.terms, style]}>
+    <Card style={styles.terms}>
       {TERMS.map(({ icon, tone, title, text }) => (
         <View key={title} accessible style={styles.row}>
           <IconTile icon={icon} tone={tone} size={36} />
@@ -67,22 +68,31 @@ export function ConsentTerms({ style }) {
   );
 }
 
-export function ConsentButtons({ onAccepted, onDecline }) {
+/** Fills a screen with what the assistant receives, and asks for the user's consent. */
+export function Consent({ onAccepted, onDecline }) {
   const account = useAccount();
-  const accepting = useAction(async () => {
+  const accept = useAction(async () => {
     await acceptConsent(account);
     onAccepted?.();
   });
   return (
-    <View style={styles.row}>
-      <Button variant="secondary" label="Decline" onPress={onDecline} style={styles.fill} />
-      <Button
-        label="Accept"
-        isLoading={accepting.isRunning}
-        onPress={() => accepting.run()}
-        style={styles.fill}
-      />
-    </View>
+    <>
+      <ScrollBody>
+        <Introduction
+          title="Let the assistant read your logbook?"
+          message="Nothing is sent to it until you accept."
+        />
+        <ConsentTerms />
+      </ScrollBody>
+      <Footer>
+        <ButtonRow
+          buttons={[
+            { variant: 'secondary', label: 'Decline', onPress: onDecline },
+            { label: 'Accept', isLoading: accept.isRunning, onPress: () => accept.run() },
+          ]}
+        />
+      </Footer>
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../../domain/formatting/records';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -9,7 +10,6 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useAccount, useFormatter, useVehicle } from '../../context/AccountContext';
 import { formatFileSize } from '../../formatting/documents';
-import { joinDetails } from '../../../domain/formatting/records';
 import { useDeleteDocument } from '../../hooks/useDocuments';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { canDeleteDocument, listRecordDocuments } from '../../services/documents/documents';

@@ -7,6 +7,7 @@ import { useState } from 'react';
 
 import { toLocalDate } from '../../../domain/dates';
 import { DOCUMENT_KIND_LABELS } from '../../../domain/documents/documents';
+import { formatRecordTitle, joinDetails } from '../../../domain/formatting/records';
 import { ActionSheet } from '../../components/ActionSheet';
 import { AppText } from '../../components/AppText';
 import { Footer } from '../../components/Footer';
@@ -19,7 +20,6 @@ import { Screen } from '../../components/Screen';
 import { colors } from '../../constants/theme';
 import { useAccount, useFormatter, useVehicle } from '../../context/AccountContext';
 import { formatFileSize } from '../../formatting/documents';
-import { formatRecordTitle, joinDetails } from '../../../domain/formatting/records';
 import { useAction } from '../../hooks/useAction';
 import { useDeleteDocument, useDocument } from '../../hooks/useDocuments';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';

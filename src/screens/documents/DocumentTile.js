@@ -31,7 +31,7 @@ export function DocumentTile({ document }) {
             {document.fileName}
           </AppText>
           <AppText variant="caption" color={colors.textSecondary}>
-            {DOCUMENT_KIND_LABELS[document.kind]} · {formatDate(toLocalDate(document.createdAt))}
+            {`${DOCUMENT_KIND_LABELS[document.kind]}\n${formatDate(toLocalDate(document.createdAt))}`}
           </AppText>
         </View>
       </Card>

@@ -35,6 +35,7 @@ export function ScanStart({ target, onPick }) {
             leading={<IconTile icon={icon} tone="primary" />}
             title={label}
             subtitle={subtitle}
+            trailing={null}
             hasDivider={index > 0}
             onPress={() => pick.run(source)}
           />

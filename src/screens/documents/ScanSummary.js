@@ -26,7 +26,7 @@ function describeScan({ status, confidences }) {
   return {
     tone: doubtfulCount > 0 ? 'warning' : 'success',
     title: doubtfulCount > 0 ? `${foundText}, ${doubtfulCount} to check` : foundText,
-    message: 'Read on Kilomark’s own server. Compare with the document, then save.',
+    message: 'Compare them with the document, then save.',
   };
 }
 
@@ -41,7 +41,7 @@ export function ScanSummary({ scan }) {
         aria-label="View the document"
         onPress={() => navigation.navigate('Document', { file: scan.file })}
       >
-        <Thumbnail file={scan.file} size={88} />
+        <Thumbnail file={scan.file} size={64} />
         <View style={styles.enlargeIcon}>
           <Maximize2 color={colors.onDark} size={14} />
         </View>

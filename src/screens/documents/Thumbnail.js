@@ -1,9 +1,10 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 import { isPdf } from '../../../domain/documents/documents';
-import { colors, radii } from '../../constants/theme';
+import { PreviewFrame } from '../../components/PreviewFrame';
+import { colors } from '../../constants/theme';
 import { useDocumentImage } from '../../hooks/useDocuments';
 
 // A page in portrait format, A4 or Letter.
@@ -14,7 +15,7 @@ export function Thumbnail({ file, size, style }) {
   const { data: uri } = useDocumentImage(file, 'thumbnail');
   const Icon = isPdf(file) ? FileText : ImageIcon;
   return (
-    <View style={[styles.frame, size && { ...styles.square, width: size, height: size }, style]}>
+    <PreviewFrame size={size} style={[size && styles.border, style]}>
       {uri ? (
         <Image
           source={{ uri }}
@@ -24,18 +25,12 @@ export function Thumbnail({ file, size, style }) {
       ) : (
         <Icon color={colors.textSecondary} size={size ? size / 2 : 36} strokeWidth={1.5} />
       )}
-    </View>
+    </PreviewFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: colors.cardMuted,
-  },
-  square: { borderRadius: radii.control, borderWidth: 1, borderColor: colors.border },
+  border: { borderWidth: 1, borderColor: colors.border },
   // The letterhead identifies a page better than its middle does.
   pageTop: { position: 'absolute', top: 0, width: '100%', aspectRatio: PAGE_ASPECT_RATIO },
 });

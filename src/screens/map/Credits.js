@@ -16,7 +16,7 @@ export function Credits({ result: { credits, updatedAt } }) {
   return (
     <View style={styles.credits}>
       <AppText variant="caption" color={colors.textSecondaryOnGrey}>
-        Data of {formatter.formatDate(toLocalDate(updatedAt))}, {formatter.formatTime(updatedAt)}
+        Updated {formatter.formatDate(toLocalDate(updatedAt))}, {formatter.formatTime(updatedAt)}
       </AppText>
       <View style={styles.links}>
         {credits.map(({ name, licence, url }) => (

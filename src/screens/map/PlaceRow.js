@@ -1,11 +1,9 @@
 import Truck from 'lucide-react-native/icons/truck';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
+import { joinDetails } from '../../../domain/formatting/records';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { spacing } from '../../constants/theme';
+import { StackedRow } from '../../components/StackedRow';
 import { useFormatter } from '../../context/AccountContext';
 import {
   describeAvailability,
@@ -15,65 +13,50 @@ import {
   formatPower,
   formatProfessions,
 } from '../../formatting/places';
-import { joinDetails } from '../../../domain/formatting/records';
 import { FuelPrice } from './FuelPrice';
 import { getPlaceIcon, getPlaceTitle, SEGMENTS } from './segments';
 
-function ChargingSummary({ place, connector }) {
-  const formatter = useFormatter();
-  const powerKw = findMaxPowerKw(place, connector);
-  const { label, tone } = describeAvailability(place.availableCount, place.pointCount);
-  return (
-    <View style={styles.summary}>
-      {powerKw ? <AppText variant="bodyStrong">{formatPower(powerKw, formatter)}</AppText> : null}
-      <Badge label={label} tone={tone} />
-    </View>
-  );
-}
+const MOBILE_BADGE = { icon: Truck, label: 'Mobile', tone: 'info' };
 
-function describeRow(place, { segment, fuel, connector }, isCheapest) {
+/** Returns the `details` that follow the distance, and a StackedRow's `value` and `badge`. */
+function describePlace(place, { segment, connector }, formatter) {
   if (segment === 'stations') {
-    return {
-      details: [place.brand, place.isOpen === false && describeOpening(place).label],
-      trailing: fuel ? (
-        <FuelPrice station={place} fuel={fuel} isCheapest={isCheapest} />
-      ) : undefined,
-    };
+    return { details: [place.brand, place.isOpen === false && describeOpening(place).label] };
   }
-  if (segment === 'chargePoints') {
-    return {
-      details: [place.isPublic === false ? 'Restricted' : place.operator],
-      trailing: <ChargingSummary place={place} connector={connector} />,
-    };
+  if (segment === 'professionals') {
+    return { details: [formatProfessions(place)], badge: place.mobileService && MOBILE_BADGE };
   }
+  const powerKw = findMaxPowerKw(place, connector);
   return {
-    details: [formatProfessions(place)],
-    trailing: place.mobileService ? <Badge icon={Truck} label="Mobile" tone="info" /> : undefined,
+    details: [place.isPublic === false ? 'Restricted' : place.operator],
+    value: powerKw && formatPower(powerKw, formatter),
+    badge: describeAvailability(place.availableCount, place.pointCount),
   };
 }
 
-export function PlaceRow({ place, filters, isCheapest = false, ...rowProps }) {
+export function PlaceRow({ place, filters, isCheapest = false, ...otherProps }) {
   const formatter = useFormatter();
-  const { segment } = filters;
+  const { segment, fuel } = filters;
   const title = getPlaceTitle(place, segment);
-  const { details, trailing } = describeRow(place, filters, isCheapest);
+  const { details, value, badge } = describePlace(place, filters, formatter);
   const summary = joinDetails(
     formatPlaceDistance(place, formatter),
     ...details.filter((detail) => detail !== title),
   );
   const street = place.address?.split(',')[0];
+  const leading = <IconTile icon={getPlaceIcon(place, segment)} tone={SEGMENTS[segment].tone} />;
+  const rowProps = { ...otherProps, leading, title };
 
+  if (segment !== 'stations' || !fuel) {
+    return (
+      <StackedRow {...rowProps} value={value} subtitle={summary} detail={street} badge={badge} />
+    );
+  }
   return (
     <ListRow
       {...rowProps}
-      leading={<IconTile icon={getPlaceIcon(place, segment)} tone={SEGMENTS[segment].tone} />}
-      title={title}
       subtitle={[summary, street].filter(Boolean).join('\n')}
-      trailing={trailing}
+      trailing={<FuelPrice station={place} fuel={fuel} isCheapest={isCheapest} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'flex-end', gap: spacing.xs },
-});

@@ -39,7 +39,7 @@ export const SEGMENTS = {
     dataName: 'fuel prices',
     icon: Fuel,
     tone: 'fuel',
-    clusterRadius: 54,
+    clusterRadius: 64,
   },
   chargePoints: {
     label: 'EV',

@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
 import { FREE_RECORD_LIMIT } from '../../../domain/plans';
 import { getTransferRestriction } from '../../../domain/sharing';
-import { Button } from '../../components/Button';
-import { spacing } from '../../constants/theme';
+import { ButtonRow } from '../../components/ButtonRow';
 import { useAccount, useIsPremium, useVehicles } from '../../context/AccountContext';
 import { askConfirmation } from '../../feedback/confirmation';
 import { showToast } from '../../feedback/toast';
@@ -55,22 +52,20 @@ function IncomingTransfer({ transfer }) {
     if (isConfirmed) await decideTransfer(account, id, 'decline');
   }, options);
 
-  const getButtonProps = (action) => ({
-    isCompact: true,
-    isLoading: action.isRunning,
-    style: styles.button,
-    onPress: () => action.run(),
-  });
+  const getButtonProps = (action) => ({ isLoading: action.isRunning, onPress: () => action.run() });
 
   return (
     <TransferCard
       transfer={transfer}
       message={`${describeSender(transfer)} wants to transfer this vehicle to you.`}
     >
-      <View style={styles.buttons}>
-        <Button variant="secondary" label="Decline" {...getButtonProps(decline)} />
-        <Button label="Accept" {...getButtonProps(accept)} />
-      </View>
+      <ButtonRow
+        isCompact
+        buttons={[
+          { variant: 'secondary', label: 'Decline', ...getButtonProps(decline) },
+          { label: 'Accept', ...getButtonProps(accept) },
+        ]}
+      />
     </TransferCard>
   );
 }
@@ -80,8 +75,3 @@ export function IncomingTransfers() {
   const { data: transfers = [] } = useIncomingTransfers();
   return transfers.map((transfer) => <IncomingTransfer key={transfer.id} transfer={transfer} />);
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../domain/text';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Footer } from '../../components/Footer';
@@ -55,24 +55,17 @@ function EditButtons({ edits, labelSuffix = '' }) {
   });
 
   return (
-    <View style={styles.buttons}>
-      <Button
-        variant="secondary"
-        isCompact
-        label={`Discard${labelSuffix}`}
-        onPress={discard.run}
-        style={styles.button}
-      />
-      {retriableEdits.length > 0 ? (
-        <Button
-          isCompact
-          label={`Retry${labelSuffix}`}
-          isLoading={retry.isRunning}
-          onPress={retry.run}
-          style={styles.button}
-        />
-      ) : null}
-    </View>
+    <ButtonRow
+      isCompact
+      buttons={[
+        { variant: 'secondary', label: `Discard${labelSuffix}`, onPress: discard.run },
+        retriableEdits.length > 0 && {
+          label: `Retry${labelSuffix}`,
+          isLoading: retry.isRunning,
+          onPress: retry.run,
+        },
+      ]}
+    />
   );
 }
 
@@ -138,6 +131,4 @@ export function NotSavedScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 });

@@ -1,6 +1,5 @@
 import { TRIP_LIMITS } from '../../../domain/trips/trips';
 import { useAccount } from '../../context/AccountContext';
-import { useAction } from '../../hooks/useAction';
 import { saveNamedLocation } from '../../services/trips/namedLocations';
 import { TextDialog } from './TextDialog';
 
@@ -9,10 +8,11 @@ const COMMON_NAMES = ['Home', 'Office', 'School'];
 /** Names a `{ lat, lng }` `location`, or renames one that has an `id`. */
 export function LocationNameDialog({ location, onClose }) {
   const account = useAccount();
-  const save = useAction(async (name) => {
+
+  async function saveName(name) {
     await saveNamedLocation(account, { ...location, name });
     onClose();
-  });
+  }
 
   return (
     <TextDialog
@@ -22,7 +22,7 @@ export function LocationNameDialog({ location, onClose }) {
       initialText={location.name}
       maxLength={TRIP_LIMITS.maxLocationNameLength}
       suggestions={COMMON_NAMES}
-      onSave={save.run}
+      onSave={saveName}
       onCancel={onClose}
     />
   );

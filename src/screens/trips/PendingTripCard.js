@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getTripDestination } from '../../../domain/trips/classification';
 import { Badge } from '../../components/Badge';
@@ -19,6 +19,9 @@ import { RoutePreview } from './RoutePreview';
 import { TripHeadline } from './TripHeadline';
 import { useConfirmTrips, useDeleteTrip } from './useTripActions';
 import { VehicleButtons } from './VehicleButtons';
+
+/** On a shorter screen, a lower route keeps the first card's buttons above the Undo toast. */
+const MIN_FULL_ROUTE_SCREEN_HEIGHT = 720;
 
 /** What the allowance report prints of a business trip. */
 function BusinessDetails({ trip }) {
@@ -40,6 +43,7 @@ function BusinessDetails({ trip }) {
 
 export function PendingTripCard({ trip }) {
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
   const confirm = useConfirmTrips();
   const remove = useDeleteTrip();
 
@@ -49,7 +53,10 @@ export function PendingTripCard({ trip }) {
         style={styles.summary}
         onPress={() => navigation.navigate('Trip', { tripId: trip.id })}
       >
-        <RoutePreview route={trip.route} height={116} />
+        <RoutePreview
+          route={trip.route}
+          height={height < MIN_FULL_ROUTE_SCREEN_HEIGHT ? 72 : 116}
+        />
         <TripHeadline
           {...describeTrip(trip, useToday(), useFormatter())}
           distanceKm={trip.distanceKm}

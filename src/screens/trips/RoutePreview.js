@@ -1,14 +1,14 @@
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useId, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Pattern, Polyline, Rect } from 'react-native-svg';
 
 import { fitRoute } from '../../../domain/trips/route';
+import { PreviewFrame } from '../../components/PreviewFrame';
 import { colors, radii } from '../../constants/theme';
 
 const THUMBNAIL_SIZE = 52;
 const THUMBNAIL = { padding: 10, gridSize: 13, strokeWidth: 2.5, markerRadius: 3.5 };
-const PANEL = { padding: 20, gridSize: 14, strokeWidth: 3.5, markerRadius: 5.5 };
+const PANEL = { padding: 16, gridSize: 14, strokeWidth: 3.5, markerRadius: 5.5 };
 
 /** Draws the route itself: map tiles would tell their server where the user has been. */
 function RouteDrawing({ route, width, height, metrics }) {
@@ -41,7 +41,7 @@ function RouteDrawing({ route, width, height, metrics }) {
 /** `route` is null for a trip that was added by hand or recorded on another phone. */
 export function RouteThumbnail({ route }) {
   return (
-    <View aria-hidden style={[styles.frame, styles.thumbnail]}>
+    <PreviewFrame aria-hidden size={THUMBNAIL_SIZE}>
       {route ? (
         <RouteDrawing
           route={route}
@@ -52,7 +52,7 @@ export function RouteThumbnail({ route }) {
       ) : (
         <RouteOff color={colors.textDisabled} size={20} />
       )}
-    </View>
+    </PreviewFrame>
   );
 }
 
@@ -60,27 +60,16 @@ export function RouteThumbnail({ route }) {
 export function RoutePreview({ route, height }) {
   const [width, setWidth] = useState(0);
   return (
-    <View
+    <PreviewFrame
       accessible
       role="img"
       aria-label="Route"
-      style={[styles.frame, { height }]}
+      style={{ height, borderRadius: radii.control }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 ? (
         <RouteDrawing route={route} width={width} height={height} metrics={PANEL} />
       ) : null}
-    </View>
+    </PreviewFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.control,
-    backgroundColor: colors.screen,
-  },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
-});

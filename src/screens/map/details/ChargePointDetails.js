@@ -1,10 +1,10 @@
+import { joinDetails } from '../../../../domain/formatting/records';
 import { CONNECTOR_LABELS } from '../../../../domain/map/connectors';
 import { Badge } from '../../../components/Badge';
 import { DetailRows } from '../../../components/DetailRows';
 import { ListRow } from '../../../components/ListRow';
 import { useFormatter } from '../../../context/AccountContext';
 import { describeAvailability, formatOpeningHours, formatPower } from '../../../formatting/places';
-import { joinDetails } from '../../../../domain/formatting/records';
 import { DetailSection } from './DetailSection';
 
 export function ChargePointDetails({ place }) {

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../../../domain/formatting/records';
 import { PROFESSION_LABELS } from '../../../../domain/map/professions';
 import {
   createChargeDraft,
@@ -18,7 +19,6 @@ import {
   describeOpening,
   formatPlaceDistance,
 } from '../../../formatting/places';
-import { joinDetails } from '../../../../domain/formatting/records';
 import { useAddRecord } from '../../../hooks/useAddRecord';
 import { Credits } from '../Credits';
 import { getPlaceIcon, getPlaceTitle, SEGMENTS } from '../segments';
