@@ -4,7 +4,7 @@ import { findDefaultPowerBand, listPowerBands } from './powerBands.js';
 /** French tax returns for the previous year are filed until June. */
 const LAST_FILING_MONTH = 6;
 
-export const getYear = (date) => Number(date.slice(0, 4));
+const getYear = (date) => Number(date.slice(0, 4));
 
 /** Lists the years to offer, newest first: from that of `firstTripDate`, and at least two. */
 export function listAllowanceYears({ today, firstTripDate }) {

@@ -14,20 +14,13 @@ import { createSecureStoreAdapter } from './secureStore';
 import { createSqliteAdapter } from './sqlite';
 import { createSystemAdapters } from './system';
 
-function requireSetting(name, value) {
-  if (!value) throw new Error(`${name} was not set when the app was bundled`);
-  return value;
-}
-
 /** Returns everything through which the app reaches the phone and the server at `apiUrl`. */
 export function createDeviceAdapters({ apiUrl, termsUrl, privacyUrl }) {
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
   return {
     ...createSystemAdapters(),
-    transport: { baseURL: requireSetting('EXPO_PUBLIC_API_URL', apiUrl) },
-    legalUrls: {
-      terms: requireSetting('EXPO_PUBLIC_TERMS_URL', termsUrl),
-      privacy: requireSetting('EXPO_PUBLIC_PRIVACY_URL', privacyUrl),
-    },
+    transport: { baseURL: apiUrl },
+    legalUrls: { terms: termsUrl, privacy: privacyUrl },
     appleAuth: createAppleAuthAdapter(),
     billing: createBillingAdapter(),
     datePicker: createDatePickerAdapter(),

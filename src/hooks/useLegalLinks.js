@@ -1,12 +1,13 @@
 import { useAdapters } from '../context/RuntimeContext';
 import { useOpenLink } from './useOpenLink';
 
-/** Returns the operator's terms and privacy policy, each as `{ label, open }`. */
+const LABELS = { terms: 'Terms of use', privacy: 'Privacy policy' };
+
+/** Returns `{ label, open }` for each of the operator's legal pages whose address is set. */
 export function useLegalLinks() {
   const { legalUrls } = useAdapters();
   const openLink = useOpenLink();
-  return [
-    { label: 'Terms of use', open: () => openLink(legalUrls.terms) },
-    { label: 'Privacy policy', open: () => openLink(legalUrls.privacy) },
-  ];
+  return Object.entries(legalUrls)
+    .filter(([, url]) => url)
+    .map(([name, url]) => ({ label: LABELS[name], open: () => openLink(url) }));
 }

@@ -29,16 +29,22 @@ function Section({ title, children }) {
   );
 }
 
-function LegalRows() {
-  return useLegalLinks().map(({ label, open }, index) => (
-    <ListRow
-      key={label}
-      title={label}
-      trailing={<ExternalLink color={colors.textSecondary} size={20} />}
-      hasDivider={index > 0}
-      onPress={open}
-    />
-  ));
+function LegalSection() {
+  const links = useLegalLinks();
+  if (links.length === 0) return null;
+  return (
+    <Section title="About Kilomark">
+      {links.map(({ label, open }, index) => (
+        <ListRow
+          key={label}
+          title={label}
+          trailing={<ExternalLink color={colors.textSecondary} size={20} />}
+          hasDivider={index > 0}
+          onPress={open}
+        />
+      ))}
+    </Section>
+  );
 }
 
 export function SettingsScreen({ navigation }) {
@@ -95,9 +101,7 @@ export function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate('InvitationCode')}
           />
         </Section>
-        <Section title="About Kilomark">
-          <LegalRows />
-        </Section>
+        <LegalSection />
         <Section title="Account">
           <SignOutRow />
           <DeleteAccountRow />
