@@ -16,6 +16,11 @@ export function getCurrencyDecimalCount(currency) {
   return CURRENCIES_WITH_THREE_DECIMALS.includes(currency) ? 3 : 2;
 }
 
+/** A unit price or a cost per distance has a decimal more than its currency; from 1,000, none. */
+export function getRateDecimalCount(rate, currency) {
+  return Math.abs(rate) >= 1000 ? 0 : getCurrencyDecimalCount(currency) + 1;
+}
+
 export function toMinorUnits(amount, currency) {
   return roundTo(amount * 10 ** getCurrencyDecimalCount(currency), 0);
 }

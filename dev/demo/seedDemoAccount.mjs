@@ -6,8 +6,8 @@ import {
   toIsoTime,
   toLocalDate,
 } from '../../domain/dates.js';
-import { DEMO_EMAIL } from '../server/testLogins.mjs';
 import { signInToDevServer } from './apiClient.mjs';
+import { DEMO_EMAIL } from './demoEmail.mjs';
 import { createDemoRecords, getOdometer, HISTORY_DAY_COUNT } from './demoRecords.mjs';
 import { DEMO_PROFILES } from './demoVehicles.mjs';
 import { seedDocuments } from './seedDocuments.mjs';

@@ -17,9 +17,8 @@ import {
   TOWN_DRIVE,
 } from '../trips/syntheticDrive';
 import { BUSINESS_TRIP_TEXTS } from './businessTrips.mjs';
+import { DEMO_EMAIL } from './demoEmail.mjs';
 
-// dev/server/testLogins.mjs names this address too, but imports modules that only Node has.
-const DEMO_EMAIL = 'demo@example.com';
 const HOUR_MS = 3_600_000;
 
 const createRoad = (legKm, speedKmh, headings) =>

@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../dates.js';
-import { getCurrencyDecimalCount, toMajorUnits } from '../money.js';
+import { getCurrencyDecimalCount, getRateDecimalCount, toMajorUnits } from '../money.js';
 import {
   convertEconomy,
   fromKm,
@@ -10,6 +10,8 @@ import {
 } from '../units.js';
 
 const NO_BREAK_SPACE = '\u00a0';
+// In currencies such as the forint or the rupiah, everyday amounts are this large and have no cents.
+const LARGE_AMOUNT = 100_000;
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** Caches Intl formatters by their options: creating one takes milliseconds on Hermes. */
@@ -43,12 +45,18 @@ export function createFormatter(locale, preferences) {
       amount,
     );
 
-  const formatMoney = (amountMinor, currency) =>
-    formatCurrency(
-      toMajorUnits(amountMinor, currency),
+  function formatMoney(amountMinor, currency) {
+    const amount = toMajorUnits(amountMinor, currency);
+    const isLargeAndWhole = Math.abs(amount) >= LARGE_AMOUNT && Number.isInteger(amount);
+    return formatCurrency(
+      amount,
       currency,
-      getCurrencyDecimalCount(currency),
+      isLargeAndWhole ? 0 : getCurrencyDecimalCount(currency),
     );
+  }
+
+  const formatRate = (rate, currency) =>
+    formatCurrency(rate, currency, getRateDecimalCount(rate, currency));
 
   /** Formats the result of `sumByCurrency`, the user's currency first; no totals read as zero. */
   function formatTotals(totals, separator = ' + ') {
@@ -89,13 +97,9 @@ export function createFormatter(locale, preferences) {
     formatDistance: (distanceKm, decimalCount) =>
       appendUnit(formatDistanceValue(distanceKm, decimalCount), units),
 
-    /** Formats the cost of one km or mile, with a decimal more than the currency has. */
+    /** Formats the cost of one km or mile. */
     formatCostPerDistance: ({ amountMinor, currency, distanceKm }) =>
-      formatCurrency(
-        toMajorUnits(amountMinor, currency) / fromKm(distanceKm, units),
-        currency,
-        getCurrencyDecimalCount(currency) + 1,
-      ),
+      formatRate(toMajorUnits(amountMinor, currency) / fromKm(distanceKm, units), currency),
 
     getQuantitySymbol: (energyType) => getQuantitySymbol(energyType, volumeUnit),
     formatQuantity: (quantity, energyType, decimalCount = 1) =>
@@ -105,8 +109,7 @@ export function createFormatter(locale, preferences) {
       ),
     formatUnitPrice({ amountMinor, currency, quantity, energyType }) {
       const price = toMajorUnits(amountMinor, currency) / toDisplayQuantity(quantity, energyType);
-      const priceText = formatCurrency(price, currency, getCurrencyDecimalCount(currency) + 1);
-      return `${priceText}/${getQuantitySymbol(energyType, volumeUnit)}`;
+      return `${formatRate(price, currency)}/${getQuantitySymbol(energyType, volumeUnit)}`;
     },
 
     getEconomySymbol: (energyType) => getEconomySymbol(energyType, economyUnit),

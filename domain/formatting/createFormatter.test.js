@@ -38,3 +38,16 @@ test('totals in two currencies stay apart, that of the user first', () => {
 test('a calendar date is the same day in the local time zone', () => {
   expect(british.formatDate('2027-01-01')).toBe('1 Jan 2027');
 });
+
+test.each([
+  [9_999_900, '£99,999.00'],
+  [12_500_000, '£125,000'],
+  [12_500_050, '£125,000.50'],
+])('only a large, whole amount drops its decimals: %i is %s', (amountMinor, expectedText) => {
+  expect(british.formatMoney(amountMinor, 'GBP')).toBe(expectedText);
+});
+
+test('a price from 1,000 has no decimals', () => {
+  const fill = { amountMinor: 1_110_617, currency: 'GBP', quantity: 1, energyType: 'electricity' };
+  expect(british.formatUnitPrice(fill)).toBe('£11,106/kWh');
+});

@@ -1,4 +1,4 @@
-import { getPartLabel } from '../parts/catalog.js';
+import { joinPartLabels } from '../parts/catalog.js';
 import { getRecordTitle } from '../records.js';
 
 function getFillLabel({ energyType, fullTank }) {
@@ -7,13 +7,13 @@ function getFillLabel({ energyType, fullTank }) {
 }
 
 /** Returns the name under which a record is listed, such as "Full tank · 36.2 L". */
-export function formatRecordTitle(record, formatter) {
+export function formatRecordTitle(record, formatter, vehicleType) {
   const { kind, title, quantity, energyType, partIds } = record;
   if (kind === 'fuel' && quantity) {
     return `${getFillLabel(record)} · ${formatter.formatQuantity(quantity, energyType)}`;
   }
   if (kind === 'maintenance' && !title && partIds.length > 0) {
-    return partIds.map(getPartLabel).join(', ');
+    return joinPartLabels(partIds, vehicleType);
   }
   return getRecordTitle(record);
 }

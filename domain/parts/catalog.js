@@ -52,8 +52,18 @@ const PARTS = {
   brake_front: { label: 'Front brakes', car: [40_000, 48], motorcycle: [15_000, 36] },
   brake_rear: { label: 'Rear brakes', car: [60_000, 72], motorcycle: [20_000, 48] },
   brake_fluid: { label: 'Brake fluid', car: [null, 24], motorcycle: [null, 24] },
-  tyre_front: { label: 'Front tyres', car: [40_000, 60], motorcycle: [15_000, 60] },
-  tyre_rear: { label: 'Rear tyres', car: [50_000, 60], motorcycle: [10_000, 60] },
+  tyre_front: {
+    label: 'Front tyres',
+    motorcycleLabel: 'Front tyre',
+    car: [40_000, 60],
+    motorcycle: [15_000, 60],
+  },
+  tyre_rear: {
+    label: 'Rear tyres',
+    motorcycleLabel: 'Rear tyre',
+    car: [50_000, 60],
+    motorcycle: [10_000, 60],
+  },
   suspension: { label: 'Shock absorbers', car: [80_000, 96], motorcycle: [40_000, 72] },
   cabin_filter: { label: 'Cabin filter', car: [20_000, 12] },
   wipers: { label: 'Wiper blades', car: [null, 12] },
@@ -68,8 +78,14 @@ export function isPartKey(key) {
 }
 
 /** Returns `key` itself when it is not in the catalog, as from a newer version of the app. */
-export function getPartLabel(key) {
-  return isPartKey(key) ? PARTS[key].label : key;
+export function getPartLabel(key, vehicleType) {
+  if (!isPartKey(key)) return key;
+  const { label, motorcycleLabel = label } = PARTS[key];
+  return vehicleType === 'motorcycle' ? motorcycleLabel : label;
+}
+
+export function joinPartLabels(keys, vehicleType) {
+  return keys.map((key) => getPartLabel(key, vehicleType)).join(', ');
 }
 
 // Handbooks print 15,000 km as 9,000 miles.
@@ -84,10 +100,11 @@ export function toHandbookDistance(distanceKm, units) {
 /** Lists the parts fitted to a vehicle, each as `{ key, label, lifeKm, lifeMonths }`. */
 export function listCatalogParts({ type, fuelType }, units = 'km') {
   return Object.entries(PARTS).flatMap(([key, part]) => {
-    const { label, fuelTypes = FUEL_TYPES } = part;
+    const { fuelTypes = FUEL_TYPES } = part;
     const life = type === 'motorcycle' ? part.motorcycle : part.car;
     if (!life || !fuelTypes.includes(fuelType)) return [];
     const [lifeKm, lifeMonths] = life;
+    const label = getPartLabel(key, type);
     return [{ key, label, lifeKm: toHandbookDistance(lifeKm, units), lifeMonths }];
   });
 }

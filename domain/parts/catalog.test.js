@@ -33,3 +33,7 @@ test.each([
 ])('the label of %s is %s', (key, expectedLabel) => {
   expect(getPartLabel(key)).toBe(expectedLabel);
 });
+
+test('a motorcycle has one rear tyre', () => {
+  expect(getPartLabel('tyre_rear', 'motorcycle')).toBe('Rear tyre');
+});

@@ -59,6 +59,15 @@ test('Import of a long history', async ({ server, openPhone }) => {
   await phone.capture('import-progress');
 });
 
+test('Export of an empty account', async ({ server, openPhone }) => {
+  const phone = await openPhone(await server.signIn());
+  await phone.openMenuItem('Settings');
+  await phone.press(/^Export/);
+  await phone.capture('export-empty');
+  await phone.press('Add a vehicle');
+  await phone.getField('Make').waitFor();
+});
+
 test('Export', async ({ server, openPhone }) => {
   const phone = await openPhone((await server.seedDemo()).api);
   await openVehicleMenuItem(phone, 'Renault Clio', 'Export');

@@ -63,6 +63,8 @@ test('Record editor', async ({ server, openPhone }) => {
   await phone.press('Save');
   await phone.expectText('Did you miss a fill-up?');
   await phone.capture('editor-missed-fill');
+  await phone.press('No');
+  await phone.expectText('Check the figures');
   await phone.press('Go back');
   await phone.press('Maintenance', 'radio');
   await phone.capture('editor-maintenance');

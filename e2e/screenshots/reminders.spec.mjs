@@ -33,6 +33,8 @@ test('Reminders', async ({ server, openPhone }) => {
   await phone.press(/^Parts serviced/);
   await phone.capture('reminders-part-selector');
   await phone.press('Done');
+  await phone.press('Timing belt');
+  await phone.capture('reminders-service');
   await phone.fill({ Odometer: '59150', Amount: '129' });
   await phone.press('Save');
   await phone.expectText('Last done');

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatRecordTitle, joinDetails } from '../../../domain/formatting/records';
 import { RECURRENCE_LABELS } from '../../../domain/recurrence';
 import { colors, spacing, tones } from '../../constants/theme';
-import { useFormatter } from '../../context/AccountContext';
+import { useFormatter, useVehicle } from '../../context/AccountContext';
 import { AppText } from '../AppText';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
@@ -47,13 +47,14 @@ function RecordFigures({ record }) {
 /** A record as a ListRow. `showsYear` is for lists that have no month headers. */
 export function RecordRow({ record, showsYear, ...rowProps }) {
   const formatter = useFormatter();
+  const vehicle = useVehicle(record.vehicleId);
   const { kind, date, odometer, intervalMonths, vendor } = record;
   const hasOdometerDetail = kind !== 'odometer' && odometer !== null;
   return (
     <ListRow
       {...rowProps}
       leading={<IconTile icon={getRecordIcon(record)} tone={kind} />}
-      title={formatRecordTitle(record, formatter)}
+      title={formatRecordTitle(record, formatter, vehicle?.type)}
       subtitle={joinDetails(
         showsYear ? formatter.formatDate(date) : formatter.formatShortDate(date),
         hasOdometerDetail

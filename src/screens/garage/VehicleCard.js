@@ -17,6 +17,7 @@ import { useFormatter } from '../../context/AccountContext';
 import { getKindLabel, getMainEnergyType } from '../../formatting/energyWording';
 import { useAddRecord } from '../../hooks/useAddRecord';
 import { useUsualEnergyType } from '../../hooks/useRecentRecords';
+import { useNextReminder } from '../../hooks/useReminders';
 import { VehiclePhoto } from '../documents/VehiclePhoto';
 import { NextReminderBadge } from '../reminders/NextReminderBadge';
 
@@ -47,6 +48,7 @@ export function VehicleCard({ vehicle, paintIndex }) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { data: energyType = getMainEnergyType(vehicle) } = useUsualEnergyType(vehicle);
+  const reminder = useNextReminder(vehicle);
   const { id, type, plate, role, isShared, odometer, access } = vehicle;
   return (
     <Card style={styles.card}>
@@ -67,10 +69,12 @@ export function VehicleCard({ vehicle, paintIndex }) {
               unit={formatter.distanceSymbol}
             />
           </View>
-          <View style={[styles.line, styles.wrappingLine]}>
-            {plate ? <Plate plate={plate} /> : null}
-            <NextReminderBadge vehicle={vehicle} />
-          </View>
+          {plate || reminder ? (
+            <View style={[styles.line, styles.wrappingLine]}>
+              {plate ? <Plate plate={plate} /> : null}
+              {reminder ? <NextReminderBadge reminder={reminder} /> : null}
+            </View>
+          ) : null}
         </View>
         <View style={styles.badges}>
           {isShared || role !== 'owner' ? (

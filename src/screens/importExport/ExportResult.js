@@ -7,6 +7,7 @@ import { joinDetails } from '../../../domain/formatting/records';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Footer } from '../../components/Footer';
+import { IconHeading } from '../../components/IconHeading';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
@@ -14,7 +15,6 @@ import { useAccount, useFormatter } from '../../context/AccountContext';
 import { useAction } from '../../hooks/useAction';
 import { shareArchive } from '../../services/export/exportArchive';
 import { formatGroupedCount, ItemCounts } from './ItemCounts';
-import { OutcomeHeading } from './OutcomeHeading';
 
 const FAILURE_TEXTS = {
   unavailable: 'It isn’t on this phone and couldn’t be downloaded.',
@@ -25,7 +25,8 @@ function MissingDocuments({ documents, onRetry }) {
   const formatter = useFormatter();
   return (
     <>
-      <OutcomeHeading
+      <IconHeading
+        role="alert"
         icon={FileX}
         tone="warning"
         title={`${formatGroupedCount(documents.length, 'file', formatter)} left out`}
@@ -57,7 +58,8 @@ export function ExportResult({ archive, onRetry }) {
       <ScrollBody>
         {isComplete ? (
           <>
-            <OutcomeHeading
+            <IconHeading
+              role="alert"
               icon={CircleCheck}
               tone="success"
               title="Your ZIP is ready"

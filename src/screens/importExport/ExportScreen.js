@@ -1,6 +1,6 @@
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import Share from 'lucide-react-native/icons/share';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -15,47 +15,15 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 import { toVehicleOptions } from '../../components/vehicle/vehicleOptions';
 import { colors } from '../../constants/theme';
-import { useAccount, useVehicles } from '../../context/AccountContext';
-import { useAction } from '../../hooks/useAction';
+import { useVehicles } from '../../context/AccountContext';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
-import {
-  countExportContent,
-  createArchive,
-  listExportContent,
-  shareArchive,
-} from '../../services/export/exportArchive';
+import { countExportContent, listExportContent } from '../../services/export/exportArchive';
 import { ExportResult } from './ExportResult';
 import { countItems, ItemCounts } from './ItemCounts';
 import { ProgressStep } from './ProgressStep';
+import { useExport } from './useExport';
 
 const ALL_VEHICLES_OPTION = { value: null, label: 'All vehicles', icon: FolderArchive };
-
-/** Builds the ZIP, and opens the share sheet unless the user first has to learn of missing files. */
-function useExport(getContent) {
-  const account = useAccount();
-  const [progress, setProgress] = useState(null);
-  const [archive, setArchive] = useState(null);
-  const abortControllerRef = useRef(null);
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
-
-  const start = useAction(async () => {
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-    setProgress(0);
-    const newArchive = await createArchive(account, getContent(), {
-      signal,
-      onProgress: setProgress,
-    }).finally(() => setProgress(null));
-    setArchive(newArchive);
-    if (newArchive?.missingDocuments.length === 0) await shareArchive(account, newArchive);
-  });
-  return {
-    progress,
-    archive,
-    start: () => start.run(),
-    cancel: () => abortControllerRef.current.abort(),
-  };
-}
 
 /** Exports one vehicle or all of them. Takes `{ vehicleId? }`. */
 export function ExportScreen({ route, navigation }) {

@@ -34,7 +34,7 @@ const ITEM_TYPES = {
 
 export const countItems = (counts) => sumBy(Object.values(counts), (count) => count);
 
-export const countRecords = (counts) => sumBy(RECORD_KINDS, (kind) => counts[kind] ?? 0);
+const countRecords = (counts) => sumBy(RECORD_KINDS, (kind) => counts[kind] ?? 0);
 
 export function formatGroupedCount(count, noun, formatter) {
   return `${formatter.formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;

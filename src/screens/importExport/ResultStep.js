@@ -5,11 +5,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
+import { IconHeading } from '../../components/IconHeading';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useFormatter } from '../../context/AccountContext';
 import { describeCounts, ItemCounts } from './ItemCounts';
-import { OutcomeHeading } from './OutcomeHeading';
 import { useUndoImport } from './useUndoImport';
 
 export function ResultStep({ receipt, onChooseFile, onUndone }) {
@@ -20,11 +20,12 @@ export function ResultStep({ receipt, onChooseFile, onUndone }) {
   return (
     <Screen title="Import" subtitle={receipt.fileName} leading="close">
       <ScrollBody>
-        <OutcomeHeading
+        <IconHeading
+          role="alert"
           icon={CircleCheck}
           tone="success"
           title={`${describeCounts(receipt.counts, formatter)} imported`}
-          message="Saved on this phone, and synced whenever you are online."
+          message="Saved on this phone, and synced when online."
         />
         <ItemCounts counts={receipt.counts} />
         <Button

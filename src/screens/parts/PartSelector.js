@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getPartLabel, listPartChoices } from '../../../domain/parts/catalog';
+import { getPartLabel, joinPartLabels, listPartChoices } from '../../../domain/parts/catalog';
 import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { PressableField } from '../../components/form/PressableField';
@@ -21,7 +21,7 @@ export function PartSelector({ vehicle, value, confidence, onChange }) {
       <PressableField
         label="Parts serviced"
         placeholder="Optional"
-        text={value.length > 0 ? value.map(getPartLabel).join(', ') : null}
+        text={value.length > 0 ? joinPartLabels(value, vehicle.type) : null}
         confidence={confidence}
         onPress={() => setIsOpen(true)}
       />
@@ -30,7 +30,7 @@ export function PartSelector({ vehicle, value, confidence, onChange }) {
           {listPartChoices(vehicle, value).map((key) => (
             <Chip
               key={key}
-              label={getPartLabel(key)}
+              label={getPartLabel(key, vehicle.type)}
               icon={value.includes(key) ? Check : PART_ICONS[key]}
               isSelected={value.includes(key)}
               onPress={() => togglePart(key)}

@@ -7,8 +7,6 @@ import { getEnergyTypes } from '../../../domain/vehicles';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Chip, ChipGroup } from '../../components/Chip';
-import { FIELD_IN_ROW, FieldRow } from '../../components/form/Field';
-import { FormTextField } from '../../components/form/FormTextField';
 import { SwitchRow } from '../../components/SwitchRow';
 import { spacing, tones } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
@@ -17,8 +15,8 @@ import { useEconomySummaries } from '../../hooks/useEconomy';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
 import { useRecentRecords } from '../../hooks/useRecentRecords';
 import { listNeighbourFills } from '../../services/economy';
-import { AmountField, OdometerField, RecordDateField, VendorField } from './commonFields';
-import { getFigureChanges } from './figureChanges';
+import { OdometerField, RecordDateField, VendorField } from './commonFields';
+import { FigureFields } from './FigureFields';
 import { ChargerChips } from './ShortcutChips';
 
 function EnergyTypeChips({ editor: { vehicle, formValues, setValues } }) {
@@ -35,38 +33,6 @@ function EnergyTypeChips({ editor: { vehicle, formValues, setValues } }) {
         />
       ))}
     </ChipGroup>
-  );
-}
-
-function FigureFields({ editor }) {
-  const { form, formValues, setValues, confidences } = editor;
-  const formatter = useFormatter();
-  const quantitySymbol = formatter.getQuantitySymbol(formValues.energyType);
-  const bindFigure = (name) => ({
-    form,
-    name,
-    inputMode: 'decimal',
-    selectTextOnFocus: true,
-    isDerived: name === formValues.entryOrder.at(-1),
-    style: FIELD_IN_ROW,
-    onChangeText: () => setValues(getFigureChanges(form.getValues(), name, formatter)),
-  });
-  return (
-    <FieldRow>
-      <AmountField editor={editor} {...bindFigure('amount')} label="Total" nextName="quantity" />
-      <FormTextField
-        {...bindFigure('quantity')}
-        label="Quantity"
-        unit={quantitySymbol}
-        style={styles.quantity}
-        confidence={confidences.quantity}
-      />
-      <FormTextField
-        {...bindFigure('unitPrice')}
-        label={`Price/${quantitySymbol}`}
-        aria-label="Price"
-      />
-    </FieldRow>
   );
 }
 
@@ -137,7 +103,5 @@ export function FuelFields({ editor }) {
 }
 
 const styles = StyleSheet.create({
-  // Its unit can be as wide as its figure.
-  quantity: { ...FIELD_IN_ROW, flex: 1.15 },
   switches: { marginVertical: -spacing.sm },
 });

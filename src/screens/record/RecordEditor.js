@@ -43,6 +43,13 @@ const FIELDS_BY_KIND = {
   odometer: MileageFields,
 };
 
+/** "Mark done" can be an expense, such as insurance, unless it services a part. */
+function listSelectableKinds({ kind, reminderIds, partIds }, { access }) {
+  if (access.remainingRecordCount === 0) return [kind];
+  if (reminderIds.length === 0) return RECORD_KINDS;
+  return partIds.length > 0 ? [kind] : COMPLETING_KINDS;
+}
+
 function describeSave({ kind, energyType, reminderIds }, original) {
   const label = getKindLabel({ kind, energyType });
   const doneCount = reminderIds.filter((id) => !original?.reminderIds.includes(id)).length;
@@ -65,8 +72,7 @@ export function RecordEditor({ vehicle, original, initialRecord, scan }) {
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const setValues = (values) => setFormValues(form, values);
 
-  const canChangeKind = !original && vehicle.access.remainingRecordCount > 0;
-  const kinds = initialRecord.reminderIds.length > 0 ? COMPLETING_KINDS : RECORD_KINDS;
+  const kinds = original ? [original.kind] : listSelectableKinds(initialRecord, vehicle);
 
   function changeKind(newKind) {
     setValues(getKindChanges(form.getValues(), newKind, formatter));
@@ -76,7 +82,7 @@ export function RecordEditor({ vehicle, original, initialRecord, scan }) {
   useScanResult(scan, () => {
     setValues(getScannedFormValues(scan, formValues, context));
     const scannedKind = getScannedKind(scan);
-    if (canChangeKind && kinds.includes(scannedKind)) setValues({ kind: scannedKind });
+    if (kinds.includes(scannedKind)) setValues({ kind: scannedKind });
   });
 
   const save = useAction(
@@ -131,7 +137,7 @@ export function RecordEditor({ vehicle, original, initialRecord, scan }) {
     >
       {scan ? <ScanSummary scan={scan} /> : null}
       {original ? null : <RecordLimitNotice vehicle={vehicle} kind={kind} />}
-      {canChangeKind ? (
+      {kinds.length > 1 ? (
         <SegmentedControl
           label="Kind"
           options={kinds.map((value) => ({

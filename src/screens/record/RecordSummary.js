@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatRecordTitle } from '../../../domain/formatting/records';
 import { capitalizeText } from '../../../domain/formatting/reminders';
-import { getPartLabel } from '../../../domain/parts/catalog';
+import { joinPartLabels } from '../../../domain/parts/catalog';
 import { ENERGY_TYPE_LABELS, EXPENSE_CATEGORY_LABELS } from '../../../domain/records';
 import { getQuantityUnit } from '../../../domain/units';
 import { AppText } from '../../components/AppText';
@@ -26,7 +26,7 @@ function getAuthorText({ authorId, authorName }, vehicle, userId) {
   return authorName ?? 'A former member';
 }
 
-function listDetails(record, formatter, { volumeUnit }) {
+function listDetails(record, vehicle, formatter, { volumeUnit }) {
   const { kind, odometer, quantity, energyType, amountMinor } = record;
   const decimalCount = getQuantityDecimalCount(getQuantityUnit(energyType, volumeUnit));
   const wording = getEnergyWording(energyType);
@@ -45,8 +45,8 @@ function listDetails(record, formatter, { volumeUnit }) {
       value: quantity && amountMinor !== null && formatter.formatUnitPrice(record),
     },
     { label: `Previous ${wording.fill}`, value: record.missedFill && 'Not logged' },
-    { label: 'Category', value: EXPENSE_CATEGORY_LABELS[record.category] },
-    { label: 'Parts', value: record.partIds.map(getPartLabel).join(', ') },
+    { label: 'Category', value: record.title && EXPENSE_CATEGORY_LABELS[record.category] },
+    { label: 'Parts', value: joinPartLabels(record.partIds, vehicle.type) },
     { label: VENDOR_LABELS[kind] ?? wording.vendorLabel, value: record.vendor },
   ];
 }
@@ -63,7 +63,7 @@ export function RecordSummary({ details: { record, vehicle, interval, isUnsynced
   const completedReminders = reminders.filter(({ id }) => record.reminderIds.includes(id));
   const headline = formatHeadline(record, formatter);
   const rows = [
-    ...listDetails(record, formatter, user),
+    ...listDetails(record, vehicle, formatter, user),
     { label: 'Marked done', value: completedReminders.map(({ title }) => title).join(', ') },
     { label: 'Added by', value: getAuthorText(record, vehicle, user.id) },
   ];
@@ -72,12 +72,12 @@ export function RecordSummary({ details: { record, vehicle, interval, isUnsynced
       <Card style={styles.hero}>
         <IconTile icon={getRecordIcon(record)} tone={record.kind} size={56} />
         {headline ? (
-          <AppText variant="display" align="center">
+          <AppText variant="display" align="center" numberOfLines={1} adjustsFontSizeToFit>
             {headline}
           </AppText>
         ) : null}
         <AppText variant="bodyStrong" align="center">
-          {formatRecordTitle(record, formatter)}
+          {formatRecordTitle(record, formatter, vehicle.type)}
         </AppText>
         <AppText variant="secondary" color={colors.textSecondary}>
           {capitalizeText(

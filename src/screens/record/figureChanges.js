@@ -1,5 +1,5 @@
 import { deriveFillFigure, updateEntryOrder } from '../../../domain/fillFigures';
-import { getCurrencyDecimalCount, toMajorUnits } from '../../../domain/money';
+import { getCurrencyDecimalCount, getRateDecimalCount, toMajorUnits } from '../../../domain/money';
 import { parseTypedNumber } from '../../../domain/numbers';
 import { formatNumberInput, parseAmountInput } from '../../formatting/inputs';
 
@@ -8,11 +8,10 @@ import { formatNumberInput, parseAmountInput } from '../../formatting/inputs';
 const DERIVED_QUANTITY_DECIMAL_COUNT = 2;
 
 export function formatFigure(name, value, currency, formatter) {
-  const currencyDecimalCount = getCurrencyDecimalCount(currency);
   const decimalCounts = {
-    amount: currencyDecimalCount,
+    amount: getCurrencyDecimalCount(currency),
     quantity: DERIVED_QUANTITY_DECIMAL_COUNT,
-    unitPrice: currencyDecimalCount + 1,
+    unitPrice: getRateDecimalCount(value, currency),
   };
   return formatNumberInput(value, decimalCounts[name], formatter);
 }

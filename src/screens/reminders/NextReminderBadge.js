@@ -1,7 +1,6 @@
 import { formatRemaining } from '../../../domain/formatting/reminders';
 import { Badge } from '../../components/Badge';
 import { useFormatter } from '../../context/AccountContext';
-import { useNextReminder } from '../../hooks/useReminders';
 import { URGENCY_APPEARANCES } from './reminderAppearance';
 
 // A longer title would push what is left out of the badge's single line.
@@ -16,10 +15,8 @@ function shortenTitle(title) {
     .trimEnd()}…`;
 }
 
-export function NextReminderBadge({ vehicle }) {
+export function NextReminderBadge({ reminder }) {
   const formatter = useFormatter();
-  const reminder = useNextReminder(vehicle);
-  if (!reminder) return null;
   const { icon, tone } = URGENCY_APPEARANCES[reminder.urgency];
   const label = `${shortenTitle(reminder.title)} ${formatRemaining(reminder, formatter)}`;
   return <Badge icon={icon} tone={tone} label={label} />;

@@ -47,7 +47,11 @@ function listPartOptions(vehicle, partId) {
   const keys = listPartChoices(vehicle, partId ? [partId] : []);
   return [
     { value: null, label: 'None' },
-    ...keys.map((key) => ({ value: key, label: getPartLabel(key), icon: PART_ICONS[key] })),
+    ...keys.map((key) => ({
+      value: key,
+      label: getPartLabel(key, vehicle.type),
+      icon: PART_ICONS[key],
+    })),
   ];
 }
 

@@ -49,7 +49,7 @@ function ReminderDetails({ navigation, vehicle, reminder }) {
   return (
     <Screen title="Reminder" subtitle={getVehicleName(vehicle)} actions={[editAction]}>
       <ScrollBody>
-        <ReminderSummary reminder={reminder} />
+        <ReminderSummary reminder={reminder} vehicle={vehicle} />
         <CompletionList completions={reminder.completions} />
         {canComplete || canDelete ? (
           <Card isList>

@@ -20,7 +20,7 @@ import { spacing } from '../../constants/theme';
 import { useFormatter } from '../../context/AccountContext';
 import { getReminderIcon, URGENCY_APPEARANCES } from './reminderAppearance';
 
-function listDetails(reminder, formatter) {
+function listDetails(reminder, vehicle, formatter) {
   const { dueDate, dueOdometer, remainingDays, remainingKm, estimatedDate, partId } = reminder;
   const { formatDate, formatDistance } = formatter;
   // The heading already says what is left of the measure that comes first.
@@ -55,11 +55,11 @@ function listDetails(reminder, formatter) {
       label: 'Counted from',
       value: isRepeating(reminder) && (reminder.hasFixedDate ? 'The due date' : 'The last service'),
     },
-    { label: 'Part', value: partId && getPartLabel(partId) },
+    { label: 'Part', value: partId && getPartLabel(partId, vehicle.type) },
   ];
 }
 
-export function ReminderSummary({ reminder }) {
+export function ReminderSummary({ reminder, vehicle }) {
   const formatter = useFormatter();
   const { label, tone, icon } = URGENCY_APPEARANCES[reminder.urgency];
   return (
@@ -88,7 +88,7 @@ export function ReminderSummary({ reminder }) {
         )}
       </Card>
       <Card isList>
-        <DetailRows rows={listDetails(reminder, formatter)} />
+        <DetailRows rows={listDetails(reminder, vehicle, formatter)} />
       </Card>
     </>
   );

@@ -14,10 +14,12 @@ const MIN_RANGE_RATIO = 0.15;
 function getCoordinates(points, width) {
   const values = points.map(({ value }) => value);
   const maximum = Math.max(...values);
-  const range = Math.max(maximum - Math.min(...values), MIN_RANGE_RATIO * maximum);
+  const minimum = Math.min(...values);
+  const range = Math.max(maximum - minimum, MIN_RANGE_RATIO * maximum);
+  const topValue = (minimum + maximum + range) / 2;
   return values.map((value, index) => [
     INSET + (index * (width - 2 * INSET)) / (values.length - 1),
-    INSET + ((maximum - value) / range) * (HEIGHT - INSET - BASE_HEIGHT),
+    INSET + ((topValue - value) / range) * (HEIGHT - INSET - BASE_HEIGHT),
   ]);
 }
 

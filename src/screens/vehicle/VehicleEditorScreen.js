@@ -40,7 +40,7 @@ function PhotoField({ form }) {
 
 /** Params: `vehicleId` to edit that vehicle, and `scan` when it is the Review form of a scan. */
 export function VehicleEditorScreen({ navigation, route }) {
-  const { vehicleId, scan } = route.params;
+  const { vehicleId, scan } = route.params ?? {};
   const account = useAccount();
   const { units } = useUser();
   const [original] = useState(useVehicle(vehicleId));

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { IconTile } from '../../components/IconTile';
-import { colors, spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import { colors, spacing } from '../constants/theme';
 
-/** Announces how an import or an export ended. */
-export function OutcomeHeading({ icon, tone, title, message }) {
+/** Opens a screen with an icon over its `title` and `message`. With `role="alert"` it is announced. */
+export function IconHeading({ icon, tone, title, message, role }) {
   return (
-    <View role="alert" style={styles.heading}>
+    <View role={role} style={styles.heading}>
       <IconTile icon={icon} tone={tone} size={64} />
-      <AppText variant="title" align="center" style={styles.title}>
+      <AppText role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </AppText>
       <AppText variant="secondary" color={colors.textSecondaryOnGrey} align="center">
