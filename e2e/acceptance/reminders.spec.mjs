@@ -100,7 +100,10 @@ test('the 3D model loads with its tab, draws on demand, and opens a tapped part'
   await expect(page.getByRole('heading', { name: 'Engine oil' })).toBeVisible();
 });
 
-test('a service that names a reminder completes it', async ({ server, openPhone }) => {
+test('a service completes the reminder that it names and the one selected', async ({
+  server,
+  openPhone,
+}) => {
   const api = await server.signIn();
   const { id: vehicleId } = await createVehicle(api);
   await api.post('/reminders', {
@@ -110,12 +113,15 @@ test('a service that names a reminder completes it', async ({ server, openPhone 
     dueOdometer: 50_500,
     intervalKm: 15_000,
   });
+  await api.post('/reminders', { vehicleId, title: 'Brakes', dueOdometer: 50_900 });
   const phone = await openPhone(api);
   await phone.openVehicle('Renault Clio');
   await phone.press('Add record');
   await phone.press(/^Maintenance/);
   await phone.fill({ 'What was done': 'Oil change and wipers', Odometer: '50400' });
   await expect(phone.getButton(/^Oil change$/)).toHaveAttribute('aria-selected', 'true');
+  await phone.press('Brakes');
   await phone.press('Save');
+  await phone.expectText('2 reminders marked done');
   await phone.expectText(/Due at 65,400/);
 });

@@ -16,7 +16,7 @@ export function ReminderField({
   editor: { form, vehicle, formValues, record, setValues, original },
 }) {
   const { data: reminders = [] } = useReminders(vehicle);
-  const offeredReminders = listOfferedReminders(reminders, record.kind, formValues.reminderChoices);
+  const offeredReminders = listOfferedReminders(reminders, record, formValues.reminderChoices);
   const completedIds = listCompletedIds(original ? [] : offeredReminders, record, formValues);
 
   const storeCompletedIds = useEffectEvent(() => form.setValue('reminderIds', completedIds));

@@ -1,14 +1,18 @@
 import { RECORD_LIMITS } from '../../../domain/records';
-import { listMatchingReminders } from '../../../domain/reminders/matching';
+import { findDeadlineCategory, listMatchingReminders } from '../../../domain/reminders/matching';
 
 // The record form's `reminderChoices` maps a reminder's id to whether the user selected it.
 
-/** An expense is offered only deadlines, such as insurance: no part and no due odometer. */
-export function listOfferedReminders(reminders, kind, reminderChoices) {
-  const fitsKind = ({ partId, dueOdometer }) =>
-    kind === 'maintenance' || (partId === null && dueOdometer === null);
+/** A deadline, such as insurance, is offered to an expense once it is due or in its category. */
+function fitsExpense({ title, partId, dueOdometer, status }, { category }) {
+  const isDeadline = partId === null && dueOdometer === null;
+  return isDeadline && (status === 'due' || findDeadlineCategory(title) === category);
+}
+
+export function listOfferedReminders(reminders, record, reminderChoices) {
+  const fitsRecord = (reminder) => record.kind === 'maintenance' || fitsExpense(reminder, record);
   return reminders.filter(
-    (reminder) => reminder.id in reminderChoices || (!reminder.isDone && fitsKind(reminder)),
+    (reminder) => reminder.id in reminderChoices || (!reminder.isDone && fitsRecord(reminder)),
   );
 }
 

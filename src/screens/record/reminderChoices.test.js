@@ -29,6 +29,12 @@ test('selecting a reminder adds its part', () => {
   expect(getReminderToggleChanges(formValues, OIL, true).partIds).toEqual(['wipers', 'engine_oil']);
 });
 
-test('an expense is offered the deadlines only', () => {
-  expect(listOfferedReminders([OIL, INSURANCE], 'expense', {})).toEqual([INSURANCE]);
+test.each([
+  ['insurance', 'upcoming', ['insurance']],
+  ['parking', 'due', ['insurance']],
+  ['parking', 'upcoming', []],
+])('an expense for %s is offered, of the %s reminders, %j', (category, status, expectedIds) => {
+  const reminders = [OIL, INSURANCE].map((reminder) => ({ ...reminder, status }));
+  const offeredReminders = listOfferedReminders(reminders, { kind: 'expense', category }, {});
+  expect(offeredReminders.map(({ id }) => id)).toEqual(expectedIds);
 });

@@ -20,6 +20,7 @@ import { StatRow, StatTile } from '../../components/StatTile';
 import { useFormatter, useToday, useVehicle } from '../../context/AccountContext';
 import { useAddRecord } from '../../hooks/useAddRecord';
 import { useLocalQuery } from '../../hooks/useLocalQuery';
+import { usePullToRefresh } from '../../hooks/useSync';
 import { listSeries } from '../../services/recurringExpenses';
 
 function SeriesRow({ series, ...rowProps }) {
@@ -68,6 +69,7 @@ export function RecurringExpensesScreen({ navigation, route }) {
   const { vehicleId } = route.params;
   const vehicle = useVehicle(vehicleId);
   const today = useToday();
+  const refresh = usePullToRefresh();
   const addRecord = useAddRecord();
   const query = useLocalQuery(['series', vehicleId, today], (account) =>
     listSeries(account, vehicleId, today),
@@ -118,7 +120,7 @@ export function RecurringExpensesScreen({ navigation, route }) {
     >
       <QueryState query={query}>
         {(allSeries) => (
-          <ScrollBody>
+          <ScrollBody refresh={refresh}>
             <ActiveSeriesSummary allSeries={allSeries} isPaused={remainingRecordCount === 0} />
             {renderSeries(allSeries)}
           </ScrollBody>
