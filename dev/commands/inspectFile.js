@@ -1,5 +1,6 @@
 import { summarizeEconomy } from '../../domain/economy.js';
 import { convertSource } from '../../domain/import/convertSource.js';
+import { parseDateCell } from '../../domain/import/dateCells.js';
 import { describeRowProblem, ImportError } from '../../domain/import/problems.js';
 import { listQuestions } from '../../domain/import/questions.js';
 import {
@@ -15,8 +16,13 @@ import { openImportFile } from '../../src/services/import/openImportFile';
 
 /** Where fills have only trip distances, the odometer is assumed to start at 0. */
 function assumeLastOdometersKm({ entries }, answers) {
+  // A row of totals has no date.
+  const datedEntries = entries.filter(({ date }) => parseDateCell(date, answers.dateOrder));
   const sumTripsKm = (key) =>
-    sumBy(entries, (entry) => (entry.vehicleKey === key ? (readTripKm(entry, answers) ?? 0) : 0));
+    sumBy(
+      datedEntries.filter(({ vehicleKey }) => vehicleKey === key),
+      (entry) => readTripKm(entry, answers) ?? 0,
+    );
   return new Map(listKeysWithOnlyTrips(entries).map((key) => [key, sumTripsKm(key)]));
 }
 

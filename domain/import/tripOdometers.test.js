@@ -73,6 +73,11 @@ describe('without any odometer', () => {
     expect((await previewImport(account, TRIPS_CSV, options)).plan.vehiclePlans).toEqual([]);
   });
 
+  test('a row of totals moves no odometer', async () => {
+    const lines = ['2025-01-01,,480,30,', '2025-01-10,,500,35,', 'Total,,980,65,'];
+    expect(await listOdometers(...lines)).toEqual([480, 980]);
+  });
+
   test('a fill without a trip loses only its own economy', async () => {
     const trips = [480, 500, '', 600];
     const lines = trips.map((trip, index) => `2025-01-0${index + 1},,${trip},30,`);
