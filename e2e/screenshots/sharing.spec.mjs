@@ -88,17 +88,4 @@ test('Transfer', async ({ server, openPhone }) => {
   await phone.sync();
   await phone.expectText('declined your last transfer');
   await phone.capture('transfer-declined');
-
-  await phone.fill({ 'New owner’s e-mail': 'buyer@example.com' });
-  await phone.press('Send transfer');
-  await phone.press('Transfer');
-  await phone.expectText('Waiting for buyer');
-  await buyerPhone.sync();
-  await buyerPhone.press('Accept');
-  await buyerPhone.expectText('Accept Renault Clio?');
-  await buyerPhone.press('Accept');
-  await buyerPhone.expectText('is now yours');
-  await phone.sync();
-  await phone.expectText('Transfer complete');
-  await phone.capture('transfer-complete');
 });

@@ -145,7 +145,7 @@ test('Trips of a tradesperson, in miles and with long texts', async ({ server, o
   await phone.press('Sun');
   await phone.capture('trips-work-hours');
   await phone.press('Save');
-  await phone.expectText('8 trips to confirm set to business');
+  await phone.expectText('8 trips marked as business');
   await phone.press('Back');
   await phone.capture('trips-business');
 
@@ -158,11 +158,12 @@ test('Trips of a tradesperson, in miles and with long texts', async ({ server, o
   await phone.press('Save');
   await phone.capture('trips-long');
   await phone.press('Confirm several');
-  await phone.page.getByRole('checkbox').nth(1).click();
+  await phone.page.getByRole('checkbox').filter({ hasNotText: 'Riverside' }).first().click();
   await phone.press('Site visit');
   await phone.capture('trips-confirm-week');
   await phone.press(/^Confirm with/);
   await phone.expectText('1 of 1 selected');
+  await phone.capture('trips-confirm-rest');
   await phone.press('Back');
 
   await api.delete(`/vehicles/${vehicleId}`);

@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   divider: { borderTopWidth: 1, borderTopColor: colors.screen },
   titleLine: { flexDirection: 'row', gap: spacing.sm },
-  detailLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  detailLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: 2 },
   fill: { flex: 1 },
 });

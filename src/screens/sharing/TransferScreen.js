@@ -1,10 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import Handshake from 'lucide-react-native/icons/handshake';
-
 import { getVehicleName } from '../../../domain/vehicles';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { MissingScreen } from '../../components/MissingScreen';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -60,32 +56,11 @@ function PendingTransfer({ transfer }) {
   );
 }
 
-function CompletedTransfer({ transfer: { vehicleName, toEmail } }) {
-  const navigation = useNavigation();
-  const openGarage = () => navigation.popTo('Main', { screen: 'Garage' });
-  return (
-    <Screen title="Transfer" subtitle={vehicleName}>
-      <ScrollBody>
-        <EmptyState
-          icon={Handshake}
-          tone="success"
-          title="Transfer complete"
-          message={`${toEmail} now owns this vehicle. Your trips stay with you.`}
-          action={{ label: 'Open the Garage', onPress: openGarage }}
-        />
-      </ScrollBody>
-    </Screen>
-  );
-}
-
 export function TransferScreen({ route }) {
   const { vehicleId } = route.params;
   const vehicle = useVehicle(vehicleId);
   const query = useOutgoingTransfer(vehicleId);
-  if (!vehicle?.access.canManage) {
-    if (query.data?.status === 'accepted') return <CompletedTransfer transfer={query.data} />;
-    return <MissingScreen subject="vehicle" />;
-  }
+  if (!vehicle?.access.canManage) return <MissingScreen subject="vehicle" />;
 
   const screenProps = { title: 'Transfer', subtitle: getVehicleName(vehicle) };
   if (query.data !== undefined && query.data?.status !== 'pending') {

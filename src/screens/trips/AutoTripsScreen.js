@@ -116,6 +116,11 @@ export function AutoTripsScreen() {
           </AppText>
         </Card>
         <FeatureList items={BENEFITS} />
+        {status?.accessProblem ? (
+          <Card isList>
+            <TripSettings showsSwitch={false} />
+          </Card>
+        ) : null}
       </ScrollBody>
       {status?.accessProblem ? (
         <PermissionFooter status={status} isBlocked={isBlocked} onDone={leaveScreen} />

@@ -18,6 +18,9 @@ import { AutoTripsSetting } from './AutoTripsSetting';
 import { ACCESS_PROBLEM_MESSAGES } from './tripMessages';
 import { useAutoTrips } from './useAutoTrips';
 
+// Non-breaking, so that a narrow screen wraps between the two sentences.
+const PRIVACY_NOTE = 'Routes stay on this phone.'.replaceAll(' ', '\u00a0');
+
 function StatusLine({ isOn }) {
   const navigation = useNavigation();
   const dotColor = isOn ? tones.success.solid : colors.textDisabled;
@@ -25,7 +28,7 @@ function StatusLine({ isOn }) {
     <Touchable style={styles.line} onPress={() => navigation.navigate('AutoTrips')}>
       <View style={[styles.dot, { backgroundColor: dotColor }]} />
       <AppText variant="detail" color={colors.textSecondaryOnGrey} style={styles.text}>
-        {isOn ? 'Automatic trips are on. Routes stay private.' : 'Automatic trips are off.'}
+        {isOn ? `Automatic trips are on. ${PRIVACY_NOTE}` : 'Automatic trips are off.'}
       </AppText>
       <ChevronRight color={colors.textSecondary} size={16} />
     </Touchable>

@@ -9,20 +9,22 @@ import { useWorkHours } from '../../hooks/useTrips';
 import { AutoTripsSetting } from './AutoTripsSetting';
 
 /** The rows of a list card. */
-export function TripSettings() {
+export function TripSettings({ showsSwitch = true }) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { data: workHours } = useWorkHours();
   return (
     <>
-      <AutoTripsSetting />
+      {showsSwitch ? <AutoTripsSetting /> : null}
       <ListRow
         icon={Briefcase}
         title="Work hours"
         subtitle={
-          workHours?.isEnabled ? formatWorkHours(workHours, formatter) : 'Set drives to business'
+          workHours?.isEnabled
+            ? formatWorkHours(workHours, formatter)
+            : 'Mark work drives as business'
         }
-        hasDivider
+        hasDivider={showsSwitch}
         onPress={() => navigation.navigate('WorkHours')}
       />
       <ListRow

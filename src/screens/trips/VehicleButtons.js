@@ -25,7 +25,7 @@ function ChoiceButton({ label, isPrimary, ...props }) {
   const color = isPrimary ? colors.onPrimary : colors.textLabel;
   return (
     <Touchable {...props} style={[styles.button, isPrimary && styles.primaryButton]}>
-      {isPrimary ? <Check color={color} size={16} /> : null}
+      {isPrimary ? <Check color={color} size={16} style={styles.icon} /> : null}
       <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
@@ -98,5 +98,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   primaryButton: { borderColor: colors.primary, backgroundColor: colors.primary },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

@@ -82,7 +82,7 @@ function WorkHoursForm({ defaultValues }) {
       const tripCount = await saveWorkHours(account, values);
       showToast(
         tripCount > 0
-          ? `Saved, and ${formatCount(tripCount, 'trip')} to confirm set to business.`
+          ? `${formatCount(tripCount, 'trip')} marked as business.`
           : 'Work hours saved.',
       );
       leaveScreen();
@@ -94,7 +94,7 @@ function WorkHoursForm({ defaultValues }) {
       <SwitchRow
         icon={Briefcase}
         title="Use my work hours"
-        subtitle="A drive that begins in them is set to business"
+        subtitle="A drive that begins in them is marked as business"
         value={workHours.isEnabled}
         onChange={(isEnabled) => setFormValues(form, { isEnabled })}
       />
