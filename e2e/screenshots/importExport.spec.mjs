@@ -51,6 +51,18 @@ test('Import of a spreadsheet', async ({ server, openPhone }) => {
   await phone.capture('import-preview-spreadsheet');
 });
 
+test('Import of trip distances', async ({ server, openPhone }) => {
+  const phone = await openPhone(await server.signIn({ premium: true }));
+  await phone.press(/^Import/);
+  const content = 'Date,Trip (km),Litres,Cost\n2025-01-01,480,30,50\n2025-01-10,500,35,60';
+  await chooseFile(phone, 'fills.csv', content);
+  await phone.capture('import-mapping-trips');
+  await phone.press('Continue');
+  await phone.page.getByRole('textbox', { name: /odometer/i }).fill('80000');
+  await phone.expectText('7.0');
+  await phone.capture('import-last-odometer');
+});
+
 test('Import of a long history', async ({ server, openPhone }) => {
   const phone = await openPhone(await server.signIn({ premium: true }));
   await phone.press(/^Import/);

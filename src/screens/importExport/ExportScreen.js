@@ -52,12 +52,14 @@ export function ExportScreen({ route, navigation }) {
     const counts = countExportContent(getContent());
     if (vehicles.length === 0 && countItems(counts) === 0) {
       return (
-        <EmptyState
-          icon={FolderArchive}
-          title="Nothing to export yet"
-          message="Once you have a vehicle, you can take all of its data with you."
-          action={{ label: 'Add a vehicle', onPress: () => navigation.replace('VehicleEditor') }}
-        />
+        <ScrollBody>
+          <EmptyState
+            icon={FolderArchive}
+            title="Nothing to export yet"
+            message="Once you have a vehicle, you can take all of its data with you."
+            action={{ label: 'Add a vehicle', onPress: () => navigation.replace('VehicleEditor') }}
+          />
+        </ScrollBody>
       );
     }
     return (

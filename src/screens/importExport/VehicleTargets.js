@@ -14,6 +14,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { toVehicleOptions } from '../../components/vehicle/vehicleOptions';
 import { spacing } from '../../constants/theme';
 import { useVehicles } from '../../context/AccountContext';
+import { LastOdometerField } from './LastOdometerField';
 import { Section } from './Section';
 
 const NEW_OPTION = { value: NEW_VEHICLE, label: 'A new vehicle', icon: Plus };
@@ -60,7 +61,7 @@ function NewVehicleFields({ values, errors, onChange }) {
 
 /** Chooses where one vehicle of the file goes. `values` describe it, should it be a new one. */
 function VehicleTargetCard({ sourceVehicle, preview, values, showsErrors, onChangeValues }) {
-  const { key, name, isExported, hasUnstatedFuel } = sourceVehicle;
+  const { key, name, isExported, hasUnstatedFuel, hasOnlyTrips } = sourceVehicle;
   const writableVehicles = useVehicles().filter(({ access }) => access.canWrite);
   const target = preview.targets.get(key);
   const errors = showsErrors ? findTargetErrors(target, values) : {};
@@ -97,6 +98,9 @@ function VehicleTargetCard({ sourceVehicle, preview, values, showsErrors, onChan
           value={preview.energyTypes.get(key)}
           onChange={(value) => preview.setEnergyType(key, value)}
         />
+      ) : null}
+      {hasOnlyTrips && target !== SKIP_VEHICLE ? (
+        <LastOdometerField vehicleKey={key} preview={preview} />
       ) : null}
     </Card>
   );
