@@ -28,7 +28,7 @@ const ITEM_TYPES = {
   trips: { label: 'Trips', icon: Route, tone: 'info' },
   updatedTrips: { label: 'Trip purposes and destinations', icon: Route, tone: 'info' },
   reminders: { label: 'Reminders', icon: Bell, tone: 'warning' },
-  partLives: { label: 'Part lifetimes', icon: Cog, tone: 'neutral' },
+  partLives: { label: 'Service lives', icon: Cog, tone: 'neutral' },
   documents: { label: 'Documents', icon: FileText, tone: 'neutral' },
 };
 

@@ -45,7 +45,8 @@ export function MappingStep({ file, initialMapping, onChooseFile, onConfirm }) {
   const [openColumn, setOpenColumn] = useState(null);
   const isComplete = isMappingComplete(mapping);
 
-  const findField = ({ index }) => Object.keys(mapping).find((f) => mapping[f] === index) ?? null;
+  const findField = ({ index }) =>
+    Object.keys(mapping).find((field) => mapping[field] === index) ?? null;
 
   function assignField(field) {
     const previousField = findField(openColumn);

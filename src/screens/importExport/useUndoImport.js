@@ -15,7 +15,7 @@ export function useUndoImport(receipt, onUndone) {
     });
     if (!isConfirmed) return;
     await undoImport(account, receipt);
-    showToast('Import undone');
+    showToast('Import undone.');
     onUndone?.();
   });
 }

@@ -101,7 +101,6 @@ export function ChartFrame({
                 role="button"
                 aria-label={`${name}: ${describeColumn(index)}`}
                 aria-selected={index === selectedIndex}
-
                 onPress={() => !hasScrubbed && onSelect(index === selectedIndex ? null : index)}
                 style={styles.column}
               />
