@@ -8,14 +8,22 @@ import Toast from 'react-native-toast-message';
 import { colors, radii, shadows, sizes, spacing, tones } from '../constants/theme';
 import { AppText } from './AppText';
 import { FAB_CLEARANCE } from './Fab';
+import { useFooterStore } from './Footer';
 import { Touchable } from './Touchable';
 
-function ToastMessage({ message, action, isError, onHide }) {
-  const Icon = isError ? CircleAlert : CircleCheck;
+/** Returns how far the keyboard and a tall Footer raise the toast from its `bottomOffset`. */
+function useBottomMargin() {
   const insets = useSafeAreaInsets();
   // The library's `avoidKeyboard` works on iOS only, and there covers a form's button.
   const keyboardHeight = useKeyboardState(({ height }) => height);
-  const marginBottom = Math.max(0, keyboardHeight - insets.bottom);
+  const footerHeight = useFooterStore(({ height }) => height);
+  const footerMargin = footerHeight + spacing.sm - insets.bottom - FAB_CLEARANCE;
+  return Math.max(0, keyboardHeight - insets.bottom) + Math.max(0, footerMargin);
+}
+
+function ToastMessage({ message, action, isError, onHide }) {
+  const Icon = isError ? CircleAlert : CircleCheck;
+  const marginBottom = useBottomMargin();
 
   function runAction() {
     onHide();

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../constants/theme';
 import { Button } from '../Button';
-import { Footer } from '../Footer';
+import { Footer, useFooterStore } from '../Footer';
 import { Screen } from '../Screen';
 
 // Room under the focused input for its hint or error.
@@ -17,7 +16,7 @@ const FOCUSED_FIELD_MARGIN = 40;
  */
 export function FormScreen({ submit, submitLabel = 'Save', children, ...screenProps }) {
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const footerHeight = useFooterStore(({ height }) => height);
   return (
     <Screen leading="close" backgroundColor={colors.card} {...screenProps}>
       <KeyboardAwareScrollView
@@ -28,7 +27,7 @@ export function FormScreen({ submit, submitLabel = 'Save', children, ...screenPr
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+        <Footer>
           <Button label={submitLabel} isLoading={submit.isRunning} onPress={() => submit.run()} />
         </Footer>
       </KeyboardStickyView>
