@@ -1,5 +1,11 @@
 import { createVehicle, expect, test } from '../support/fixtures.mjs';
-import { replayTownDrive, setLocationAccess, WITH_CONTROL_PANEL } from '../support/trips.mjs';
+import {
+  deliverDailyDrives,
+  replayTownDrive,
+  setLocationAccess,
+  turnOnAutoTrips,
+  WITH_CONTROL_PANEL,
+} from '../support/trips.mjs';
 
 // The synthetic drive lies within 45.7 to 45.9° N and 4.8 to 5.0° E. The lookbehind skips seconds.
 const COORDINATE_PATTERN = /(?<![\d:])(45\.[78]|4\.[89])\d{2}/;
@@ -113,4 +119,20 @@ test('a trip added by hand can be deleted, and restored with Undo', async ({
   await phone.press('Undo');
 
   await phone.expectText(/42\.5\skm/);
+});
+
+test('several trips are confirmed as business with one purpose', async ({ server, openPhone }) => {
+  const { phone } = await openPhoneWithVehicle({ server, openPhone });
+  await turnOnAutoTrips(phone);
+  await deliverDailyDrives(phone, 2);
+
+  await phone.press('Confirm several');
+  await phone.expectText('2 of 2 selected');
+  await phone.press('Business', 'radio');
+  await phone.press('Site visit');
+  await phone.press('Confirm with Renault Clio');
+
+  await expect(phone.page.getByRole('button', { name: /Clio · Site visit Business$/ })).toHaveCount(
+    2,
+  );
 });

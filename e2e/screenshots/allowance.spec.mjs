@@ -15,7 +15,9 @@ test('Allowance', async ({ server, openPhone }) => {
   await phone.press('Add');
   await phone.press('Trade fair');
   await phone.capture('allowance-purposes');
-  await phone.press('Back');
+  await phone.press('Add to 2 trips');
+  await phone.expectText('2 trips without a destination');
+  await phone.capture('allowance-destinations');
   await phone.press(/^Vehicle: /);
   await phone.capture('allowance-vehicles');
   await phone.press(/^Peugeot/, 'radio');

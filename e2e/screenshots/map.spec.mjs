@@ -77,7 +77,7 @@ test('Map states', async ({ mapServer, openPhone }) => {
     route.fulfill({
       status: 500,
       headers: { 'Access-Control-Allow-Origin': '*' },
-      json: { code: 'internal_error' },
+      json: { error: { code: 'internal_error', message: 'Simulated failure' } },
     }),
   );
   await phone.press('Professionals', 'radio');

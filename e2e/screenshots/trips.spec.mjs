@@ -1,11 +1,9 @@
-import { addDays, getLocalDayStartMs, toLocalDate } from '../../domain/dates.js';
 import { createVehicle, test } from '../support/fixtures.mjs';
 import {
-  deliverDrive,
+  deliverDailyDrives,
   hideControlPanel,
-  syntheticDrive,
-  turnOnAutoTrips,
   setLocationAccess,
+  turnOnAutoTrips,
   WITH_CONTROL_PANEL,
 } from '../support/trips.mjs';
 
@@ -112,15 +110,6 @@ test('Trips of a new account', async ({ server, openPhone }) => {
   await phone.expectText('There is no route here');
   await phone.capture('trip-without-route');
 });
-
-async function deliverDailyDrives(phone, dayCount) {
-  const { createMove } = syntheticDrive;
-  for (let daysAgo = dayCount; daysAgo > 0; daysAgo--) {
-    const dayStartMs = getLocalDayStartMs(addDays(toLocalDate(Date.now()), -daysAgo));
-    const legs = [0, 50, -30].map((turn) => createMove(6, 60, { heading: daysAgo * 40 + turn }));
-    await deliverDrive(phone, legs, { startMs: dayStartMs + 10.5 * 3_600_000 });
-  }
-}
 
 test('Trips of a tradesperson, in miles and with long texts', async ({ server, openPhone }) => {
   test.slow();

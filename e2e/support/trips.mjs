@@ -1,7 +1,13 @@
 import { createRequire } from 'node:module';
 
+import { addDays, getLocalDayStartMs, toLocalDate } from '../../domain/dates.js';
+
 // Playwright compiles a .js file to CommonJS, whose names an ES module cannot import.
-export const syntheticDrive = createRequire(import.meta.url)('../../dev/trips/syntheticDrive.js');
+const { createMove, generateLocations, PARKING } = createRequire(import.meta.url)(
+  '../../dev/trips/syntheticDrive.js',
+);
+
+const DEPARTURE_MS = 10.5 * 3_600_000;
 
 /** The phone settings that show the control panel, through which these helpers act. */
 export const WITH_CONTROL_PANEL = { showsControlPanel: true };
@@ -22,13 +28,16 @@ export function setLocationAccess(phone, access) {
   }, access);
 }
 
-/** Delivers the fixes of a finished drive to a phone whose automatic trips are on. */
-export function deliverDrive(phone, legs, { startMs, origin }) {
-  const { generateLocations, PARKING } = syntheticDrive;
-  return phone.page.evaluate(
-    (locations) => globalThis.kilomark.adapters.location.deliverLocations(locations),
-    generateLocations([...legs, PARKING], { startMs, origin, intervalSeconds: 10 }),
-  );
+/** Delivers an 18 km drive for each of the last `dayCount` days. Automatic trips must be on. */
+export async function deliverDailyDrives(phone, dayCount) {
+  for (let daysAgo = dayCount; daysAgo > 0; daysAgo--) {
+    const startMs = getLocalDayStartMs(addDays(toLocalDate(Date.now()), -daysAgo)) + DEPARTURE_MS;
+    const legs = [0, 50, -30].map((turn) => createMove(6, 60, { heading: daysAgo * 40 + turn }));
+    await phone.page.evaluate(
+      (locations) => globalThis.kilomark.adapters.location.deliverLocations(locations),
+      generateLocations([...legs, PARKING], { startMs, intervalSeconds: 10 }),
+    );
+  }
 }
 
 export async function turnOnAutoTrips(phone) {

@@ -29,9 +29,11 @@ export function StackedRow({
           </AppText>
           {value ? <AppText variant="rowTitle">{value}</AppText> : null}
         </View>
-        <AppText variant="detail" color={colors.textSecondary} numberOfLines={2}>
-          {subtitle}
-        </AppText>
+        {subtitle ? (
+          <AppText variant="detail" color={colors.textSecondary} numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
         {detail || badge ? (
           <View style={styles.detailLine}>
             <AppText

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import PenLine from 'lucide-react-native/icons/pen-line';
 
 import { formatCount } from '../../../domain/text';
@@ -22,7 +23,6 @@ function MissingScaleNotice({ report: { year, powerBand }, hasScales }) {
 function MissingPurposeNotice({ report: { year, trips } }) {
   const navigation = useNavigation();
   const tripIds = trips.filter(isMissingPurpose).map(({ id }) => id);
-  if (tripIds.length === 0) return null;
   return (
     <Banner
       icon={PenLine}
@@ -38,12 +38,34 @@ function MissingPurposeNotice({ report: { year, trips } }) {
   );
 }
 
+/** Opens the trip rather than its editor: naming its end also completes the other trips there. */
+function MissingDestinationNotice({ trips }) {
+  const navigation = useNavigation();
+  const incompleteTrips = trips.filter(({ destination }) => destination === '');
+  if (incompleteTrips.length === 0) return null;
+  const openLatestTrip = () => navigation.navigate('Trip', { tripId: incompleteTrips.at(-1).id });
+  return (
+    <Banner
+      icon={MapPin}
+      tone="warning"
+      title={`${formatCount(incompleteTrips.length, 'trip')} without a destination`}
+      action={{ label: 'Add', onPress: openLatestTrip }}
+    >
+      Name a place once, for every trip there.
+    </Banner>
+  );
+}
+
 /** What keeps the report from being complete or exported. */
 export function ReportNotices({ report, hasScales }) {
   return (
     <>
       {report.scale ? null : <MissingScaleNotice report={report} hasScales={hasScales} />}
-      <MissingPurposeNotice report={report} />
+      {report.trips.some(isMissingPurpose) ? (
+        <MissingPurposeNotice report={report} />
+      ) : (
+        <MissingDestinationNotice trips={report.trips} />
+      )}
       {report.vehicle.type === 'commercial' ? (
         <Banner icon={Info}>
           The car scale is used for this van. Whether a van qualifies depends on your tax status:

@@ -18,7 +18,7 @@ function TripRow({ trip, isFirst, isLast }) {
       <ListRow
         title={trip.purpose || 'Add a purpose'}
         titleColor={trip.purpose ? undefined : tones.warning.text}
-        subtitle={joinDetails(formatShortDate(trip.date), trip.destination)}
+        subtitle={joinDetails(formatShortDate(trip.date), trip.destination || 'No destination')}
         trailing={<AppText variant="rowTitle">{formatNumber(trip.distanceKm, 1)} km</AppText>}
         hasDivider={!isFirst}
         onPress={() => navigation.navigate('TripEditor', { tripId: trip.id })}

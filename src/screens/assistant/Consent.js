@@ -1,5 +1,6 @@
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Server from 'lucide-react-native/icons/server';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -9,13 +10,13 @@ import { AppText } from '../../components/AppText';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Footer } from '../../components/Footer';
+import { IconHeading } from '../../components/IconHeading';
 import { IconTile } from '../../components/IconTile';
 import { ScrollBody } from '../../components/ScrollBody';
 import { colors, spacing } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { useAction } from '../../hooks/useAction';
 import { acceptConsent } from '../../services/assistant';
-import { Introduction } from './Introduction';
 
 const TERMS = [
   {
@@ -78,7 +79,9 @@ export function Consent({ onAccepted, onDecline }) {
   return (
     <>
       <ScrollBody>
-        <Introduction
+        <IconHeading
+          icon={MessageCircle}
+          tone="primary"
           title="Let the assistant read your logbook?"
           message="Nothing is sent to it until you accept."
         />

@@ -1,14 +1,18 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+
 import { SUGGESTED_QUESTIONS } from '../../../domain/assistant';
 import { Card } from '../../components/Card';
+import { IconHeading } from '../../components/IconHeading';
 import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Introduction } from './Introduction';
 
 export function Welcome({ onAsk }) {
   return (
     <ScrollBody>
-      <Introduction
+      <IconHeading
+        icon={MessageCircle}
+        tone="primary"
         title="Ask your logbook"
         message="Answers come from your own records, and link to them."
       />

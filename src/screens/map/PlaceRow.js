@@ -18,7 +18,7 @@ import { getPlaceIcon, getPlaceTitle, SEGMENTS } from './segments';
 
 const MOBILE_BADGE = { icon: Truck, label: 'Mobile', tone: 'info' };
 
-/** Returns the `details` that follow the distance, and a StackedRow's `value` and `badge`. */
+/** Returns the `details` that identify `place`, and a StackedRow's `value` and `badge`. */
 function describePlace(place, { segment, connector }, formatter) {
   if (segment === 'stations') {
     return { details: [place.brand, place.isOpen === false && describeOpening(place).label] };
@@ -39,23 +39,27 @@ export function PlaceRow({ place, filters, isCheapest = false, ...otherProps }) 
   const { segment, fuel } = filters;
   const title = getPlaceTitle(place, segment);
   const { details, value, badge } = describePlace(place, filters, formatter);
-  const summary = joinDetails(
-    formatPlaceDistance(place, formatter),
-    ...details.filter((detail) => detail !== title),
-  );
+  const distance = formatPlaceDistance(place, formatter);
+  const detail = joinDetails(...details.filter((text) => text !== title));
   const street = place.address?.split(',')[0];
   const leading = <IconTile icon={getPlaceIcon(place, segment)} tone={SEGMENTS[segment].tone} />;
   const rowProps = { ...otherProps, leading, title };
 
   if (segment !== 'stations' || !fuel) {
     return (
-      <StackedRow {...rowProps} value={value} subtitle={summary} detail={street} badge={badge} />
+      <StackedRow
+        {...rowProps}
+        value={value}
+        subtitle={joinDetails(distance, street)}
+        detail={detail}
+        badge={badge}
+      />
     );
   }
   return (
     <ListRow
       {...rowProps}
-      subtitle={[summary, street].filter(Boolean).join('\n')}
+      subtitle={[joinDetails(distance, detail), street].filter(Boolean).join('\n')}
       trailing={<FuelPrice station={place} fuel={fuel} isCheapest={isCheapest} />}
     />
   );

@@ -5,7 +5,7 @@ import { PendingTripsNotice } from '../trips/PendingTripsNotice';
 export function UnconfirmedTripsWarning() {
   return (
     <PendingTripsNotice tripCount={usePendingTripCount()}>
-      Confirm those in this vehicle while it’s still yours.
+      After the transfer, you can’t add trips to this vehicle.
     </PendingTripsNotice>
   );
 }
