@@ -51,7 +51,7 @@ function MissingDestinationNotice({ trips }) {
       title={`${formatCount(incompleteTrips.length, 'trip')} without a destination`}
       action={{ label: 'Add', onPress: openLatestTrip }}
     >
-      Name a place once, for every trip there.
+      The report prints it.
     </Banner>
   );
 }

@@ -14,7 +14,7 @@ export function Welcome({ onAsk }) {
         icon={MessageCircle}
         tone="primary"
         title="Ask your logbook"
-        message="Answers come from your own records, and link to them."
+        message="Answers link to your own records."
       />
       <SectionHeader title="Try asking" />
       <Card isList>

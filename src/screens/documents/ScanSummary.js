@@ -26,7 +26,7 @@ function describeScan({ status, confidences }) {
   return {
     tone: doubtfulCount > 0 ? 'warning' : 'success',
     title: doubtfulCount > 0 ? `${foundText}, ${doubtfulCount} to check` : foundText,
-    message: 'Compare them with the document, then save.',
+    message: 'Compare them with the document.',
   };
 }
 

@@ -94,7 +94,7 @@ function WorkHoursForm({ defaultValues }) {
       <SwitchRow
         icon={Briefcase}
         title="Use my work hours"
-        subtitle="A drive that begins in them is marked as business"
+        subtitle="Drives in these hours start as business"
         value={workHours.isEnabled}
         onChange={(isEnabled) => setFormValues(form, { isEnabled })}
       />

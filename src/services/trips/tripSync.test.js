@@ -7,8 +7,8 @@ import { tripDetails } from '../../db/schema/trips';
 import { decideTransfer, removeMember, startTransfer } from '../sharing';
 import { discardRejectedEdits, getRejectedEdits } from '../syncStatus';
 import { deleteVehicle } from '../vehicles';
-import { saveTrip, setTripCategory } from './tripEdits';
-import { getTrip } from './tripQueries';
+import { confirmTrips, saveTrip, setTripCategory, undoConfirmTrips } from './tripEdits';
+import { getTrip, listPendingTrips } from './tripQueries';
 
 async function createSyncedTrip() {
   const device = await startAutoTrips(await createDevice());
@@ -42,6 +42,22 @@ test('an edit on a new phone leaves the route on the phone that recorded it', as
     route: expect.any(Array),
     purpose: 'Delivery',
   });
+});
+
+test('a trip confirmed again after a synced Undo counts once', async () => {
+  const device = await startAutoTrips(await createDevice());
+  const { account, api } = device;
+  const { id: vehicleId } = await addVehicle(account);
+  const trips = await confirmTrips(account, [(await recordTrip(device)).id], { vehicleId });
+  await syncDevices(device);
+  await undoConfirmTrips(account, trips);
+  await syncDevices(device);
+
+  const [{ id }] = await listPendingTrips(account);
+  await confirmTrips(account, [id], { vehicleId });
+  await syncDevices(device);
+
+  expect((await api.get('/vehicles')).items[0].odometer).toBeCloseTo(50_012, 0);
 });
 
 test('the category of a trip whose vehicle was deleted still syncs', async () => {
