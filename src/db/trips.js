@@ -1,21 +1,36 @@
-import { and, asc, count, desc, eq, getTableColumns, gt, gte, lt, lte, ne, sum } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  gte,
+  inArray,
+  lt,
+  lte,
+  ne,
+  sum,
+} from 'drizzle-orm';
 
 import { addDays } from '../../domain/dates';
 import { tripSummaries } from './schema/logbook';
 import { pendingTrips, tripDetails } from './schema/trips';
 
 // A trip is a row of `pendingTrips` or of `tripSummaries`, joined with its `tripDetails`.
-// A filter has `userId`, and optionally `id`, `excludedId`, `vehicleId`, `category`, the inclusive
+// A filter has `userId`, and optionally `id`, `ids`, `excludedId`, `vehicleId`, `category`, the inclusive
 // `startDate` and `endDate`, and the exclusive instants `startsAfter`, `startsBefore`, `endsAfter`.
 
 const TABLES_BY_STATUS = { pending: pendingTrips, confirmed: tripSummaries };
 
 function toCondition(table, filter) {
-  const { id, excludedId, vehicleId, category, startDate, endDate } = filter;
+  const { id, ids, excludedId, vehicleId, category, startDate, endDate } = filter;
   const { startsAfter, startsBefore, endsAfter } = filter;
   return and(
     table === tripSummaries ? eq(table.userId, filter.userId) : undefined,
     id && eq(table.id, id),
+    ids && inArray(table.id, ids),
     excludedId && ne(table.id, excludedId),
     vehicleId && eq(table.vehicleId, vehicleId),
     category && eq(table.category, category),

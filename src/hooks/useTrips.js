@@ -15,6 +15,9 @@ import {
 import { getWorkHours } from '../services/trips/workHours';
 import { useLocalQuery } from './useLocalQuery';
 
+/** Older pending trips follow as these are confirmed, and "Confirm several" lists them all. */
+const MAX_PENDING_CARD_COUNT = 20;
+
 /** Reading the route takes longer as it grows, so it is read again only after this distance. */
 const LIVE_ROUTE_STEP_KM = 0.25;
 
@@ -26,11 +29,12 @@ export function usePendingTrips() {
   return useLocalQuery(['pendingTrips'], listPendingTrips);
 }
 
-/** Reads the pending trips and the latest `limit` confirmed ones together, so none shows twice. */
+/** Reads the latest pending trips and `limit` confirmed ones together, so none shows twice. */
 export function useTripList({ category, month, limit }) {
   const today = useToday();
   return useLocalQuery(['tripList', category, month, limit, today], async (account) => ({
-    pendingTrips: await listPendingTrips(account),
+    pendingTrips: await listPendingTrips(account, MAX_PENDING_CARD_COUNT),
+    pendingTripCount: await countPendingTrips(account),
     history: await getTripHistory(account, { category, month, limit, today }),
     firstTripDate: await getFirstTripDate(account),
   }));

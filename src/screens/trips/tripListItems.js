@@ -1,7 +1,7 @@
-function toPendingItems(pendingTrips) {
+function toPendingItems(pendingTrips, tripCount) {
   if (pendingTrips.length === 0) return [];
   return [
-    { type: 'pendingHeader', key: 'pendingHeader', tripCount: pendingTrips.length },
+    { type: 'pendingHeader', key: 'pendingHeader', tripCount },
     ...pendingTrips.map((trip) => ({ type: 'pending', key: `pending-${trip.id}`, trip })),
   ];
 }
@@ -21,10 +21,10 @@ function toHistoryItems({ trips, distanceByPeriod }) {
 }
 
 /** Flattens the Trips screen's sections into the items of one virtualised list. */
-export function toTripListItems({ pendingTrips, history, firstTripDate }) {
+export function toTripListItems({ pendingTrips, pendingTripCount, history, firstTripDate }) {
   const hasResults = history.trips.length > 0;
   return [
-    ...toPendingItems(pendingTrips),
+    ...toPendingItems(pendingTrips, pendingTripCount),
     ...(firstTripDate ? [{ type: 'filter', key: 'filter', hasResults, firstTripDate }] : []),
     ...toHistoryItems(history),
   ];

@@ -50,9 +50,7 @@ export async function confirmTrips(account, tripIds, { vehicleId, ...classificat
   const vehicleFields = await getVehicleFields(account, vehicleId);
   const toConfirmedTrip = (trip) => ({ ...classifyTrip(trip, classification), ...vehicleFields });
   const pendingTrips = await account.edit(async (editor) => {
-    const trips = (await listTripRows(editor.db, 'pending', {})).filter(({ id }) =>
-      tripIds.includes(id),
-    );
+    const trips = await listTripRows(editor.db, 'pending', { ids: tripIds });
     await createConfirmedTrips(editor, trips.map(toConfirmedTrip));
     return trips;
   });
@@ -60,7 +58,7 @@ export async function confirmTrips(account, tripIds, { vehicleId, ...classificat
   return pendingTrips;
 }
 
-/** The trips wait again under new ids, since the server never accepts a deleted id. */
+/** The trips wait again under new ids, since their old ones now have tombstones. */
 export function undoConfirmTrips(account, pendingTrips) {
   return account.edit(async (editor) => {
     for (const trip of pendingTrips) {

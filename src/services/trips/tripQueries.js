@@ -26,8 +26,9 @@ async function addNamedLocations(db, trips) {
   }));
 }
 
-export async function listPendingTrips({ db, userId }) {
-  return addNamedLocations(db, await listTripRows(db, 'pending', { userId }));
+/** Lists the pending trips, newest first: all of them, or `limit`. */
+export async function listPendingTrips({ db, userId }, limit) {
+  return addNamedLocations(db, await listTripRows(db, 'pending', { userId }, { limit }));
 }
 
 export function countPendingTrips({ db, userId }, dateRange) {
