@@ -158,3 +158,28 @@ test('documents: a file and an expense of a removed member', async ({ server, op
   await phone.expectText('Nothing left to review');
   await phone.capture('not-saved-empty');
 });
+
+test('documents: a slow upload, and one past the storage limit', async ({ server, openPhone }) => {
+  server.context.accountStorageBytes = 1;
+  const api = await server.signIn();
+  await createVehicle(api);
+  const phone = await openPhone(api);
+  await phone.openVehicle('Renault Clio', 'Documents');
+  const releaseUploads = await phone.holdRequests('**/documents');
+  await phone.press('Add a document');
+  await chooseFile(phone, 'Take a photo', await renderPhoto(generateFuelReceipt));
+  await phone.press('Save');
+  await phone.expectText('Uploading');
+  await phone.capture('documents-uploading');
+
+  await phone.press('Overview', 'tab');
+  await phone.press(/^Add the registration/);
+  await chooseFile(phone, 'Take a photo', await renderPhoto(generateRegistration));
+  await phone.capture('scan-uploading', { isLoading: true });
+  await phone.press('Close');
+
+  await releaseUploads();
+  await phone.press('Documents', 'tab');
+  await phone.press(/Upload failed/);
+  await phone.capture('documents-upload-failed');
+});

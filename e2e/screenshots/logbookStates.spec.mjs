@@ -121,6 +121,8 @@ test('A viewer', async ({ server, openPhone }) => {
   await phone.capture('viewer-garage');
   await phone.openVehicle('Renault Clio', 'Reminders');
   await phone.capture('viewer-reminders');
+  await phone.press('Documents', 'tab');
+  await phone.capture('viewer-documents');
   await phone.press('History', 'tab');
   await phone.press(/^Tolls/);
   await phone.capture('viewer-record');
