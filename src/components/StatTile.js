@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, fontSizes, radii, shadows, spacing } from '../constants/theme';
+import { colors, fontSizes, radii, shadows, spacing, typography } from '../constants/theme';
 import { AppText } from './AppText';
 import { Figure } from './Figure';
 
@@ -14,18 +14,22 @@ const VARIANTS = {
   },
 };
 
-// The screen width that each character of a figure needs, with two tiles in a row.
-const SCREEN_WIDTH_PER_CHARACTER = 38;
-const UNIT_WIDTH_RATIO = 0.55;
+const DIGIT_WIDTH_EM = 0.57;
+
+/** Returns the size at which `lines` and `unit` fit one of two tiles in a row of `windowWidth`. */
+function getFigureFontSize(lines, unit, windowWidth) {
+  const contentWidth = (windowWidth - 2 * spacing.lg - spacing.md) / 2 - 2 * spacing.lg;
+  const unitWidth = (unit?.length ?? 0) * DIGIT_WIDTH_EM * typography.unit.fontSize;
+  const characterCount = Math.max(...lines.map((line) => line.length));
+  const fittingSize = (contentWidth - unitWidth) / (characterCount * DIGIT_WIDTH_EM);
+  return Math.max(fontSizes.xs, Math.min(typography.figure.fontSize, Math.floor(fittingSize)));
+}
 
 /** `variant` is 'light', 'dark' or 'primary'. `value` may have several lines. Tiles go in a StatRow. */
 export function StatTile({ label, value, unit, caption, variant = 'light' }) {
   const { backgroundColor, color, mutedColor } = VARIANTS[variant];
   const { width } = useWindowDimensions();
   const lines = String(value).split('\n');
-  const characterCount =
-    Math.max(...lines.map((line) => line.length)) + UNIT_WIDTH_RATIO * (unit?.length ?? 0);
-  const isLong = characterCount * SCREEN_WIDTH_PER_CHARACTER > width;
   return (
     <View accessible style={[styles.tile, { backgroundColor }]}>
       <AppText variant="detail" color={mutedColor}>
@@ -37,7 +41,7 @@ export function StatTile({ label, value, unit, caption, variant = 'light' }) {
         numberOfLines={lines.length}
         color={color}
         unitColor={mutedColor}
-        style={isLong && styles.longFigure}
+        style={{ fontSize: getFigureFontSize(lines, unit, width) }}
       />
       {caption ? (
         <AppText variant="caption" color={mutedColor}>
@@ -55,5 +59,4 @@ export function StatRow({ children }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   tile: { flex: 1, gap: 2, padding: spacing.lg, borderRadius: radii.card, ...shadows.card },
-  longFigure: { fontSize: fontSizes.lg, lineHeight: 26 },
 });

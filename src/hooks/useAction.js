@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { useConfirmationStore } from '../feedback/confirmation';
 import { describeError } from '../feedback/errorMessages';
 import { showToast } from '../feedback/toast';
 
@@ -10,6 +11,8 @@ import { showToast } from '../feedback/toast';
 export function useAction(action, { onError, errorMessages } = {}) {
   const [isRunning, setIsRunning] = useState(false);
   const isRunningRef = useRef(false);
+  // An action that waits for the user's answer shows no spinner.
+  const isAsking = useConfirmationStore(({ request }) => isRunning && request !== null);
 
   async function run(...args) {
     if (isRunningRef.current) return;
@@ -27,5 +30,5 @@ export function useAction(action, { onError, errorMessages } = {}) {
     }
   }
 
-  return { run, isRunning };
+  return { run, isRunning: isRunning && !isAsking };
 }

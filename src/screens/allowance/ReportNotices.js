@@ -51,7 +51,7 @@ function MissingDestinationNotice({ trips }) {
       title={`${formatCount(incompleteTrips.length, 'trip')} without a destination`}
       action={{ label: 'Add', onPress: openLatestTrip }}
     >
-      The report prints it.
+      Your report has a column for it.
     </Banner>
   );
 }

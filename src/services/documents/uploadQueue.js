@@ -44,7 +44,7 @@ async function rejectUpload(db, document) {
     payload: {},
     editedAt: updatedAt,
   });
-  await addRejectedEdit(db, { ...entry, errorCode: 'not_found', entity: document });
+  await addRejectedEdit(db, { ...entry, errorCode: 'forbidden', entity: document });
 }
 
 /** Returns the document to send now, or null. Drops an upload that has lost its purpose. */
