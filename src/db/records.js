@@ -45,13 +45,17 @@ export function listRecordsByIds(db, recordIds) {
 }
 
 /** Lists the vehicle's records that match `filter`, newest first. */
-export function listRecords(db, vehicleId, filter = {}, limit = -1) {
+export function listRecords(db, vehicleId, filter = {}) {
   return db
     .select()
     .from(records)
     .where(matchFilter(vehicleId, filter))
-    .orderBy(desc(records.date), desc(records.recordedAt), desc(records.odometer), desc(records.id))
-    .limit(limit);
+    .orderBy(
+      desc(records.date),
+      desc(records.recordedAt),
+      desc(records.odometer),
+      desc(records.id),
+    );
 }
 
 /** Returns the date of the record at `offset` among the matches, newest first, or null. */
@@ -65,6 +69,12 @@ export async function findRecordDateAt(db, vehicleId, filter, offset) {
     .offset(offset)
     .get();
   return row?.date ?? null;
+}
+
+/** The date bound keeps SQLite on a date index; with a limit alone it sorts the whole logbook. */
+export async function listLatestRecords(db, vehicleId, kind, recordCount) {
+  const startDate = await findRecordDateAt(db, vehicleId, { kind }, recordCount - 1);
+  return (await listRecords(db, vehicleId, { kind, startDate })).slice(0, recordCount);
 }
 
 /** Returns `{ month, currency, amountMinor, recordCount }` for each month and currency. */

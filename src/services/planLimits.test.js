@@ -128,7 +128,7 @@ describe('after a lapse', () => {
   test('a new phone still receives every vehicle and record', async () => {
     const { account } = await createDevice({ email: device.email, premium: false });
     expect(await listVehicles(account)).toHaveLength(2);
-    expect(await listRecords(account.db, firstVehicle.id, {}, 100)).toHaveLength(records.length);
+    expect(await listRecords(account.db, firstVehicle.id)).toHaveLength(records.length);
   });
 
   test('the second vehicle is read-only on the phone and the server, and can be deleted', async () => {

@@ -1,7 +1,7 @@
 import { getRecordedAt } from '../../domain/records';
 import { getEnergyTypes } from '../../domain/vehicles';
 import { listOutboxEntriesOf } from '../db/outbox';
-import { findRecord, listRecentVendors, listRecords } from '../db/records';
+import { findRecord, listLatestRecords, listRecentVendors } from '../db/records';
 import { findRecurringExpense } from '../db/recurringExpenses';
 import { getChangedValues } from '../sync/payloads';
 import { getRecordAccess } from './access';
@@ -69,7 +69,7 @@ export async function getRecordDetails(account, recordId) {
 }
 
 export function listRecentRecords(account, vehicleId, kind) {
-  return listRecords(account.db, vehicleId, { kind }, RECENT_RECORD_COUNT);
+  return listLatestRecords(account.db, vehicleId, kind, RECENT_RECORD_COUNT);
 }
 
 export function listVendorSuggestions(account, vehicleId, kind) {
@@ -78,6 +78,6 @@ export function listVendorSuggestions(account, vehicleId, kind) {
 
 /** Returns the energy type that a new fill starts with: that of the latest fill, if any. */
 export async function getUsualEnergyType(account, vehicle) {
-  const [latestFill] = await listRecords(account.db, vehicle.id, { kind: 'fuel' }, 1);
+  const [latestFill] = await listLatestRecords(account.db, vehicle.id, 'fuel', 1);
   return latestFill?.energyType ?? getEnergyTypes(vehicle.fuelType)[0];
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, isNull, ne, or, sql } from 'drizzle-orm';
 
 import { resetFeedCursor } from '../db/feedCursors';
 import { listOutboxEntriesOf } from '../db/outbox';
@@ -37,7 +37,8 @@ export async function deleteOrphanedPrivateRows(db, resourceName, entityIds) {
 export async function applyServerDeletes(db, resourceName, entityIds, vehicleId) {
   const { table } = RESOURCES[resourceName];
   // A trip summary that moved is deleted in its old vehicle's feed and present in the new one's.
-  const isInFeed = vehicleId ? eq(table.vehicleId, vehicleId) : undefined;
+  // The unary plus keeps SQLite from reading the whole vehicle through its index.
+  const isInFeed = vehicleId ? sql`+${table.vehicleId} = ${vehicleId}` : undefined;
   await deleteRowsIn(db, table, table.id, entityIds, isInFeed);
   await deleteOrphanedPrivateRows(db, resourceName, entityIds);
   if (!VEHICLE_RESOURCE_NAMES.includes(resourceName)) return;
