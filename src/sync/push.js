@@ -77,6 +77,11 @@ async function rejectEntry(db, entry, errorCode) {
   if (feedId) await resetFeedCursor(db, feedId);
 }
 
+/** After a restore, a document's creation payload travels as an update; an edit has no `vehicleId`. */
+function hasCreationPayload({ resource, operation, payload }) {
+  return operation === 'create' || (resource === 'document' && 'vehicleId' in payload);
+}
+
 async function settleRefusal(db, entry, { code }) {
   const isGone = ['deleted', 'vehicle_deleted', 'not_found'].includes(code);
   if (entry.operation === 'delete' && isGone) return;
@@ -84,7 +89,7 @@ async function settleRefusal(db, entry, { code }) {
   if (entry.resource === 'document' && code === 'not_found') return;
   // A create that meets a tombstone is a replay, or a recurring occurrence deleted elsewhere.
   const meetsTombstone =
-    entry.operation === 'create' &&
+    hasCreationPayload(entry) &&
     code === 'deleted' &&
     VEHICLE_RESOURCE_NAMES.includes(entry.resource);
   if (meetsTombstone)

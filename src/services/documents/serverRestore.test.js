@@ -78,6 +78,21 @@ test('a rename that the backup lacks is uploaded again', async () => {
   expect(await listVehicleDocuments(account, vehicle.id)).toMatchObject([{ fileName: 'Renamed' }]);
 });
 
+test('a phone that missed the delete of a document lists nothing as not saved', async () => {
+  const device = await createDevice({ url: server.url });
+  const { id } = await addDocument(device.account, await addVehicle(device.account));
+  await syncDocuments(device);
+  const staleDevice = await createDevice({ url: server.url, email: device.email });
+  await device.account.edit((editor) => editor.remove('document', id));
+  await syncDocuments(device);
+  await device.api.post('/dev/snapshot');
+
+  await device.api.post('/dev/restore');
+  await syncDocuments(staleDevice);
+
+  expect(await getRejectedEdits(staleDevice.account)).toEqual([]);
+});
+
 describe('the file of a member whom the backup lacks', () => {
   let owner;
   let editor;
