@@ -1,3 +1,4 @@
+import { groupBy } from './import/groupBy.js';
 import { foldText } from './text.js';
 
 // A shortcut fills the record editor from an earlier record. Records are given newest first.
@@ -6,12 +7,7 @@ const MAX_SHORTCUT_COUNT = 4;
 
 /** Groups `records` by `getKey`, largest group first; of equal ones, the most recent. */
 function groupByFrequency(records, getKey) {
-  const groups = new Map();
-  for (const record of records) {
-    const key = getKey(record);
-    groups.set(key, [...(groups.get(key) ?? []), record]);
-  }
-  return [...groups.values()].sort((a, b) => b.length - a.length);
+  return [...groupBy(records, getKey).values()].sort((a, b) => b.length - a.length);
 }
 
 const listLatestOfEach = (groups) => groups.slice(0, MAX_SHORTCUT_COUNT).map(([latest]) => latest);

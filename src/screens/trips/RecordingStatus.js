@@ -5,6 +5,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
+import { preventLineBreaks } from '../../../domain/formatting/records';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -19,7 +20,7 @@ import { ACCESS_PROBLEM_MESSAGES } from './tripMessages';
 import { useAutoTrips } from './useAutoTrips';
 
 // Non-breaking, so that a narrow screen wraps between the two sentences.
-const PRIVACY_NOTE = 'Routes stay on this phone.'.replaceAll(' ', '\u00a0');
+const PRIVACY_NOTE = preventLineBreaks('Routes stay on this phone.');
 
 function StatusLine({ isOn }) {
   const navigation = useNavigation();
