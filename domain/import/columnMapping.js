@@ -2,6 +2,7 @@ import { sumBy } from '../numbers.js';
 import { isDateCell } from './dateCells.js';
 import { findAmbiguousSeparator, parsePlainNumber } from './numberCells.js';
 import { createTable, dropTitleRows, HEADER_SEARCH_ROW_COUNT, toHeaderKey } from './tables.js';
+import { MAX_TRIP_DISTANCE } from './tripOdometers.js';
 
 // A mapping gives each field the index of its column, or -1.
 
@@ -28,8 +29,6 @@ const VOLUME_WORDS = '(l|lt|lit(re|er|ro)s?|litri|(us|uk)?gal(lons?)?|kwh|kg)';
 const PRICE_WORDS = '(price|cost|prix|preis|precio|preco|prezzo|prijs|eur|usd|gbp)';
 const BARE_PRICE_KEY = /^(price|prix|preis|precio|preco|prezzo|prijs)/;
 const BARE_DISTANCE_KEY = /^(mileage|reading)(km|mi|miles)?$|^(km|kms|miles|kilomet(er|re)s)$/;
-/** No tank lasts longer, in kilometres or miles. */
-const MAX_TRIP_DISTANCE = 2000;
 const SAMPLE_ROW_COUNT = 20;
 const RATIO_KEY = /100|mpg|kml$|(per|par|pro)(km|mile)|average|moyen/;
 

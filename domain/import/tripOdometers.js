@@ -7,6 +7,8 @@ import { hasValue, parseNumberCell } from './numberCells.js';
 // Many drivers note only the trip counter: the distance since the previous fill. Economy needs
 // odometers, so they are derived. `rows` are one vehicle's `{ entry, record }` in file order.
 
+/** No tank lasts longer, in kilometres or miles. */
+export const MAX_TRIP_DISTANCE = 2000;
 const [FORWARD, BACKWARD] = [1, -1];
 
 export function readTripKm(entry, { decimalSeparator, distanceUnit }) {
@@ -57,6 +59,12 @@ function deriveRuns(fills, direction, getStepKm) {
   }
 }
 
+/** A trip over MAX_TRIP_DISTANCE is a misplaced reading, or was computed from a blank odometer. */
+function readUnbrokenTripKm({ entry, record }, answers) {
+  const tripKm = readTripKm(entry, answers);
+  return record.missedFill || entry.isFirstFill || tripKm > MAX_TRIP_DISTANCE ? null : tripKm;
+}
+
 /** A gap of unknown length is skipped, and closes no interval, so earlier fills keep their economy. */
 function deriveFromLastOdometer(fills, lastOdometerKm, answers) {
   for (const { entry, record } of fills.slice(1)) {
@@ -73,8 +81,7 @@ function deriveFromLastOdometer(fills, lastOdometerKm, answers) {
 export function deriveOdometers(rows, answers) {
   const fills = listChainedFills(rows);
   if (fills.some(hasOdometer)) {
-    const getStepKm = ({ entry, record }) =>
-      record.missedFill || entry.isFirstFill ? null : readTripKm(entry, answers);
+    const getStepKm = (fill) => readUnbrokenTripKm(fill, answers);
     deriveRuns(fills, FORWARD, getStepKm);
     deriveRuns(fills, BACKWARD, getStepKm);
     return;

@@ -23,8 +23,18 @@ describe('beside stated odometers', () => {
   });
 
   test('a trip that would pass the next reading is not used', async () => {
-    const lines = ['2025-01-01,9000,,30,', '2025-01-10,,5000,30,', '2025-01-20,10000,,30,'];
+    const lines = ['2025-01-01,9000,,30,', '2025-01-10,,1500,30,', '2025-01-20,10000,,30,'];
     expect(await listOdometers(...lines)).toEqual([9000, null, 10_000]);
+  });
+
+  test('a trip computed from a blank odometer gives that fill none', async () => {
+    const lines = ['2025-01-01,,,30,', '2025-01-10,9600,9600,30,'];
+    expect(await listOdometers(...lines)).toEqual([null, 9600]);
+  });
+
+  test('a reading typed as a trip is not added to the last one', async () => {
+    const lines = ['2025-01-01,9000,,30,', '2025-01-10,,9600,30,'];
+    expect(await listOdometers(...lines)).toEqual([9000, null]);
   });
 
   test('the fills of one day follow a file that is newest first', async () => {
