@@ -10,7 +10,7 @@ import {
 import { fetchTransfers, postTransfer, postTransferDecision } from '../api/transfers';
 import { countPendingUploads } from '../db/documentUploads';
 import { countOutboxEntries, hasQueuedCreate } from '../db/outbox';
-import { addRevocation, deleteRevocation } from '../sync/revocations';
+import { recordMemberRole } from '../sync/revocations';
 
 class UnsentChangesError extends Error {
   constructor() {
@@ -59,19 +59,22 @@ export async function listMembers(account, vehicleId) {
 export function inviteMember(account, vehicleId, { email, role }) {
   const invitation = { invitedEmail: normalizeEmail(email), role };
   return changeAccess(account, async (http) => {
-    const { id } = await postInvitation(http, vehicleId, invitation);
-    await account.database.write((db) => deleteRevocation(db, id));
+    const member = await postInvitation(http, vehicleId, invitation);
+    await account.database.write((db) => recordMemberRole(db, member, role));
   });
 }
 
 export function changeMemberRole(account, member, role) {
-  return changeAccess(account, (http) => patchMember(http, member, { role }));
+  return changeAccess(account, async (http) => {
+    await patchMember(http, member, { role });
+    await account.database.write((db) => recordMemberRole(db, member, role));
+  });
 }
 
 export function removeMember(account, member) {
   return changeAccess(account, async (http) => {
     await deleteMember(http, member);
-    await account.database.write((db) => addRevocation(db, member));
+    await account.database.write((db) => recordMemberRole(db, member, null));
   });
 }
 

@@ -7,7 +7,7 @@ import { addTrip } from '../../dev/testing/tripFixtures';
 import { listRecords } from '../db/records';
 import { getUser, updateUser } from '../services/profile';
 import { acceptConsent, withdrawConsent } from '../services/assistant';
-import { inviteMember, removeMember } from '../services/sharing';
+import { changeMemberRole, inviteMember, removeMember } from '../services/sharing';
 import { getRejectedEdits } from '../services/syncStatus';
 import { deleteTrip } from '../services/trips/tripEdits';
 import { listConfirmedTrips } from '../services/trips/tripQueries';
@@ -228,6 +228,12 @@ describe('with a member in the backup', () => {
     await removeMember(device.account, editor.member);
     await restoreAndOpenNewPhone();
     expect((await editor.api.get('/vehicles')).items).toEqual([]);
+  });
+
+  test('an editor who was made a viewer after the backup stays a viewer', async () => {
+    await changeMemberRole(device.account, editor.member, 'viewer');
+    await restoreAndOpenNewPhone();
+    expect((await editor.api.get('/vehicles')).items).toMatchObject([{ role: 'viewer' }]);
   });
 
   test('a member who was invited again after a revocation keeps access', async () => {
