@@ -7,7 +7,6 @@ const MESSAGES_BY_CODE = {
   rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
   mail_unavailable: 'We couldn’t send the e-mail. Try again in a moment.',
   storage_full: 'The server is out of space. Try again later.',
-  storage_limit_reached: 'This account has no space left for files. Delete some, then try again.',
   payload_too_large: 'This is larger than the server accepts.',
   validation_failed: 'The server didn’t accept one of the values.',
   forbidden: 'You no longer have permission to do this.',

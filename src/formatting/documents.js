@@ -7,6 +7,7 @@ export const DOCUMENT_ERROR_MESSAGES = {
   file_too_large: `That file is over ${MAX_DOCUMENT_MEGABYTES} MB. Choose a smaller one.`,
   unsupported_file_type: 'That file isn’t a JPEG, PNG or PDF. Choose another one.',
   unreadable_file: 'That picture is damaged or too large to open. Choose another one.',
+  storage_limit_reached: 'This account has no space left for files. Delete some, then try again.',
   file_missing: 'The file is no longer on this phone. Delete it here and add it again.',
 };
 

@@ -6,8 +6,6 @@ import { showToast } from '../feedback/toast';
 import { DOCUMENT_ERROR_MESSAGES } from '../formatting/documents';
 import { createScanResult, scanFile } from '../services/documents/scanFile';
 
-const REFUSED_FILE_CODES = [...Object.keys(DOCUMENT_ERROR_MESSAGES), 'storage_limit_reached'];
-
 /**
  * Runs one scan at a time and passes its result to `onResult`. `attempt` is null, or the `file` with
  * its upload `progress`, and `isInterrupted` when the connection was lost. Unmounting cancels it.
@@ -21,7 +19,7 @@ export function useScan(target, onResult) {
   function handleError(file, error) {
     if (error.code === 'unreachable') {
       setAttempt({ file, progress: 0, isInterrupted: true });
-    } else if (REFUSED_FILE_CODES.includes(error.code)) {
+    } else if (error.code in DOCUMENT_ERROR_MESSAGES) {
       setAttempt(null);
       showToast(describeError(error, DOCUMENT_ERROR_MESSAGES), { isError: true });
     } else {
