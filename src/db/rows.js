@@ -1,7 +1,7 @@
 import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
-// Keeps a statement of the widest table far below SQLite's limit of 32,766 parameters.
+// Bounds the size of a statement: an IN list has one parameter a value, and SQLite allows 32,766.
 const CHUNK_SIZE = 200;
 
 export function splitIntoChunks(items) {
@@ -50,6 +50,13 @@ function buildInsert(db, table, rows) {
 
 export async function insertRows(db, table, rows) {
   for (const chunk of splitIntoChunks(rows)) await buildInsert(db, table, chunk);
+}
+
+/** Inserts those of `rows` whose key is not stored yet. */
+export async function insertMissingRows(db, table, rows) {
+  for (const chunk of splitIntoChunks(rows)) {
+    await buildInsert(db, table, chunk).onConflictDoNothing();
+  }
 }
 
 /** Returns the conflict clause that overwrites a row, unless that would leave it as it is. */

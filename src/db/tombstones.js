@@ -1,12 +1,10 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 
-import { deleteRowsIn, listRowsIn, splitIntoChunks } from './rows';
+import { deleteRowsIn, insertMissingRows, listRowsIn } from './rows';
 import { tombstones } from './schema/sync';
 
-export async function addTombstones(db, rows) {
-  for (const chunk of splitIntoChunks(rows)) {
-    await db.insert(tombstones).values(chunk).onConflictDoNothing();
-  }
+export function addTombstones(db, rows) {
+  return insertMissingRows(db, tombstones, rows);
 }
 
 export function listTombstonesOf(db, entityIds) {
@@ -18,7 +16,7 @@ export async function listTombstonedIds(db, entityIds) {
 }
 
 export function listLocalTombstones(db) {
-  return db.select().from(tombstones).where(eq(tombstones.isLocal, true));
+  return db.select().from(tombstones).where(isNotNull(tombstones.deletedAt));
 }
 
 export function deleteTombstones(db, entityIds) {

@@ -114,7 +114,7 @@ export function createEditor({ db, userId, nowMs, createId }) {
     await deleteRowsIn(db, table, table.id, ids);
     await addTombstones(
       db,
-      entries.map((entry) => ({ ...entry, isLocal: true, deletedAt: editedAt })),
+      entries.map((entry) => ({ ...entry, deletedAt: editedAt })),
     );
     await appendOutboxEntries(db, entries);
   }

@@ -99,7 +99,7 @@ async function queueEverything(db, { userId, queueFileUploads }, previousUserId,
   });
   await prependOutboxEntries(db, [
     await createSettingsEntry(db),
-    ...(await listDeleteEntries(db, vehicleList.serverTime)),
+    ...(await listDeleteEntries(db)),
     ...Object.entries(entitiesByResource).flatMap(([resourceName, entities]) =>
       entities.map((entity) => createUploadEntry(resourceName, entity, userId)),
     ),

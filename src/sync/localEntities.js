@@ -44,7 +44,7 @@ export async function applyServerDeletes(db, resourceName, entityIds, vehicleId)
   if (!VEHICLE_RESOURCE_NAMES.includes(resourceName)) return;
   await addTombstones(
     db,
-    entityIds.map((entityId) => ({ entityId, resource: resourceName, vehicleId, isLocal: false })),
+    entityIds.map((entityId) => ({ entityId, resource: resourceName, vehicleId })),
   );
 }
 

@@ -4,8 +4,8 @@ import { deleteTombstones, listLocalTombstones, listTombstonesOf } from '../db/t
 // A server restore can undo a delete in two ways: the backup holds the entity, or a phone that
 // missed the delete uploads it again.
 
-function createDeleteEntry({ resource, entityId, vehicleId }, editedAt) {
-  return { resource, entityId, vehicleId, operation: 'delete', payload: {}, editedAt };
+function createDeleteEntry({ resource, entityId, vehicleId, deletedAt }) {
+  return { resource, entityId, vehicleId, operation: 'delete', payload: {}, editedAt: deletedAt };
 }
 
 async function omitQueuedDeletes(db, tombstones) {
@@ -16,9 +16,9 @@ async function omitQueuedDeletes(db, tombstones) {
 }
 
 /** Returns an outbox entry for each delete that this phone has made and sent. */
-export async function listDeleteEntries(db, editedAt) {
+export async function listDeleteEntries(db) {
   const tombstones = await omitQueuedDeletes(db, await listLocalTombstones(db));
-  return tombstones.map((tombstone) => createDeleteEntry(tombstone, editedAt));
+  return tombstones.map(createDeleteEntry);
 }
 
 /**
@@ -28,11 +28,11 @@ export async function listDeleteEntries(db, editedAt) {
 export async function repeatUndoneDeletes(db, entities) {
   const editTimesById = new Map(entities.map(({ id, updatedAt }) => [id, updatedAt]));
   const tombstones = await listTombstonesOf(db, [...editTimesById.keys()]);
-  const localTombstones = tombstones.filter(({ isLocal }) => isLocal);
+  const localTombstones = tombstones.filter(({ deletedAt }) => deletedAt !== null);
   for (const tombstone of await omitQueuedDeletes(db, localTombstones)) {
     const { resource, entityId, deletedAt } = tombstone;
     const isAddedAgain = resource === 'tripSummary' && editTimesById.get(entityId) > deletedAt;
     if (isAddedAgain) await deleteTombstones(db, [entityId]);
-    else await appendOutboxEntries(db, [createDeleteEntry(tombstone, deletedAt)]);
+    else await appendOutboxEntries(db, [createDeleteEntry(tombstone)]);
   }
 }

@@ -194,7 +194,6 @@ CREATE TABLE `tombstones` (
 	`entity_id` text PRIMARY KEY NOT NULL,
 	`resource` text NOT NULL,
 	`vehicle_id` text,
-	`is_local` integer NOT NULL,
 	`deleted_at` text
 );
 --> statement-breakpoint

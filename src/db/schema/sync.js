@@ -34,9 +34,7 @@ export const tombstones = sqliteTable('tombstones', {
   entityId: text().primaryKey(),
   resource: text().notNull(),
   vehicleId: text(),
-  /** True when this phone made the delete, which it then repeats after a server restore. */
-  isLocal: integer({ mode: 'boolean' }).notNull(),
-  /** The edit time of a local delete. */
+  /** Set when this phone made the delete, which it then repeats after a server restore. */
   deletedAt: text(),
 });
 
